@@ -1,0 +1,2 @@
+export type * from './observation';
+export type * from './records';

@@ -1,0 +1,47 @@
+import type { Position } from '../schemas';
+
+export interface TripEnd {
+  at: number;
+  timeEstimated: boolean;
+  odometerM: number;
+  position: Position | null;
+}
+
+export interface DetectedTrip {
+  kind: 'trip';
+  start: TripEnd;
+  end: TripEnd;
+  reconstructed: boolean;
+}
+
+export interface DetectedCharge {
+  kind: 'charge';
+  startAt: number;
+  endAt: number;
+  timesEstimated: boolean;
+  energyWh: number;
+  /** The counter before the session and at its peak, kept as evidence. */
+  counterWh: { baseline: number; highest: number };
+  /** Null unless the car is known to have stood here throughout. */
+  position: Position | null;
+  fastCharger: boolean;
+}
+
+/** An odometer value to keep apart from the trips. */
+export interface KeptReading {
+  kind: 'reading';
+  reason: 'first' | 'trip_end' | 'daily';
+  /** A `trip_end` reading directly follows its trip, and takes that trip's day. */
+  at: number;
+  odometerM: number;
+}
+
+/** The odometer above this value was a glitch: void the trips that end above it, and drop the readings above it. */
+export interface Retraction {
+  kind: 'retraction';
+  at: number;
+  odometerM: number;
+}
+
+/** To be stored in order, in the transaction that stores the detector's state. */
+export type DetectorRecord = DetectedTrip | DetectedCharge | KeptReading | Retraction;

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { chargePatchSchema } from './charging';
+import { errorCodeSchema } from './errors';
+import { idSchema, instantSchema } from './primitives';
+import { tripPatchSchema } from './trips';
+
+const changeFieldsSchema = z.object({ id: idSchema, entityId: idSchema, createdAt: instantSchema });
+
+export const tripChangeSchema = changeFieldsSchema.extend({
+  entity: z.literal('trip'),
+  patch: tripPatchSchema,
+  undoes: idSchema
+    .optional()
+    .describe("The change that this one takes back, which restores the purpose's source"),
+});
+export type TripChange = z.infer<typeof tripChangeSchema>;
+
+export const chargeChangeSchema = changeFieldsSchema.extend({
+  entity: z.literal('charge'),
+  patch: chargePatchSchema,
+});
+export type ChargeChange = z.infer<typeof chargeChangeSchema>;
+
+export const pendingChangeSchema = z.discriminatedUnion('entity', [tripChangeSchema, chargeChangeSchema]);
+export type PendingChange = z.infer<typeof pendingChangeSchema>;
+
+export const changeResultSchema = z.object({
+  id: idSchema,
+  refused: errorCodeSchema.nullable().describe('Null if the change is in the log, now or from before'),
+});
+export type ChangeResult = z.infer<typeof changeResultSchema>;

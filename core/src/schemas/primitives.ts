@@ -1,0 +1,104 @@
+import { z } from 'zod';
+
+/** Why a value was refused. Schemas carry these as their messages, and the app translates them. */
+export const INPUT_FAULTS = [
+  'required',
+  'invalid',
+  'too_long',
+  'email_invalid',
+  'number_invalid',
+  'number_ambiguous',
+  'date_invalid',
+  'date_ambiguous',
+  'time_invalid',
+  'price_range',
+  'rate_range',
+  'radius_range',
+  'window_incomplete',
+  'window_empty',
+  'time_zone_unknown',
+] as const;
+export type InputFault = (typeof INPUT_FAULTS)[number];
+export const fault = (code: InputFault): InputFault => code;
+
+export const LIMITS = {
+  bodyBytes: 1_048_576,
+  noteLength: 500,
+  nameLength: 100,
+  addressLength: 200,
+  placesPerUser: 500,
+  rulesPerUser: 200,
+  pricePeriodsPerUser: 500,
+  typedRatesPerUser: 100,
+  vehiclesPerUser: 50,
+  changesPerRequest: 200,
+  historyPerTrip: 1000,
+  pageSize: 500,
+  minRadiusM: 50,
+  maxRadiusM: 2000,
+  defaultRadiusM: 150,
+  maxPricePerKwh: 5,
+  maxMileageRate: 1000,
+} as const;
+
+export const idSchema = z.uuid(fault('invalid')).toLowerCase();
+
+const inEra = (text: string): boolean => text >= '2000' && text < '2200';
+
+/** A UTC instant, as `Date#toISOString` writes it. */
+export const instantSchema = z.iso.datetime(fault('date_invalid')).refine(inEra, fault('date_invalid'));
+
+/** A local calendar day, `2026-03-09`. */
+export const dateSchema = z.iso.date(fault('date_invalid')).refine(inEra, fault('date_invalid'));
+
+/** A local calendar month, `2026-03`. */
+export const monthSchema = z.string().regex(/^2[01]\d\d-(0[1-9]|1[0-2])$/, fault('date_invalid'));
+
+/** A local time of day, `07:30`. */
+export const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, fault('time_invalid'));
+
+/** Money and energy travel as text, so that no binary fraction touches them. */
+export const decimalSchema = z
+  .string()
+  .regex(/^\d{1,12}(\.\d{1,10})?$/, { error: fault('number_invalid'), abort: true });
+
+/** Decimal kilometres, exact to the metre. */
+export const kmSchema = z.number(fault('number_invalid')).min(0).max(10_000_000);
+
+export const utcOffsetSchema = z.int().describe('Minutes east of UTC when the record began');
+
+export const positionSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+});
+export type Position = z.infer<typeof positionSchema>;
+
+/** Inclusive local days. */
+export const dateRangeSchema = z.object({ from: dateSchema, to: dateSchema });
+export type DateRange = z.infer<typeof dateRangeSchema>;
+
+export function textSchema(maxLength: number): z.ZodString {
+  return z
+    .string(fault('required'))
+    .trim()
+    .max(maxLength, fault('too_long'))
+    .refine((text) => !text.includes('\0'), fault('invalid'));
+}
+
+export function requiredTextSchema(maxLength: number): z.ZodString {
+  return textSchema(maxLength).min(1, fault('required'));
+}
+
+/** Checks that a daily window has both ends or neither, and is not empty. */
+export function checkWindow(
+  context: z.RefinementCtx,
+  from: string | null,
+  to: string | null,
+  field: string,
+): void {
+  if ((from === null) !== (to === null)) {
+    context.addIssue({ code: 'custom', path: [field], message: fault('window_incomplete') });
+  } else if (from !== null && from === to) {
+    context.addIssue({ code: 'custom', path: [field], message: fault('window_empty') });
+  }
+}

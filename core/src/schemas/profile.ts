@@ -1,0 +1,75 @@
+import { z } from 'zod';
+import { countrySchema, currencySchema, languageSchema, unitSchema } from './countries';
+import {
+  LIMITS,
+  dateSchema,
+  decimalSchema,
+  fault,
+  idSchema,
+  instantSchema,
+  kmSchema,
+  requiredTextSchema,
+  textSchema,
+} from './primitives';
+
+export const mileageRateSchema = decimalSchema.refine(
+  (rate) => Number(rate) <= LIMITS.maxMileageRate,
+  fault('rate_range'),
+);
+
+/** A row of the operator's table. Rates and the tier limit are per the country's own unit. */
+export const officialRateSchema = z.object({
+  country: countrySchema,
+  validFrom: dateSchema,
+  validThrough: dateSchema,
+  rate: mileageRateSchema,
+  confirmed: z.boolean(),
+  tier: z.object({ limit: z.int().positive(), rateAbove: mileageRateSchema }).optional(),
+});
+export type OfficialRate = z.infer<typeof officialRateSchema>;
+
+/** Keeps the country, unit and currency that it was typed in, so a move never relabels it. */
+export const typedRateSchema = z.object({
+  validFrom: dateSchema,
+  rate: mileageRateSchema,
+  country: countrySchema,
+  currency: currencySchema,
+  unit: unitSchema,
+});
+export type TypedRate = z.infer<typeof typedRateSchema>;
+
+const editableProfileSchema = z.object({
+  name: textSchema(LIMITS.nameLength),
+  country: countrySchema,
+  unit: unitSchema,
+  currency: currencySchema.describe('The currency of rates and prices typed from now on'),
+  timeZone: requiredTextSchema(64),
+  language: languageSchema,
+  typedRates: z.array(typedRateSchema).max(LIMITS.typedRatesPerUser),
+  priorBusiness: z
+    .array(z.object({ taxYearStart: dateSchema, distanceKm: kmSchema }))
+    .max(100)
+    .describe('Business distance driven before linking, which counts toward a tier limit'),
+  homePlaceId: idSchema.nullable(),
+  workPlaceId: idSchema.nullable(),
+});
+
+export const profileSchema = editableProfileSchema.extend({
+  id: idSchema,
+  email: z.string(),
+  formerCountries: z
+    .array(z.object({ country: countrySchema, until: dateSchema }))
+    .describe('Oldest first. Trips before `until` keep the rates of that country'),
+  mileageRate: decimalSchema.describe('The rate in force today'),
+  createdAt: instantSchema,
+});
+export type Profile = z.infer<typeof profileSchema>;
+
+/** The first patch creates the profile, and needs `country` and `timeZone`. */
+export const profilePatchSchema = editableProfileSchema.partial().extend({
+  countryFrom: dateSchema
+    .nullable()
+    .optional()
+    .describe('The first day in a changed country: today if absent, the whole log if null'),
+});
+export type ProfilePatch = z.infer<typeof profilePatchSchema>;

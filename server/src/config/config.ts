@@ -1,0 +1,75 @@
+import { join, resolve } from 'node:path';
+import { z } from 'zod';
+import { billingSettings } from '../entitlements/settings';
+import { OperatorError } from '../operatorError';
+import { pollingSettings } from '../polling/settings';
+import { teslaSettings } from '../tesla/settings';
+import { httpUrl, oneOf, wholeNumber } from './fields';
+
+const settingsSchema = z.object({
+  NODE_ENV: z.string().toLowerCase().optional(),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: wholeNumber(0, 65_535).default(8081),
+  METRICS_PORT: wholeNumber(0, 65_535).optional(),
+  PUBLIC_URL: httpUrl
+    .refine((url) => new URL(url).origin === url.toLowerCase(), 'must have no path')
+    .optional(),
+  TRUSTED_PROXIES: z.string().default('loopback'),
+  LOG_LEVEL: oneOf(['debug', 'info', 'warn', 'error', 'silent']).optional(),
+  DATA_DIR: z.string().default('.data'),
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }).optional(),
+  MASTER_KEY_FILE: z.string().optional(),
+  HOSTING_COUNTRY: z.string().toUpperCase().optional(),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }).optional(),
+  MAIL_FROM: z.string().optional(),
+  OPERATOR_EMAIL: z.email('must be an e-mail address').optional(),
+  GOOGLE_CLIENT_ID: z.string().optional(),
+  GOOGLE_CLIENT_SECRET: z.string().optional(),
+  GOOGLE_ISSUER: httpUrl.default('https://accounts.google.com'),
+  OCTOPUS_URL: httpUrl.default('https://api.octopus.energy'),
+  RATES_FILE: z.string().optional(),
+  REQUESTS_PER_MINUTE: wholeNumber(1, 1e9).default(1200),
+  SIGN_INS_PER_HOUR: wholeNumber(1, 1e9).default(120),
+  ...teslaSettings,
+  ...pollingSettings,
+  ...billingSettings,
+});
+
+export const SETTING_NAMES = Object.keys(settingsSchema.shape);
+
+export type Environment = Record<string, string | undefined>;
+
+export type Config = z.output<typeof settingsSchema> & {
+  PUBLIC_URL: string;
+  production: boolean;
+  masterKeyFile: string;
+};
+
+const PAIRS = [
+  ['GOOGLE_CLIENT_ID', 'GOOGLE_CLIENT_SECRET'],
+  ['TESLA_CLIENT_ID', 'TESLA_CLIENT_SECRET'],
+  ['SMTP_URL', 'MAIL_FROM'],
+] as const;
+
+export function readConfig(environment: Environment): Config {
+  const given = Object.fromEntries(
+    SETTING_NAMES.map((name) => [name, environment[name]?.trim() || undefined]),
+  );
+  const parsed = settingsSchema.safeParse(given);
+  if (!parsed.success) {
+    const [issue] = parsed.error.issues;
+    throw new OperatorError(`${String(issue?.path[0])} ${issue?.message}.`);
+  }
+  const halfSet = PAIRS.find(([first, second]) => !given[first] !== !given[second]);
+  if (halfSet) throw new OperatorError(`Set both ${halfSet.join(' and ')}, or neither.`);
+
+  const settings = parsed.data;
+  const dataDir = resolve(settings.DATA_DIR);
+  return {
+    ...settings,
+    DATA_DIR: dataDir,
+    PUBLIC_URL: settings.PUBLIC_URL ?? `http://127.0.0.1:${settings.PORT}`,
+    production: settings.NODE_ENV === 'production',
+    masterKeyFile: resolve(settings.MASTER_KEY_FILE ?? join(dataDir, 'keys', 'master-keys.json')),
+  };
+}

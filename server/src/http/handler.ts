@@ -1,0 +1,18 @@
+import type { OperationName, Operations, ReplyOf, RequestOf } from '@mileage/core/api';
+import type { Caller } from '../auth/sessions';
+import type { Services } from '../services';
+
+export interface Visitor {
+  services: Services;
+  /** The client's address, as the trusted proxy reports it. */
+  ip: string;
+}
+
+export type Handler<N extends OperationName> = (
+  request: RequestOf<N> & (Operations[N]['access'] extends 'public' ? Visitor : Caller),
+) => Promise<ReplyOf<N>>;
+
+export type AllHandlers = { [N in OperationName]: Handler<N> };
+
+/** A subject's share of the API: `export const placeHandlers = { … } satisfies Handlers`. */
+export type Handlers = Partial<AllHandlers>;

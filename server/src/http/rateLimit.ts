@@ -1,0 +1,41 @@
+import { Refusal } from '@mileage/core/schemas';
+import { sql } from 'drizzle-orm';
+import type { Services } from '../services';
+import { found } from '../storage/scope';
+import { rateLimits } from './tables';
+
+export interface RateLimit {
+  name: string;
+  max: number;
+  windowMs: number;
+}
+
+export class RateLimited extends Refusal {
+  constructor(readonly retryAfterSeconds: number) {
+    super('rate_limited');
+  }
+}
+
+/** Counts one use, and throws past the limit. The count is in the database, so it holds across processes. */
+export async function spend(services: Services, limit: RateLimit, subject: string): Promise<void> {
+  const now = services.clock.now();
+  const lapsed = sql`${rateLimits.expiresAt} <= ${now}`;
+  const { count, expiresAt } = found(
+    await services.db
+      .insert(rateLimits)
+      .values({
+        keyHash: services.keyring.signInHash(limit.name, subject),
+        count: 1,
+        expiresAt: now + limit.windowMs,
+      })
+      .onConflictDoUpdate({
+        target: rateLimits.keyHash,
+        set: {
+          count: sql`case when ${lapsed} then 1 else ${rateLimits.count} + 1 end`,
+          expiresAt: sql`case when ${lapsed} then excluded.expires_at else ${rateLimits.expiresAt} end`,
+        },
+      })
+      .returning(),
+  );
+  if (count > limit.max) throw new RateLimited(Math.ceil((expiresAt - now) / 1000));
+}

@@ -1,0 +1,3 @@
+import type { Handlers } from '../http/handler';
+
+export const placeHandlers = {} satisfies Handlers;

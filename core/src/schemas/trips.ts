@@ -42,6 +42,7 @@ export const historyEntrySchema = z.object({
   at: instantSchema,
   ruleName: z.string().optional(),
   changeId: idSchema.optional(),
+  oldSource: purposeSourceSchema.optional().describe('Who had set the old purpose, which an undo restores'),
 });
 export type HistoryEntry = z.infer<typeof historyEntrySchema>;
 

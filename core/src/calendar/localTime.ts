@@ -1,0 +1,35 @@
+import { millisecondsInMinute, minutesInHour } from 'date-fns/constants';
+
+/** Unix milliseconds, or ISO text. */
+export type Instant = number | string;
+
+export const toInstant = (at: Instant): string => new Date(at).toISOString();
+
+/** A date whose UTC fields read as the local clock did, so the device's own zone plays no part. */
+const wallClock = (at: Instant, utcOffsetMin: number): Date =>
+  new Date(new Date(at).getTime() + utcOffsetMin * millisecondsInMinute);
+
+export const localDate = (at: Instant, utcOffsetMin: number): string =>
+  wallClock(at, utcOffsetMin).toISOString().slice(0, 10);
+
+/** Minutes since local midnight. */
+export function localMinutes(at: Instant, utcOffsetMin: number): number {
+  const clock = wallClock(at, utcOffsetMin);
+  return clock.getUTCHours() * minutesInHour + clock.getUTCMinutes();
+}
+
+/** 1 is Monday and 7 is Sunday. */
+export const localWeekday = (at: Instant, utcOffsetMin: number): number =>
+  wallClock(at, utcOffsetMin).getUTCDay() || 7;
+
+/** When a local day begins, in Unix milliseconds. */
+export const startOfLocalDay = (date: string, utcOffsetMin: number): number =>
+  Date.parse(date) - utcOffsetMin * millisecondsInMinute;
+
+const minutesOf = (time: string): number => Number(time.slice(0, 2)) * minutesInHour + Number(time.slice(3));
+
+/** A window such as `22:00` to `06:00` includes its start, excludes its end and may wrap midnight. */
+export function isInDailyWindow(minutes: number, from: string, to: string): boolean {
+  const [start, end] = [minutesOf(from), minutesOf(to)];
+  return start <= end ? minutes >= start && minutes < end : minutes >= start || minutes < end;
+}

@@ -1,0 +1,56 @@
+import { millisecondsInHour } from 'date-fns/constants';
+import { isInDailyWindow, localMinutes, localWeekday } from '../calendar';
+import type { Place, Position, Profile, Rule, RulePlace, Trip } from '../schemas';
+import { positionOf } from '../trips';
+import { isWithin } from '../units';
+
+/** All that decides a trip's purpose. */
+export interface RuleBook {
+  rules: readonly Rule[];
+  places: readonly Place[];
+  profile: Pick<Profile, 'homePlaceId' | 'workPlaceId'> | null;
+}
+
+/** The id that a rule's end stands for; null for "any", and for a home or work that is not set. */
+export function placeIdOf(end: RulePlace, profile: RuleBook['profile']): string | null {
+  if (end === 'home') return profile?.homePlaceId ?? null;
+  if (end === 'work') return profile?.workPlaceId ?? null;
+  return end === 'any' ? null : end;
+}
+
+/** The rules that would stop working without this place, switched off or not. */
+export function rulesUsingPlace(placeId: string, { rules, profile }: Omit<RuleBook, 'places'>): Rule[] {
+  return rules.filter((rule) =>
+    [rule.fromPlace, rule.toPlace].some((end) => placeIdOf(end, profile) === placeId),
+  );
+}
+
+/** A long gap may hide several journeys, so only the driver can say what it was. */
+export const isLongGap = (trip: Trip): boolean =>
+  trip.reconstructed && Date.parse(trip.endAt) - Date.parse(trip.startAt) > millisecondsInHour;
+
+function endTest(end: RulePlace, book: RuleBook): (position: Position | null) => boolean {
+  if (end === 'any') return () => true;
+  const placeId = placeIdOf(end, book.profile);
+  const place = book.places.find(({ id }) => id === placeId);
+  return (position) => position !== null && place !== undefined && isWithin(position, place);
+}
+
+function fitsTime({ weekdays, timeFrom, timeTo }: Rule, { startAt, utcOffsetMin }: Trip): boolean {
+  if (weekdays.length > 0 && !weekdays.includes(localWeekday(startAt, utcOffsetMin))) return false;
+  return !timeFrom || !timeTo || isInDailyWindow(localMinutes(startAt, utcOffsetMin), timeFrom, timeTo);
+}
+
+/** Prepares the rules once, then gives the first that may classify a trip. */
+export function ruleFinder(book: RuleBook): (trip: Trip) => Rule | undefined {
+  const tests = book.rules
+    .filter((rule) => rule.enabled)
+    .sort((a, b) => a.order - b.order)
+    .map((rule) => ({ rule, isFrom: endTest(rule.fromPlace, book), isTo: endTest(rule.toPlace, book) }));
+
+  return (trip) => {
+    if (trip.purposeSource !== 'none' || isLongGap(trip)) return undefined;
+    const [start, end] = [positionOf(trip, 'start'), positionOf(trip, 'end')];
+    return tests.find(({ rule, isFrom, isTo }) => isFrom(start) && isTo(end) && fitsTime(rule, trip))?.rule;
+  };
+}

@@ -1,0 +1,3 @@
+export * from './rates';
+export * from './reconcile';
+export * from './totalsOf';

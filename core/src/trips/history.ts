@@ -1,0 +1,22 @@
+import { type Instant, toInstant } from '../calendar';
+import type { HistoryEntry, Trip } from '../schemas';
+
+/** The only way in which a logged trip changes: new values, and an entry that says so. */
+export function amend(trip: Trip, values: Partial<Trip>, entry: HistoryEntry): Trip {
+  const updatedAt = entry.at > trip.updatedAt ? entry.at : trip.updatedAt;
+  return { ...trip, ...values, history: [...trip.history, entry], updatedAt };
+}
+
+export const lastUserEdit = (trip: Trip, field: HistoryEntry['field']): HistoryEntry | undefined =>
+  trip.history.findLast((entry) => entry.field === field && entry.by === 'user');
+
+/** The history to show. An edit that confirmed a value is kept too, but only to order later edits. */
+export const changesOf = (trip: Trip): HistoryEntry[] =>
+  trip.history.filter((entry) => entry.old !== entry.new);
+
+export const odometerSpan = (trip: Pick<Trip, 'startOdoKm' | 'endOdoKm'>): string =>
+  `${trip.startOdoKm}-${trip.endOdoKm}`;
+
+/** Notes in the history that the trip came from an odometer glitch. */
+export const markVoided = (trip: Trip, at: Instant): Trip =>
+  amend(trip, {}, { field: 'voided', old: odometerSpan(trip), new: null, by: 'system', at: toInstant(at) });

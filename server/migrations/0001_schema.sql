@@ -18,6 +18,26 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_google_hash" UNIQUE("google_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "addresses" (
+	"id" text PRIMARY KEY NOT NULL,
+	"street" text NOT NULL,
+	"number" text NOT NULL,
+	"number_stem" integer NOT NULL,
+	"postcode" text NOT NULL,
+	"town" text NOT NULL,
+	"state" text NOT NULL,
+	"country" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"mercator" "point" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "street_spellings" (
+	"hash" integer NOT NULL,
+	"street" text NOT NULL,
+	CONSTRAINT "street_spellings_hash_street_pk" PRIMARY KEY("hash","street")
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -118,6 +138,8 @@ ALTER TABLE "links" ADD CONSTRAINT "links_user_id_users_id_fk" FOREIGN KEY ("use
 ALTER TABLE "tariffs" ADD CONSTRAINT "tariffs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_link_id_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."links"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "addresses_by_street" ON "addresses" USING btree ("street","number_stem");--> statement-breakpoint
+CREATE INDEX "addresses_by_position" ON "addresses" USING gist ("mercator");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_challenge_hash_index" ON "sign_in_codes" USING btree ("challenge_hash");--> statement-breakpoint
 CREATE UNIQUE INDEX "entitlements_user" ON "entitlements" USING btree ("user_id");--> statement-breakpoint

@@ -1,0 +1,2 @@
+export * from './localReceipt';
+export * from './standing';

@@ -1,0 +1,32 @@
+import { randomUUID } from 'node:crypto';
+import { millisecondsInDay } from 'date-fns/constants';
+import { type SQL, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import type { Config } from '../config/config';
+import type { Scope } from '../storage/scope';
+import { entitlements } from './tables';
+
+/** How long cars are still logged without a subscription. */
+export const UNPAID_LOGGING_MS = 30 * millisecondsInDay;
+
+/** Call it whenever a car is linked. Only the first time counts, and only before any purchase. */
+export async function startUnpaidLogging(scope: Scope): Promise<void> {
+  const id = randomUUID();
+  await scope.db
+    .insert(entitlements)
+    .values({
+      id,
+      userId: scope.userId,
+      loggingEndsAt: scope.now + UNPAID_LOGGING_MS,
+      sealed: scope.vault.seal(entitlements, id, { receipt: null }),
+    })
+    .onConflictDoNothing();
+}
+
+/** Whether the owner's cars may be logged, as a field for a query that reads their rows anyway. */
+export function loggingAllowed(config: Config, owner: PgColumn, now: number): SQL<boolean> {
+  if (config.BILLING === 'free') return sql<boolean>`true`;
+  // Nested, because Drizzle drops the table's name from a column at the top of a selected field.
+  const lapsed = sql`${entitlements.userId} = ${owner} and ${entitlements.loggingEndsAt} <= ${now}`;
+  return sql<boolean>`not exists (select from ${entitlements} where ${lapsed})`;
+}

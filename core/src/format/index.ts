@@ -1,0 +1,3 @@
+export * from './createFormat';
+export type { DateFormat } from './dates';
+export type { NumberFormat } from './numbers';

@@ -1,0 +1,3 @@
+export * from './chargeTotals';
+export * from './priceCharge';
+export * from './sessions';

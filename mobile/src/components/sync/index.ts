@@ -1,0 +1,2 @@
+export { MonthsNotice } from './MonthsNotice';
+export { SyncStatus } from './SyncStatus';

@@ -1,0 +1,29 @@
+import { addNetworkStateListener } from 'expo-network';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { sync } from '../../store/sync';
+import { selectSyncInterval } from '../../store/syncPace';
+
+/** Syncs when the app comes to the front, when the network comes or goes, and on a timer. */
+export function useAutoSync(): void {
+  const dispatch = useAppDispatch();
+  const signedIn = useAppSelector(({ session }) => session.status === 'signedIn');
+  const interval = useAppSelector(selectSyncInterval);
+
+  useEffect(() => {
+    if (!signedIn) return;
+    const syncIfInFront = (): void => {
+      if (AppState.currentState === 'active') void dispatch(sync());
+    };
+    const timer = setInterval(syncIfInFront, interval);
+    const listeners = [
+      AppState.addEventListener('change', syncIfInFront),
+      addNetworkStateListener(() => void dispatch(sync())),
+    ];
+    return () => {
+      clearInterval(timer);
+      listeners.forEach((listener) => listener.remove());
+    };
+  }, [dispatch, signedIn, interval]);
+}

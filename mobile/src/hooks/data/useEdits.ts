@@ -1,0 +1,47 @@
+import type { ChargePatch, ChargeSession, PendingChange, Trip, TripPatch } from '@mileage/core/schemas';
+import { useMemo } from 'react';
+import { SampleIsReadOnly } from '../../services/apiFailure';
+import { showError } from '../../services/notices';
+import { type Edit, queueEdits } from '../../store/edits';
+import { useAppDispatch } from '../../store/hooks';
+
+interface Edits {
+  /** Returns what takes the purposes back, or null if nothing was changed. */
+  editTrips(trips: readonly Trip[], patch: TripPatch): { undoPurposes(): void } | null;
+  editCharge(session: ChargeSession, patch: ChargePatch): boolean;
+}
+
+/** Edits that work offline. In the sample they show a notice and change nothing. */
+export function useEdits(): Edits {
+  const dispatch = useAppDispatch();
+  return useMemo(() => {
+    function queue(edits: Edit[]): PendingChange[] {
+      const changes = dispatch(queueEdits(edits));
+      if (dispatch((_dispatch, getState) => getState().session.status === 'sample')) {
+        showError(new SampleIsReadOnly());
+      }
+      return changes;
+    }
+    return {
+      editTrips(trips, patch) {
+        const changes = queue(
+          trips.map(({ id, updatedAt }) => ({ entity: 'trip', entityId: id, after: updatedAt, patch })),
+        );
+        if (changes.length === 0) return null;
+        const undoPurposes = (): void =>
+          void queue(
+            trips.map(({ id, purpose, updatedAt }, at) => ({
+              entity: 'trip',
+              entityId: id,
+              after: changes[at]?.createdAt ?? updatedAt,
+              patch: { purpose },
+              undoes: changes[at]?.id,
+            })),
+          );
+        return { undoPurposes };
+      },
+      editCharge: ({ id, updatedAt }, patch) =>
+        queue([{ entity: 'charge', entityId: id, after: updatedAt, patch }]).length > 0,
+    };
+  }, [dispatch]);
+}

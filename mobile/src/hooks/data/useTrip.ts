@@ -1,0 +1,19 @@
+import { monthRange } from '@mileage/core/calendar';
+import { type Trip, monthSchema } from '@mileage/core/schemas';
+import { useAppSelector } from '../../store/hooks';
+import { type MonthsStatus, selectMonths } from '../../store/selectors';
+import { useMonths } from './useMonths';
+
+/** A trip by its id. `month` is where to fetch it from, if it is older than last year. */
+export function useTrip(id: string | undefined, month?: string): { trip: Trip | null; status: MonthsStatus } {
+  const { data: knownMonth } = monthSchema.safeParse(month);
+  const { status } = useMonths(knownMonth ? monthRange(knownMonth) : null);
+  const trip = useAppSelector((state) => {
+    for (const { trips } of Object.values(selectMonths(state))) {
+      const found = trips.find((candidate) => candidate.id === id);
+      if (found) return found;
+    }
+    return null;
+  });
+  return { trip, status };
+}

@@ -1,0 +1,27 @@
+import { type ErrorCode, Refusal } from '@mileage/core/schemas';
+
+/** The server gave no answer of its own: no network, a timeout, or a gateway in its place. */
+export class Unreachable extends Error {
+  readonly code = 'offline';
+
+  constructor() {
+    super('The server could not be reached.');
+    this.name = 'Unreachable';
+  }
+}
+
+export class SampleIsReadOnly extends Error {
+  readonly code = 'sample_read_only';
+
+  constructor() {
+    super('Sample data cannot be changed.');
+    this.name = 'SampleIsReadOnly';
+  }
+}
+
+export type Failure = ErrorCode | 'offline' | 'sample_read_only';
+
+export function failureOf(error: unknown): Failure {
+  const known = error instanceof Refusal || error instanceof Unreachable || error instanceof SampleIsReadOnly;
+  return known ? error.code : 'internal';
+}

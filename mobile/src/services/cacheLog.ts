@@ -1,0 +1,78 @@
+import { type LogMonth, type Overview, overviewSchema } from '@mileage/core/schemas';
+import { z } from 'zod';
+import { decodeMonth, encodeMonth } from './cacheCodec';
+import { CACHE_PREFIX, type DeviceStorage, keysUnder, parseEntry, removeKeys } from './cacheKeys';
+
+/** Raise it when a stored shape changes. Entries of other versions are dropped and fetched again. */
+const VERSION = 1;
+const HEAD_KEY = `${CACHE_PREFIX}v${VERSION}/overview`;
+
+/** Android holds 6 MB in all and 2 MB an entry, and browsers 5 MB. The rest is kept for the queue. */
+export const CACHE_BYTES = 3_500_000;
+const ENTRY_BYTES = 1_500_000;
+
+/** An overview, and months at exactly the versions that it names. */
+export interface Snapshot {
+  overview: Overview;
+  months: LogMonth[];
+  syncedAt: number | null;
+}
+
+export interface LogCache {
+  read(): Promise<Snapshot | null>;
+  /** Keeps the newest months that fit. Writes nothing more once `isWanted` turns false. */
+  write(snapshot: Snapshot, isWanted: () => boolean): Promise<void>;
+}
+
+const headSchema = z.object({ overview: overviewSchema, syncedAt: z.number().nullable() });
+
+/** The version is in the key, so a month is never read beside an overview from another moment. */
+const keyOf = (accountId: string, { month, version }: Overview['months'][number]): string =>
+  `${CACHE_PREFIX}v${VERSION}/${accountId}/${month}/${version}`;
+
+const bytesOf = (text: string): number => new TextEncoder().encode(text).length;
+
+export function createLogCache(storage: DeviceStorage): LogCache {
+  const sizes = new WeakMap<LogMonth, number>();
+
+  function monthsThatFit(months: LogMonth[], room: number): LogMonth[] {
+    let left = room;
+    return [...months]
+      .sort((a, b) => b.month.localeCompare(a.month))
+      .filter((month) => {
+        const size = sizes.get(month) ?? bytesOf(encodeMonth(month));
+        sizes.set(month, size);
+        if (size > Math.min(left, ENTRY_BYTES)) return false;
+        left -= size;
+        return true;
+      });
+  }
+
+  return {
+    async read() {
+      const [entry] = await storage.multiGet([HEAD_KEY]);
+      const head = parseEntry(entry?.[1] ?? null, (json) => headSchema.parse(json));
+      if (!head) return null;
+      const keys = head.overview.months.map((month) => keyOf(head.overview.accountId, month));
+      const entries = keys.length > 0 ? await storage.multiGet(keys) : [];
+      return { ...head, months: entries.flatMap(([, text]) => parseEntry(text, decodeMonth) ?? []) };
+    },
+
+    async write({ overview, months, syncedAt }, isWanted) {
+      const head = JSON.stringify({ overview, syncedAt });
+      const fitting = monthsThatFit(months, CACHE_BYTES - bytesOf(head));
+      const kept = new Map(fitting.map((month) => [keyOf(overview.accountId, month), month]));
+      const stored = await keysUnder(storage, CACHE_PREFIX);
+      if (!isWanted()) return;
+      const stale = stored.filter((key) => key !== HEAD_KEY && !kept.has(key));
+      const fresh = [...kept].filter(([key]) => !stored.includes(key));
+      await Promise.all([
+        removeKeys(storage, stale),
+        storage.multiSet([
+          [HEAD_KEY, head],
+          ...fresh.map(([key, month]) => [key, encodeMonth(month)] as const),
+        ]),
+      ]);
+    },
+  };
+}

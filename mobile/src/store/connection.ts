@@ -1,0 +1,58 @@
+import type { CallApi } from '@mileage/core/api';
+import { createApiClient } from '../services/apiClient';
+import { CACHE_PREFIX, removeUnder } from '../services/cacheKeys';
+import { snapshotArrived } from './logSlice';
+import { changesQueued } from './queueSlice';
+import { sessionChanged } from './sessionSlice';
+import type { Connection, Thunk } from './store';
+
+export const connectionOf = (call: CallApi, token: string | null): Connection => ({
+  call,
+  token,
+  running: Promise.resolve(),
+  waiting: null,
+});
+
+/** Opens the session of the stored token, showing what the device holds. */
+export const connect =
+  (token: string): Thunk =>
+  async (dispatch, _getState, context) => {
+    const connection = connectionOf(createApiClient(context.api, token), token);
+    context.connection = connection;
+    // Unreadable storage must not keep the driver out: the server has the log, and sync reports it.
+    const snapshot = await context.cache.read().catch(() => null);
+    const changes = snapshot
+      ? await context.storedQueue.read(snapshot.overview.accountId).catch(() => [])
+      : [];
+    if (context.connection !== connection) return;
+    dispatch(sessionChanged({ status: 'signedIn', expired: false }));
+    dispatch(changesQueued(changes));
+    if (snapshot) dispatch(snapshotArrived({ ...snapshot, settledIds: [] }));
+  };
+
+export const disconnect =
+  ({ expired }: { expired: boolean }): Thunk<void> =>
+  (dispatch, _getState, context) => {
+    context.connection = null;
+    dispatch(sessionChanged({ status: 'signedOut', expired }));
+  };
+
+/** Follows a sign-in, renewal or sign-out made in another browser tab. */
+export const followStoredToken =
+  (connection: Connection): Thunk =>
+  async (dispatch, _getState, context) => {
+    const token = await context.tokens.read();
+    if (token === connection.token || context.connection !== connection) return;
+    if (token === null) dispatch(disconnect({ expired: false }));
+    else await dispatch(connect(token));
+  };
+
+/** After a 401 the records leave the device, and the queue waits for its account to sign in again. */
+export const expire =
+  (connection: Connection): Thunk =>
+  async (dispatch, _getState, context) => {
+    await dispatch(followStoredToken(connection));
+    if (context.connection !== connection) return;
+    dispatch(disconnect({ expired: true }));
+    await Promise.all([context.tokens.clear(), removeUnder(context.storage, CACHE_PREFIX)]);
+  };

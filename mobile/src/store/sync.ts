@@ -1,0 +1,117 @@
+import { type Failure, failureOf } from '../services/apiFailure';
+import type { Snapshot } from '../services/cacheLog';
+import { expire, followStoredToken } from './connection';
+import { fetchLog, recentMonths } from './fetchLog';
+import { cacheWritten, snapshotArrived, syncEnded, syncStarted } from './logSlice';
+import { changesAnswered, changesQueued, unsentOf } from './queueSlice';
+import { renewIfDue } from './renewal';
+import { sendChanges } from './sendChanges';
+import type { AppDispatch, AppState, Connection, StoreContext, Thunk } from './store';
+
+interface Run {
+  connection: Connection;
+  context: StoreContext;
+  getState(): AppState;
+  /** Throws once the session is over, so that a late reply writes nothing. */
+  apply(action: { type: string }): void;
+}
+
+async function pushQueue({ connection, context, getState, apply }: Run, accountId: string): Promise<void> {
+  // Storage also holds the edits of other tabs, and those from before a 401.
+  apply(changesQueued(await context.storedQueue.read(accountId)));
+  for await (const results of sendChanges(connection.call, unsentOf(getState().queue))) {
+    apply(changesAnswered(results));
+    const refusedIds = results.filter(({ refused }) => refused).map(({ id }) => id);
+    await context.storedQueue.remove(accountId, refusedIds);
+  }
+}
+
+async function keepOnDevice({ connection, context, apply }: Run, snapshot: Snapshot): Promise<void> {
+  const recent = recentMonths(snapshot.overview);
+  const months = snapshot.months.filter(({ month }) => recent.includes(month));
+  const failed = await context.cache
+    .write({ ...snapshot, months }, () => context.connection === connection)
+    .then(
+      () => false,
+      () => true,
+    );
+  apply(cacheWritten({ failed }));
+}
+
+async function pullLog(run: Run): Promise<Failure | null> {
+  const { connection, context, getState, apply } = run;
+  const { log, queue } = getState();
+  const watched = [...context.watched].flat();
+  const { failure, ...fetched } = await fetchLog(connection.call, Object.values(log.months), watched);
+  const snapshot = { ...fetched, syncedAt: failure ? log.syncedAt : context.now() };
+  apply(snapshotArrived({ ...snapshot, settledIds: queue.sentIds }));
+  if (connection.token === null) return failure;
+  await keepOnDevice(run, snapshot);
+  await context.storedQueue.remove(snapshot.overview.accountId, queue.sentIds);
+  return failure;
+}
+
+async function exchange(run: Run): Promise<Failure | null> {
+  const { connection, context, getState, apply } = run;
+  if (connection.token === null) return pullLog(run);
+
+  let { overview } = getState().log;
+  if (!overview) {
+    overview = await connection.call('getOverview');
+    apply(snapshotArrived({ overview, months: [], syncedAt: null, settledIds: [] }));
+  }
+  const pushFailure = await pushQueue(run, overview.accountId).then(() => null, failureOf);
+  if (context.connection !== connection) return null;
+  if (pushFailure === 'offline' || pushFailure === 'unauthorized') return pushFailure;
+  const pullFailure = await pullLog(run);
+  await renewIfDue(context, connection);
+  return pushFailure ?? pullFailure;
+}
+
+async function syncOnce(
+  dispatch: AppDispatch,
+  getState: () => AppState,
+  context: StoreContext,
+  connection: Connection,
+): Promise<void> {
+  const apply: Run['apply'] = (action) => {
+    if (context.connection !== connection) throw new Error('The session is over.');
+    dispatch(action);
+  };
+  const attempt = async (): Promise<Failure | null> => {
+    if (connection.token !== null) await dispatch(followStoredToken(connection));
+    apply(syncStarted());
+    const failure = await exchange({ connection, context, getState, apply }).catch(failureOf);
+    if (failure === 'unauthorized') await dispatch(expire(connection));
+    return failure;
+  };
+  const failure = await attempt().catch(failureOf);
+  if (context.connection === connection) dispatch(syncEnded(failure));
+}
+
+/**
+ * Sends the queue, then fetches what changed. It resolves after a run that began after the call, and
+ * never rejects: the outcome is in the state. Runs do not overlap, and waiting calls share one.
+ */
+export const sync = (): Thunk => (dispatch, getState, context) => {
+  const { connection } = context;
+  if (!connection) return Promise.resolve();
+  connection.waiting ??= connection.running.then(async () => {
+    connection.waiting = null;
+    connection.running = syncOnce(dispatch, getState, context, connection);
+    await connection.running;
+    if (context.connection !== connection) await dispatch(sync());
+  });
+  return connection.waiting;
+};
+
+/** Keeps these months loaded until the returned function is called. */
+export const watchMonths =
+  (months: string[]): Thunk<() => void> =>
+  (dispatch, getState, { watched }) => {
+    watched.add(months);
+    const { log } = getState();
+    const missing = log.overview?.months.some(({ month }) => months.includes(month) && !log.months[month]);
+    if (missing) void dispatch(sync());
+    return () => void watched.delete(months);
+  };

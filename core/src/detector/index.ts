@@ -1,2 +1,4 @@
+export { detect } from './detect';
 export type * from './observation';
 export type * from './records';
+export * from './state';

@@ -36,7 +36,10 @@ export interface KeptReading {
   odometerM: number;
 }
 
-/** The odometer above this value was a glitch: void the trips that end above it, and drop the readings above it. */
+/**
+ * The odometer above this value was a glitch: void the trips that end above it, and drop the readings above it.
+ * The value is where a trip began, or 0 if the first reading was wrong. Real metres come again in later records.
+ */
 export interface Retraction {
   kind: 'retraction';
   at: number;

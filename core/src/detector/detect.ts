@@ -1,0 +1,78 @@
+import { DEFAULT_POLL_SETTINGS, type PollSettings, outageMs } from '../schedule/settings';
+import { followCharge, passChargeTime } from './charges';
+import { followMileage } from './mileage';
+import type { Observation, Reading } from './observation';
+import { isRise } from './odometer';
+import { timeOfReading } from './readingTime';
+import type { DetectorRecord } from './records';
+import type { Sample } from './sample';
+import { type DetectorState, hasJustMoved, parkedPosition } from './state';
+import { forgetChecks, noteAnswer } from './stillness';
+import { type TripContext, passTime } from './trips';
+
+/**
+ * One step for one car. After every step its trips form one chain, in odometer and in time, and
+ * latest odometer = first reading + sum of trips + pending.
+ */
+export function detect(
+  previous: DetectorState,
+  observation: Observation,
+  settings: PollSettings = DEFAULT_POLL_SETTINGS,
+): { state: DetectorState; records: DetectorRecord[] } {
+  const records: DetectorRecord[] = [];
+  const outage = outageMs(settings);
+  const state = {
+    ...previous,
+    stillness: noteAnswer(previous.stillness, observation, outage),
+    charging: passChargeTime(previous.charging, observation, records),
+  };
+
+  const sample = observation.kind === 'reading' && sampleOf(observation, state);
+  if (sample) {
+    const context = { checks: state.stillness.checks, outageMs: outage, records };
+    return { state: followReading(state, observation, sample, context), records };
+  }
+  const mileage = state.mileage && {
+    ...state.mileage,
+    trips: passTime(state.mileage.trips, observation.at, records),
+  };
+  return { state: { ...state, mileage }, records };
+}
+
+/** Null for a reading that is no later than the last one. */
+function sampleOf(reading: Reading, { mileage, readingAt }: DetectorState): Sample | null {
+  const odometerM = reading.odometerM !== null && reading.odometerM > 0 ? reading.odometerM : null;
+  const rose = odometerM !== null && (mileage === null || isRise(mileage.odometer, odometerM));
+  const at = timeOfReading(reading, readingAt, rose);
+  if (at === null) return null;
+  const { gear, position } = reading;
+  const hasFix = position !== null && (position.lat !== 0 || position.lng !== 0);
+  return { at, odometerM, inGear: gear !== null && gear !== 'P', position: hasFix ? position : null };
+}
+
+function followReading(
+  previous: DetectorState,
+  reading: Reading,
+  sample: Sample,
+  context: TripContext,
+): DetectorState {
+  const stampedAt = reading.stampedAt === null ? null : Math.min(reading.stampedAt, reading.at);
+  const { mileage, trusted } = followMileage(previous.mileage, sample, stampedAt, context);
+  const measured = trusted.odometerM !== null;
+  const state = {
+    ...previous,
+    readingAt: sample.at,
+    stillness: measured ? forgetChecks(previous.stillness) : previous.stillness,
+    mileage,
+  };
+  const chargeSample = {
+    at: sample.at,
+    state: reading.chargingState,
+    counterWh: reading.energyAddedWh,
+    batteryPercent: reading.batteryPercent,
+    fastCharger: reading.fastCharger,
+    position: sample.position ?? (measured ? parkedPosition(state) : null),
+    drove: hasJustMoved(state),
+  };
+  return { ...state, charging: followCharge(previous.charging, chargeSample, context.records) };
+}

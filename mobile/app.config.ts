@@ -1,0 +1,59 @@
+import 'tsx/cjs';
+import { APP_SCHEME, languageSchema } from '@mileage/core/schemas';
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+import { darkPalette, lightPalette } from './src/theme/palettes';
+
+const {
+  APP_ID = 'app.teslamileagelog',
+  EXPO_PUBLIC_API_URL,
+  GOOGLE_MAPS_ANDROID_KEY,
+  GOOGLE_MAPS_IOS_KEY,
+} = process.env;
+
+const config: ExpoConfig = {
+  name: 'Tesla Mileage Log',
+  slug: 'tesla-mileage-log',
+  version,
+  scheme: APP_SCHEME,
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APP_ID,
+    // A backup would copy the cached trips to Google.
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: lightPalette.secondary },
+    blockedPermissions: [
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+    ].map((name) => `android.permission.${name}`),
+  },
+  extra: { apiUrl: EXPO_PUBLIC_API_URL },
+  web: { output: 'single', favicon: './assets/badge.png' },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    ['expo-localization', { supportedLocales: languageSchema.options }],
+    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
+    [
+      'react-native-maps',
+      { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/badge.png',
+        imageWidth: 112,
+        backgroundColor: lightPalette.background,
+        dark: { backgroundColor: darkPalette.background },
+      },
+    ],
+  ],
+  // tsconfig.json's one path leads to a declaration file, which is for the type check only.
+  experiments: { tsconfigPaths: false },
+};
+
+export default config;

@@ -1,0 +1,4 @@
+import { withPaywall } from '../../src/components/frame/withPaywall';
+import { ExportPage } from '../../src/pages/ExportPage';
+
+export default withPaywall(ExportPage);

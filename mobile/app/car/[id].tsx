@@ -1,0 +1,1 @@
+export { CarPage as default } from '../../src/pages/CarPage';

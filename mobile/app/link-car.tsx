@@ -1,0 +1,1 @@
+export { LinkCarPage as default } from '../src/pages/LinkCarPage';

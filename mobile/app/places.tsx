@@ -1,0 +1,1 @@
+export { PlacesPage as default } from '../src/pages/PlacesPage';

@@ -1,0 +1,1 @@
+export { PricesPage as default } from '../src/pages/PricesPage';

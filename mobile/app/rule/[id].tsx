@@ -1,0 +1,1 @@
+export { RulePage as default } from '../../src/pages/RulePage';

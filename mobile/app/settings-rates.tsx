@@ -1,0 +1,1 @@
+export { RatesPage as default } from '../src/pages/RatesPage';

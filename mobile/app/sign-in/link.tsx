@@ -1,0 +1,1 @@
+export { SignInLinkPage as default } from '../../src/pages/SignInLinkPage';

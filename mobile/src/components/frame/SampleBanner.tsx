@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSession, useSessionActions } from '../../hooks/data';
+import { centredColumn, space, useTone } from '../../theme';
+import { Button, Inline, Text } from '../ui';
+
+export function SampleBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const { fill } = useTone('accent');
+  const { signOut } = useSessionActions();
+  if (useSession().status !== 'sample') return null;
+  return (
+    <View role="complementary" style={{ backgroundColor: fill }}>
+      <Inline gap="xs" style={styles.banner}>
+        <Text variant="labelMedium" style={styles.text}>
+          {t('common.sample.banner')}
+        </Text>
+        <Button kind="quiet" label={t('common.sample.leave')} onPress={signOut} />
+      </Inline>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ banner: { ...centredColumn, paddingLeft: space.md }, text: { flex: 1 } });

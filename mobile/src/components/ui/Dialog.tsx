@@ -1,0 +1,105 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { errorText } from '../../i18n';
+import { space, useAppTheme } from '../../theme';
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { Card } from './Card';
+import { Inline } from './Layout';
+import { Text } from './Text';
+import { useAction } from './useAction';
+
+interface DialogProps {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  actions?: ReactNode;
+  children?: ReactNode;
+}
+
+/** A tap outside does not close it, since that would lose typed text. The system's back and Escape do. */
+export function Dialog({ visible, title, onClose, actions, children }: DialogProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  if (!visible) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
+      >
+        <SafeAreaView style={styles.stage}>
+          <Card style={styles.dialog}>
+            <Text role="heading" aria-level={2} variant="titleLarge">
+              {title}
+            </Text>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+            <Inline wrap style={styles.actions}>
+              {actions ?? <Button kind="secondary" label={t('common.close')} onPress={onClose} />}
+            </Inline>
+          </Card>
+        </SafeAreaView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+interface ConfirmDialogProps extends Omit<DialogProps, 'actions'> {
+  text: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  danger?: boolean;
+  disabled?: boolean;
+  /** The dialog closes when this succeeds, and shows the error when it fails. */
+  onConfirm: () => unknown;
+}
+
+export function ConfirmDialog(props: ConfirmDialogProps): ReactElement | null {
+  return props.visible ? <OpenConfirmDialog {...props} /> : null;
+}
+
+function OpenConfirmDialog(props: ConfirmDialogProps): ReactElement {
+  const { text, confirmLabel, cancelLabel, danger, disabled, onConfirm, children, ...dialog } = props;
+  const { t } = useTranslation();
+  const confirm = useAction(async () => {
+    await onConfirm();
+    dialog.onClose();
+  });
+  const actions = (
+    <>
+      <Button kind="secondary" label={cancelLabel ?? t('common.cancel')} onPress={dialog.onClose} />
+      <Button
+        kind={danger ? 'danger' : 'primary'}
+        label={confirmLabel}
+        busy={confirm.busy}
+        disabled={disabled}
+        onPress={confirm.run}
+      />
+    </>
+  );
+  return (
+    <Dialog {...dialog} actions={actions}>
+      <Text tone="muted">{text}</Text>
+      {children}
+      {!!confirm.error && <Banner tone="error" text={errorText(confirm.error)} />}
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1 },
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.md },
+  dialog: { width: '100%', maxWidth: 440, flexShrink: 1 },
+  content: { gap: space.md },
+  actions: { justifyContent: 'flex-end' },
+});

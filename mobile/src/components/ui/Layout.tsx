@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { type Space, space } from '../../theme';
+
+interface ColumnProps extends ViewProps {
+  gap?: Space;
+  /** Takes the room that its siblings leave. */
+  grow?: boolean;
+}
+
+export function Column({ gap = 'md', grow, style, ...rest }: ColumnProps): ReactElement {
+  return <View style={[{ gap: space[gap] }, grow && styles.grow, style]} {...rest} />;
+}
+
+interface InlineProps extends ColumnProps {
+  wrap?: boolean;
+  spread?: boolean;
+}
+
+export function Inline({ gap = 'sm', wrap, spread, style, ...rest }: InlineProps): ReactElement {
+  return (
+    <Column
+      gap={gap}
+      style={[styles.inline, wrap && styles.wrap, spread && styles.spread, style]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+});

@@ -1,0 +1,105 @@
+import { type Href, useIsFocused } from 'expo-router';
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { type ReactElement, type ReactNode, use } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { centredColumn, space, useAppTheme } from '../../theme';
+import { IconButton } from './Button';
+import { Text } from './Text';
+import { useGoBack } from './useGoBack';
+
+interface PageProps {
+  title: string;
+  /** Shows a back button, which leads here if no page is behind this one. */
+  back?: Href;
+  leading?: ReactNode;
+  actions?: ReactNode;
+  /** Stays in view, above the keyboard. */
+  footer?: ReactNode;
+  /** False for a list that scrolls and pads itself. */
+  scroll?: boolean;
+  children: ReactNode;
+}
+
+export function Page({
+  title,
+  back,
+  leading,
+  actions,
+  footer,
+  scroll = true,
+  children,
+}: PageProps): ReactElement {
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const bottomInset = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
+  // A browser would let the keyboard and screen readers reach a tab that lies behind this one.
+  const hidden = !useIsFocused() && Platform.OS === 'web';
+  const bar = { backgroundColor: colors.surfaceBar, borderColor: colors.outlineVariant };
+  return (
+    <View style={[styles.fill, { backgroundColor: colors.background }, hidden && styles.hidden]}>
+      <View role="banner" style={[styles.headerBar, bar]}>
+        <View style={styles.header}>
+          {back && <BackButton fallback={back} />}
+          {leading}
+          <Text
+            role="heading"
+            variant="titleLarge"
+            numberOfLines={2}
+            style={[styles.fill, !back && styles.indented]}
+          >
+            {title}
+          </Text>
+          {actions}
+        </View>
+      </View>
+      <View role="main" style={styles.fill}>
+        {scroll ? (
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.stretch}>
+            <View style={[styles.content, { paddingBottom: space.lg + (footer ? 0 : bottomInset) }]}>
+              {children}
+            </View>
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, centredColumn, { paddingBottom: footer ? 0 : bottomInset }]}>
+            {children}
+          </View>
+        )}
+        {!!footer && (
+          <View style={[styles.footerBar, bar, { paddingBottom: bottomInset }]}>
+            <View style={styles.footer}>{footer}</View>
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+function BackButton({ fallback }: { fallback: Href }): ReactElement {
+  const { t } = useTranslation();
+  return <IconButton icon="chevron-back" label={t('common.back')} onPress={useGoBack(fallback)} />;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  stretch: { flexGrow: 1 },
+  hidden: { display: 'none' },
+  headerBar: { borderBottomWidth: 1 },
+  header: {
+    ...centredColumn,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 52,
+    paddingHorizontal: space.xs,
+  },
+  indented: { marginLeft: space.md - space.xs },
+  content: { ...centredColumn, flexGrow: 1, gap: space.md, padding: space.md },
+  footerBar: { borderTopWidth: 1 },
+  footer: {
+    ...centredColumn,
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm + space.xs,
+  },
+});

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { TOUCH_TARGET } from '../../theme';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Large enough for a thumb, and shows that it was pressed. */
+export function Touchable({ style, role = 'button', ...rest }: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role={role}
+      style={({ pressed }) => [styles.target, style, (pressed || rest.disabled) && styles.dimmed]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  dimmed: { opacity: 0.55 },
+});

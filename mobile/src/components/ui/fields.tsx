@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { type Control, type FieldPath, type FieldValues, useController, useFormState } from 'react-hook-form';
+import { faultText } from '../../i18n';
+import { Banner } from './Banner';
+import { Choices, MultiChoices, type Option, Toggle } from './Choices';
+import { Input, type InputProps } from './Input';
+import type { LabelProps } from './Labelled';
+
+export interface FieldProps<Values extends FieldValues, Parsed> extends Omit<LabelProps, 'error'> {
+  control: Control<Values, unknown, Parsed>;
+  name: FieldPath<Values>;
+}
+
+type ChoiceFieldProps<Values extends FieldValues, Parsed> = FieldProps<Values, Parsed> & {
+  options: readonly Option<unknown>[];
+};
+
+export function TextField<Values extends FieldValues, Parsed>({
+  control,
+  name,
+  ...input
+}: FieldProps<Values, Parsed> & InputProps): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <Input
+      ref={field.ref}
+      value={field.value ?? ''}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      error={faultText(fieldState.error?.message)}
+      {...input}
+    />
+  );
+}
+
+export function ChoiceField<Values extends FieldValues, Parsed>({
+  control,
+  name,
+  onChange,
+  ...rest
+}: ChoiceFieldProps<Values, Parsed> & { onChange?: () => void }): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  const choose = (chosen: unknown): void => {
+    field.onChange(chosen);
+    onChange?.();
+  };
+  return (
+    <Choices value={field.value} onChange={choose} error={faultText(fieldState.error?.message)} {...rest} />
+  );
+}
+
+export function MultiChoiceField<Values extends FieldValues, Parsed>({
+  control,
+  name,
+  ...rest
+}: ChoiceFieldProps<Values, Parsed>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <MultiChoices
+      value={field.value}
+      onChange={field.onChange}
+      error={faultText(fieldState.error?.message)}
+      {...rest}
+    />
+  );
+}
+
+export function ToggleField<Values extends FieldValues, Parsed>({
+  control,
+  name,
+  ...labels
+}: FieldProps<Values, Parsed>): ReactElement {
+  const { field } = useController({ control, name });
+  return <Toggle value={field.value} onChange={field.onChange} {...labels} />;
+}
+
+/** Why the last save failed, where no field is to blame. */
+export function FormError<Values extends FieldValues, Parsed>({
+  control,
+}: Pick<FieldProps<Values, Parsed>, 'control'>): ReactElement | null {
+  const message = useFormState({ control }).errors.root?.message;
+  return message ? <Banner tone="error" text={message} /> : null;
+}

@@ -1,0 +1,3 @@
+export * from './errorText';
+export { i18n } from './i18n';
+export * from './useFormat';

@@ -1,0 +1,67 @@
+export const cars = {
+  unnamed: 'Tesla {{vinEnd}}',
+  simulated: 'Simulated car',
+  reconnect: {
+    title: 'Reconnect your car',
+    text: 'We can no longer read {{cars}}. Your trips are kept, and the distance driven meanwhile is added once you reconnect.',
+    action: 'Reconnect',
+  },
+  location: {
+    title: 'Allow location',
+    text: 'Distance is still logged for {{cars}}, but without addresses.',
+    action: 'Review access',
+  },
+  status: {
+    driving: { label: 'Driving', text: 'The trip appears a few minutes after you park.' },
+    charging: { label: 'Charging', text: 'The session appears when charging stops.' },
+    parked: { label: 'Parked', text: 'Your next trip will be logged.' },
+    asleep: { label: 'Asleep', text: 'We let the car sleep. Your next trip will be logged.' },
+    error: { label: 'Cannot be reached', text: 'We keep trying, and no distance is lost.' },
+    token_expired: { label: 'Access has expired', text: 'Reconnect to go on logging.' },
+    revoked: { label: 'Access was revoked', text: 'Reconnect to go on logging.' },
+    unlinked: { label: 'Unlinked', text: 'Its records are kept. Link it again to continue the same log.' },
+    waiting_for_wake: {
+      label: 'Waiting for the car to wake',
+      text: 'We never wake it. Logging starts when you next use it.',
+    },
+    location_missing: { label: 'Location is not shared', text: 'Distance is logged, but without addresses.' },
+    in_service: { label: 'In service', text: 'Tesla shares nothing until the service visit ends.' },
+    remote_access_off: {
+      label: 'Remote access is off',
+      text: "Switch on mobile access in the car's safety settings.",
+    },
+    not_on_account: {
+      label: 'No longer on your Tesla account',
+      text: 'If you have sold the car, unlink it. Its records are kept.',
+    },
+    tesla_app_sign_in_needed: {
+      label: 'Tesla needs you to sign in',
+      text: "Sign in to Tesla's own phone app once, and logging resumes.",
+    },
+    tesla_account_blocked: {
+      label: 'Tesla has blocked the account',
+      text: 'Check your Tesla account. It may need a new password.',
+    },
+    rate_limited: { label: 'Waiting for Tesla', text: 'Tesla asked us to slow down. No distance is lost.' },
+    service_paused: {
+      label: 'Paused on our side',
+      text: 'There is nothing for you to do. The distance is added when logging resumes.',
+    },
+    subscription_lapsed: { label: 'Logging has stopped', text: 'Subscribe to start it again.' },
+  },
+  lastReading: 'Last reading',
+  lastReadingAt: 'Last reading {{time}}',
+  noReading: 'None yet',
+  odometer: 'Odometer',
+  vin: 'VIN',
+  name: 'Car name',
+  plate: 'Number plate',
+  plateHint: 'Printed on your PDF reports.',
+  linkAgain: 'Link again',
+  unlink: {
+    label: 'Unlink this car',
+    title: 'Unlink {{car}}?',
+    text: 'Logging stops at once. Its trips and charging sessions are kept.',
+    confirm: 'Unlink',
+  },
+} as const;

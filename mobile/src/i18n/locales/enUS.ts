@@ -1,0 +1,5 @@
+import type { Overrides } from '../dictionary';
+
+export const enUS: Overrides = {
+  common: { units: { km: 'Kilometers (km)' } },
+};

@@ -1,0 +1,20 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Logo } from '../components/frame/Logo';
+import { EmptyState, Page } from '../components/ui';
+
+export function NotFoundPage(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  return (
+    <Page title={t('common.appName')} leading={<Logo />}>
+      <EmptyState
+        icon="compass-outline"
+        title={t('errors.notFound.title')}
+        text={t('errors.notFound.text')}
+        action={{ label: t('errors.notFound.home'), onPress: () => router.dismissTo('/') }}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,33 @@
+import { Redirect } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Logo } from '../components/frame/Logo';
+import { SignOutButton } from '../components/settings/SignOutButton';
+import { EmptyState, Loading, Page } from '../components/ui';
+import { useSync } from '../hooks/data';
+import { useStage } from '../hooks/useStage';
+
+const FIRST_PAGES = { visitor: '/welcome', expired: '/sign-in', setup: '/setup', ready: '/trips' } as const;
+
+/** Waits for the account, then leads to the page where the user belongs. */
+export function StartPage(): ReactElement {
+  const { t } = useTranslation();
+  const stage = useStage();
+  const { failure, refresh } = useSync();
+  if (stage !== 'loading') return <Redirect href={FIRST_PAGES[stage]} />;
+  return (
+    <Page title={t('common.appName')} leading={<Logo />} footer={failure && <SignOutButton />}>
+      {failure ? (
+        <EmptyState
+          icon="cloud-offline-outline"
+          tone="error"
+          title={t('common.loadFailed')}
+          text={t(`errors.failures.${failure}`)}
+          action={{ label: t('common.retry'), onPress: refresh }}
+        />
+      ) : (
+        <Loading />
+      )}
+    </Page>
+  );
+}

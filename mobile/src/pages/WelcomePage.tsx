@@ -1,0 +1,73 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Trans, useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Logo } from '../components/frame/Logo';
+import { Button, Column, IconButton, Inline, Page, Pill, Text, useAction } from '../components/ui';
+import { RouteDrawing } from '../components/welcome/RouteDrawing';
+import { useSessionActions } from '../hooks/data';
+
+export function WelcomePage(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const sample = useAction(useSessionActions().enterSample);
+  return (
+    <Page
+      title={t('common.appName')}
+      leading={<Logo />}
+      actions={
+        <IconButton
+          icon="shield-checkmark-outline"
+          tone="muted"
+          label={t('privacy.title')}
+          onPress={() => router.push('/privacy')}
+        />
+      }
+    >
+      <Column gap="lg" style={styles.pitch}>
+        <RouteDrawing />
+        <Column>
+          <Text role="heading" aria-level={2} variant="displaySmall">
+            <Trans
+              t={t}
+              i18nKey="welcome.headline"
+              components={{
+                accent: (
+                  <Text variant="displaySmall" tone="accent">
+                    {null}
+                  </Text>
+                ),
+              }}
+            />
+          </Text>
+          <Text variant="bodyLarge" tone="muted">
+            {t('welcome.promise')}
+          </Text>
+          <Inline wrap>
+            <Pill icon="hardware-chip-outline" label={t('welcome.noHardware')} />
+            <Pill icon="eye-outline" label={t('welcome.readOnly')} />
+            <Pill icon="lock-closed-outline" label={t('welcome.encrypted')} />
+          </Inline>
+        </Column>
+        <Column gap="sm">
+          <Button label={t('welcome.signIn')} onPress={() => router.push('/sign-in')} />
+          <Button
+            kind="quiet"
+            icon="play-outline"
+            label={t('welcome.sample')}
+            busy={sample.busy}
+            onPress={sample.run}
+          />
+        </Column>
+      </Column>
+      <Text variant="bodySmall" tone="muted" style={styles.notice}>
+        {t('common.notTaxAdvice')}
+      </Text>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  pitch: { flexGrow: 1, justifyContent: 'center' },
+  notice: { textAlign: 'center' },
+});

@@ -1,0 +1,23 @@
+import { Toast } from 'toastify-react-native';
+import { errorText } from '../i18n/errorText';
+
+export interface Notice {
+  text: string;
+  failed?: boolean;
+  action?: { label: string; onPress: () => unknown };
+}
+
+const GLANCE_MS = 3500;
+const READ_AND_ACT_MS = 7000;
+
+function show(notice: Notice): void {
+  Toast.show({ props: notice, visibilityTime: notice.failed || notice.action ? READ_AND_ACT_MS : GLANCE_MS });
+}
+
+export function showNotice(text: string, action?: Notice['action']): void {
+  show({ text, action });
+}
+
+export function showError(error: unknown): void {
+  show({ text: errorText(error), failed: true });
+}

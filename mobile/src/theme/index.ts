@@ -1,0 +1,5 @@
+export { FONT_ASSETS } from './fonts';
+export * from './icons';
+export * from './measures';
+export type { Tone } from './palettes';
+export * from './themes';

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { toInstant } from '../calendar';
 import { type Entitlement, planSchema } from '../schemas';
 
 const unixMsSchema = z.int().min(Date.UTC(2000, 0)).max(Date.UTC(2200, 0));
@@ -32,5 +33,5 @@ export function standingAt(subscription: Subscription | null, now: number): Stan
     ['grace', lastsUntil],
   ] as const;
   const [state, endsAt] = stages.find(([, end]) => now < end) ?? ['expired', lastsUntil];
-  return { state, plan, expiresAt: new Date(endsAt).toISOString() };
+  return { state, plan, expiresAt: toInstant(endsAt) };
 }

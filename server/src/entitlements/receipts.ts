@@ -5,6 +5,7 @@ import { and, eq, gt, lt, lte, or } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Services } from '../services';
 import { type Scope, scopeOf, userKeyColumns, writing } from '../storage/scope';
+import { resumeLapsedCars } from '../vehicles/store';
 import { loadVerifier } from './billing';
 import { readHolding, saveSubscription } from './store';
 import { entitlements } from './tables';
@@ -21,7 +22,9 @@ export async function redeemReceipt(scope: Scope, receipt: string): Promise<void
     const { subscription: held } = await readHolding(locked);
     // A store restores old purchases too, and they must not end a newer one.
     const isOutdated = held && accessEndsAt(confirmed) < Math.min(scope.now, accessEndsAt(held));
-    if (!isOutdated) await saveSubscription(locked, verifier.kind, receipt, confirmed);
+    if (isOutdated) return;
+    await saveSubscription(locked, verifier.kind, receipt, confirmed);
+    if (accessEndsAt(confirmed) > scope.now) await resumeLapsedCars(locked);
   });
 }
 

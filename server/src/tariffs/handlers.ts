@@ -1,3 +1,37 @@
+import { Refusal } from '@mileage/core/schemas';
+import { parseTariffCode } from '@mileage/core/tariffs';
+import { millisecondsInHour } from 'date-fns/constants';
+import { listPricePeriods } from '../charging/pricePeriods';
 import type { Handlers } from '../http/handler';
+import { spend } from '../http/rateLimit';
+import { readProfile } from '../profiles/store';
+import { writing } from '../storage/scope';
+import { fetchUnitRates, periodsSince } from './octopus';
+import { removeTariff, saveTariff } from './store';
 
-export const tariffHandlers = {} satisfies Handlers;
+const IMPORT_LIMIT = { name: 'tariff imports', max: 30, windowMs: millisecondsInHour };
+
+export const tariffHandlers = {
+  async followTariff({ scope, body: { code, since } }) {
+    const tariff = parseTariffCode(code);
+    const profile = await readProfile(scope);
+    if (!profile) throw new Refusal('profile_required');
+    if (profile.country !== 'GB') throw new Refusal('invalid_input', [{ field: 'code', fault: 'invalid' }]);
+
+    await spend(scope.services, IMPORT_LIMIT, scope.userId);
+    const periods = periodsSince(
+      await fetchUnitRates(scope.services.config, tariff, since),
+      since,
+      scope.now,
+    );
+    return writing(scope, async (locked) => {
+      await saveTariff(locked, { code: tariff.code, since }, periods);
+      return listPricePeriods(locked);
+    });
+  },
+
+  async unfollowTariff({ scope }) {
+    await writing(scope, removeTariff);
+    return {};
+  },
+} satisfies Handlers;

@@ -1,10 +1,30 @@
-import type { Tariff } from '@mileage/core/schemas';
+import { randomUUID } from 'node:crypto';
+import { toInstant } from '@mileage/core/calendar';
+import type { PricePeriodInput, Tariff, TariffInput } from '@mileage/core/schemas';
+import { replaceSupplierPeriods } from '../charging/pricePeriods';
 import { type Scope, ownedBy } from '../storage/scope';
 import { tariffs } from './tables';
 
 export async function readTariff(scope: Scope): Promise<Tariff | null> {
   const [row] = await scope.db.select().from(tariffs).where(ownedBy(scope, tariffs));
   if (!row) return null;
-  const { code } = scope.vault.open(tariffs, row);
-  return { code, since: row.since, refreshedAt: new Date(row.refreshedAt).toISOString() };
+  return { ...scope.vault.open(tariffs, row), since: row.since, refreshedAt: toInstant(row.refreshedAt) };
+}
+
+/** Its price periods stay. */
+export async function removeTariff(scope: Scope): Promise<void> {
+  await scope.db.delete(tariffs).where(ownedBy(scope, tariffs));
+}
+
+/** Call it inside `writing`. */
+export async function saveTariff(
+  scope: Scope,
+  { code, since }: TariffInput,
+  periods: PricePeriodInput[],
+): Promise<void> {
+  const id = randomUUID();
+  const sealed = scope.vault.seal(tariffs, id, { code });
+  await removeTariff(scope);
+  await scope.db.insert(tariffs).values({ id, userId: scope.userId, since, refreshedAt: scope.now, sealed });
+  await replaceSupplierPeriods(scope, periods);
 }

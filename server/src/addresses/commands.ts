@@ -1,5 +1,15 @@
 import type { Command } from 'commander';
 
 export function addAddressCommands(program: Command): void {
-  void program;
+  program
+    .command('addresses')
+    .description('manage the street addresses that name trips and places')
+    .command('import')
+    .description('import OpenStreetMap extracts, then improve trips that only have a town; safe to repeat')
+    .argument('<file...>', 'extracts in the .osm.pbf format')
+    .action(async (files: string[]) => {
+      const { withServices } = await import('../cli/withServices');
+      const { importAddresses } = await import('./importCommand');
+      await withServices((services) => importAddresses(services, files, console.log));
+    });
 }

@@ -22,6 +22,11 @@ export function wordingsOf(name: string): string[][] {
   return [...new Set([lower, spelledOut])].map(wordsOf);
 }
 
+/** Its wordings without spaces. */
+export function keysOf(name: string): string[] {
+  return wordingsOf(name).map((words) => words.join(''));
+}
+
 const SHORTEST_WITH_TYPO = 5;
 
 /**

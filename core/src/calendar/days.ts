@@ -36,3 +36,15 @@ export function monthsIn({ from, to }: DateRange): string[] {
   const first = monthNumber(from);
   return Array.from({ length: monthNumber(to) - first + 1 }, (_, index) => monthNamed(first + index));
 }
+
+/** The row in force on a day, in any order. Of two that start together, the later in the list. */
+export function latestStarted<T extends { validFrom: string }>(
+  rows: readonly T[],
+  date: string,
+): T | undefined {
+  let latest: T | undefined;
+  for (const row of rows) {
+    if (row.validFrom <= date && (!latest || row.validFrom >= latest.validFrom)) latest = row;
+  }
+  return latest;
+}

@@ -1,4 +1,4 @@
-import { isInRange, taxYearOf, taxYearStart } from '../calendar';
+import { isInRange, latestStarted, taxYearOf, taxYearStart } from '../calendar';
 import { COUNTRIES, type ClaimBand, type Country, type OfficialRate, type Profile } from '../schemas';
 
 export type RateProfile = Pick<Profile, 'country' | 'formerCountries' | 'typedRates' | 'priorBusiness'>;
@@ -21,14 +21,6 @@ export const countryOn = (date: string, profile: Pick<Profile, 'country' | 'form
 export function tierStartOf(date: string, profile: Pick<Profile, 'country' | 'formerCountries'>): string {
   const country = countryOn(date, profile);
   return taxYearStart(taxYearOf(date, country), country);
-}
-
-function latestStarted<T extends { validFrom: string }>(rows: readonly T[], date: string): T | undefined {
-  let latest: T | undefined;
-  for (const row of rows) {
-    if (row.validFrom <= date && (!latest || row.validFrom >= latest.validFrom)) latest = row;
-  }
-  return latest;
 }
 
 /** Outside the table's days the nearest known rate is carried, as provisional. */

@@ -1,0 +1,79 @@
+import { applyChargeChange } from '@mileage/core/charging';
+import { type ChangeResult, type ErrorCode, LIMITS, type PendingChange } from '@mileage/core/schemas';
+import { applyTripChange } from '@mileage/core/trips';
+import { inArray } from 'drizzle-orm';
+import { readCharges, saveChargeEdits } from '../charging/sessions';
+import { type Scope, ownedBy } from '../storage/scope';
+import type { Opened } from './openRows';
+import { appliedChanges } from './tables';
+import { readTrips } from './tripQueries';
+import { saveTripEdits } from './tripWrites';
+
+/** The records that a batch names, edited in memory so that each is read and written once. */
+class Drafts<T extends { id: string }> {
+  readonly #stored: Map<string, T>;
+  readonly #edited = new Map<string, T>();
+  readonly #damagedIds: string[];
+
+  constructor({ records, damagedIds }: Opened<T>) {
+    this.#stored = new Map(records.map((record) => [record.id, record]));
+    this.#damagedIds = damagedIds;
+  }
+
+  /** Returns why the edit was refused, if it was. */
+  edit(id: string, change: (record: T) => T | ErrorCode): ErrorCode | null {
+    const record = this.#edited.get(id) ?? this.#stored.get(id);
+    if (!record) return this.#damagedIds.includes(id) ? 'record_damaged' : 'not_found';
+    const result = change(record);
+    if (typeof result === 'string') return result;
+    if (result !== record) this.#edited.set(id, result);
+    return null;
+  }
+
+  get edited(): T[] {
+    return [...this.#edited.values()];
+  }
+}
+
+async function readAppliedIds(scope: Scope, changes: PendingChange[]): Promise<Set<string>> {
+  const isSent = inArray(
+    appliedChanges.id,
+    changes.map(({ id }) => id),
+  );
+  const rows = await scope.db
+    .select()
+    .from(appliedChanges)
+    .where(ownedBy(scope, appliedChanges, isSent));
+  return new Set(rows.map(({ id }) => id));
+}
+
+/** Applies each edit at most once, in order. A refused one does not stop the rest. */
+export async function applyChanges(scope: Scope, changes: PendingChange[]): Promise<ChangeResult[]> {
+  const idsOf = (entity: PendingChange['entity']): string[] =>
+    changes.filter((change) => change.entity === entity).map(({ entityId }) => entityId);
+  const applied = await readAppliedIds(scope, changes);
+  const trips = new Drafts(await readTrips(scope, idsOf('trip')));
+  const charges = new Drafts(await readCharges(scope, idsOf('charge')));
+
+  const apply = (change: PendingChange): ErrorCode | null =>
+    change.entity === 'charge'
+      ? charges.edit(change.entityId, (session) => applyChargeChange(session, change, scope.now))
+      : trips.edit(change.entityId, (trip) =>
+          trip.history.length < LIMITS.historyPerTrip
+            ? applyTripChange(trip, change, scope.now)
+            : 'limit_reached',
+        );
+  const results = changes.map((change) => {
+    const refused = applied.has(change.id) ? null : apply(change);
+    if (refused === null) applied.add(change.id);
+    return { id: change.id, refused };
+  });
+
+  await saveTripEdits(scope, trips.edited);
+  await saveChargeEdits(scope, charges.edited);
+  if (applied.size > 0) {
+    const rows = [...applied].map((id) => ({ userId: scope.userId, id }));
+    await scope.db.insert(appliedChanges).values(rows).onConflictDoNothing();
+  }
+  return results;
+}

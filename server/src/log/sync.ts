@@ -1,0 +1,58 @@
+import { monthRange } from '@mileage/core/calendar';
+import type { LogMonth, Overview } from '@mileage/core/schemas';
+import { readAccount } from '../accounts/store';
+import { listPricePeriods } from '../charging/pricePeriods';
+import { listCharges } from '../charging/sessions';
+import { readEntitlement } from '../entitlements/store';
+import { listPlaces } from '../places/store';
+import { todayFor } from '../profiles/localTime';
+import { readProfile } from '../profiles/store';
+import { listRules } from '../rules/store';
+import type { Scope } from '../storage/scope';
+import { readTariff } from '../tariffs/store';
+import { listVehicles } from '../vehicles/store';
+import { listMonthVersions, readMonthVersion } from './monthVersions';
+import { listReadings } from './readings';
+import { selectTripRows } from './tripQueries';
+import { openTrips } from './tripRows';
+
+export async function readOverview(scope: Scope): Promise<Overview> {
+  const profile = await readProfile(scope);
+  return {
+    accountId: scope.userId,
+    email: profile?.email ?? (await readAccount(scope)).email,
+    today: todayFor(scope, profile),
+    profile,
+    entitlement: await readEntitlement(scope),
+    vehicles: await listVehicles(scope),
+    places: await listPlaces(scope),
+    rules: await listRules(scope),
+    pricePeriods: await listPricePeriods(scope),
+    tariff: await readTariff(scope),
+    officialRates: scope.services.officialRates,
+    months: await listMonthVersions(scope),
+  };
+}
+
+export async function readMonth(scope: Scope, month: string): Promise<LogMonth> {
+  const range = monthRange(month);
+  const rows = await selectTripRows(scope, range);
+  const live = openTrips(
+    scope,
+    rows.filter((row) => !row.voided),
+  );
+  const voided = openTrips(
+    scope,
+    rows.filter((row) => row.voided),
+  );
+  const charges = await listCharges(scope, range);
+  return {
+    month,
+    version: await readMonthVersion(scope, month),
+    trips: live.records,
+    voidedTrips: voided.records,
+    charges: charges.records,
+    readings: await listReadings(scope, range),
+    damagedIds: [live, voided, charges].flatMap(({ damagedIds }) => damagedIds),
+  };
+}

@@ -1,0 +1,112 @@
+import { toInstant } from '@mileage/core/calendar';
+import type { DateRange, Trip, TripFilter } from '@mileage/core/schemas';
+import type { CountedTrip } from '@mileage/core/totals';
+import { toKm } from '@mileage/core/units';
+import { type SQL, desc, eq, inArray, not, sql } from 'drizzle-orm';
+import { type Scope, found, ownedBy } from '../storage/scope';
+import { eqIfGiven, loggedIn } from './conditions';
+import type { Opened } from './openRows';
+import { trips } from './tables';
+import { type TripRow, openTrips, toTrip } from './tripRows';
+
+const BATCH_SIZE = 2000;
+
+// The odometer orders the parts of a split that share a start time.
+const LOG_ORDER = [trips.logDate, trips.startAt, trips.startOdoM, trips.id];
+
+const liveTrips = (scope: Scope, ...more: (SQL | undefined)[]): SQL =>
+  ownedBy(scope, trips, not(trips.voided), ...more);
+
+const comparedTo = (operator: '<' | '>', row: TripRow): SQL =>
+  sql`${LOG_ORDER} ${sql.raw(operator)} ${[row.logDate, row.startAt, row.startOdoM, row.id]}`;
+
+export async function readTrip(scope: Scope, id: string): Promise<Trip> {
+  const row = found(
+    await scope.db
+      .select()
+      .from(trips)
+      .where(liveTrips(scope, eq(trips.id, id))),
+  );
+  return toTrip(row, scope.vault.open(trips, row));
+}
+
+export async function readTrips(scope: Scope, ids: string[]): Promise<Opened<Trip>> {
+  return openTrips(
+    scope,
+    await scope.db
+      .select()
+      .from(trips)
+      .where(liveTrips(scope, inArray(trips.id, ids))),
+  );
+}
+
+/** Oldest first, voided ones too. */
+export function selectTripRows(scope: Scope, range: DateRange): Promise<TripRow[]> {
+  return scope.db
+    .select()
+    .from(trips)
+    .where(ownedBy(scope, trips, loggedIn(trips, range)))
+    .orderBy(...LOG_ORDER);
+}
+
+export async function readTripPage(
+  scope: Scope,
+  { after, limit, ...filter }: TripFilter & { after?: string; limit: number },
+): Promise<Opened<Trip> & { next: string | null }> {
+  const cursor =
+    after &&
+    found(
+      await scope.db
+        .select()
+        .from(trips)
+        .where(ownedBy(scope, trips, eq(trips.id, after))),
+    );
+  const rows = await scope.db
+    .select()
+    .from(trips)
+    .where(
+      liveTrips(
+        scope,
+        loggedIn(trips, filter),
+        eqIfGiven(trips.vehicleId, filter.vehicleId),
+        eqIfGiven(trips.purpose, filter.purpose),
+        cursor ? comparedTo('<', cursor) : undefined,
+      ),
+    )
+    .orderBy(...LOG_ORDER.map((column) => desc(column)))
+    .limit(limit + 1);
+  const page = rows.slice(0, limit);
+  return { ...openTrips(scope, page), next: rows.length > limit ? found(page.slice(-1)).id : null };
+}
+
+/** A whole log in bounded memory, oldest first. Damaged trips are left out. */
+export async function* tripBatches(scope: Scope, condition?: SQL): AsyncGenerator<Trip[]> {
+  let cursor: TripRow | undefined;
+  do {
+    const rows: TripRow[] = await scope.db
+      .select()
+      .from(trips)
+      .where(liveTrips(scope, condition, cursor && comparedTo('>', cursor)))
+      .orderBy(...LOG_ORDER)
+      .limit(BATCH_SIZE);
+    yield openTrips(scope, rows).records;
+    cursor = rows[BATCH_SIZE - 1];
+  } while (cursor);
+}
+
+/** Needs no decryption, so it is quick, and a trip with a damaged address still counts. */
+export async function listCountedTrips(scope: Scope, range: DateRange): Promise<CountedTrip[]> {
+  const { vehicleId, logDate, startAt, purpose } = trips;
+  const distanceM = sql`${trips.endOdoM} - ${trips.startOdoM}`.mapWith(Number);
+  const rows = await scope.db
+    .select({ vehicleId, logDate, startAt, purpose, distanceM })
+    .from(trips)
+    .where(liveTrips(scope, loggedIn(trips, range)));
+  return rows.map((row) => ({
+    vehicleId: row.vehicleId,
+    logDate: row.logDate,
+    startAt: toInstant(row.startAt),
+    purpose: row.purpose,
+    distanceKm: toKm(row.distanceM),
+  }));
+}

@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+import { LIMITS, type Place, type PlaceInput, Refusal } from '@mileage/core/schemas';
+import { type SQL, eq } from 'drizzle-orm';
+import { openRows } from '../log/openRows';
+import { type Scope, found, ownedBy } from '../storage/scope';
+import { places } from './tables';
+
+const withId = (scope: Scope, id: string): SQL => ownedBy(scope, places, eq(places.id, id));
+
+/** By label. */
+export async function listPlaces(scope: Scope): Promise<Place[]> {
+  const rows = await scope.db.select().from(places).where(ownedBy(scope, places)).orderBy(places.id);
+  const { records } = openRows(scope, places, rows, ({ id }, place) => ({ id, ...place }));
+  return records.sort((a, b) => a.label.localeCompare(b.label));
+}
+
+export async function readPlace(scope: Scope, id: string): Promise<Place> {
+  return {
+    id,
+    ...scope.vault.open(places, found(await scope.db.select().from(places).where(withId(scope, id)))),
+  };
+}
+
+export async function createPlace(scope: Scope, place: PlaceInput): Promise<Place> {
+  if ((await scope.db.$count(places, ownedBy(scope, places))) >= LIMITS.placesPerUser)
+    throw new Refusal('limit_reached');
+  const id = randomUUID();
+  await scope.db
+    .insert(places)
+    .values({ id, userId: scope.userId, sealed: scope.vault.seal(places, id, place) });
+  return { id, ...place };
+}
+
+export async function updatePlace(scope: Scope, id: string, place: PlaceInput): Promise<Place> {
+  const sealed = scope.vault.seal(places, id, place);
+  found(await scope.db.update(places).set({ sealed }).where(withId(scope, id)).returning());
+  return { id, ...place };
+}
+
+export async function deletePlace(scope: Scope, id: string): Promise<void> {
+  found(await scope.db.delete(places).where(withId(scope, id)).returning());
+}

@@ -1,0 +1,33 @@
+import { type Profile, type ProfilePatch, Refusal } from '@mileage/core/schemas';
+import { markHomeCharges } from '../charging/sessions';
+import { readPlace } from '../places/store';
+import { listRules } from '../rules/store';
+import type { Scope } from '../storage/scope';
+import { checkTimeZone, todayFor } from './localTime';
+import { firstSettings, patchSettings } from './patchSettings';
+import { readProfile, readSettings, saveSettings } from './store';
+import type { Settings } from './tables';
+
+async function checkPlaces(scope: Scope, before: Settings, patch: ProfilePatch): Promise<void> {
+  for (const role of ['home', 'work'] as const) {
+    const placeId = patch[`${role}PlaceId`];
+    if (placeId) await readPlace(scope, placeId);
+    if (placeId !== null || before[`${role}PlaceId`] === null) continue;
+    const rules = await listRules(scope);
+    if (rules.some((rule) => rule.fromPlace === role || rule.toPlace === role))
+      throw new Refusal('place_in_use');
+  }
+}
+
+/** Creates or changes the profile. Call it inside `writing`. */
+export async function updateProfile(scope: Scope, given: ProfilePatch): Promise<Profile> {
+  const patch = given.timeZone ? { ...given, timeZone: checkTimeZone(given.timeZone) } : given;
+  const before = (await readSettings(scope)) ?? firstSettings(patch);
+  await checkPlaces(scope, before, patch);
+
+  const today = todayFor(scope, { timeZone: patch.timeZone ?? before.timeZone });
+  await saveSettings(scope, patchSettings(before, patch, today));
+  if (patch.homePlaceId && !before.hasHadHome)
+    await markHomeCharges(scope, await readPlace(scope, patch.homePlaceId));
+  return (await readProfile(scope)) as Profile;
+}

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { httpUrl } from '../config/fields';
+import { httpUrl, wholeNumber } from '../config/fields';
 
 export const teslaSettings = {
   TESLA_CLIENT_ID: z.string().optional(),
@@ -8,9 +8,17 @@ export const teslaSettings = {
   TESLA_TOKEN_URL: httpUrl.default('https://fleet-auth.prd.vn.cloud.tesla.com/oauth2/v3/token'),
   TESLA_EU_URL: httpUrl.default('https://fleet-api.prd.eu.vn.cloud.tesla.com'),
   TESLA_NA_URL: httpUrl.default('https://fleet-api.prd.na.vn.cloud.tesla.com'),
+  // Tesla itself gives up on a car after about 10 seconds.
+  TESLA_TIMEOUT_SECONDS: wholeNumber(1, 120).default(25),
+  TESLA_KEY_FILE: z.string().optional(),
 };
 
-/** Whether the configured Tesla is a stand-in. */
-export function isSimulated(config: { TESLA_EU_URL: string }): boolean {
-  return !/\.tesla\.com$/.test(new URL(config.TESLA_EU_URL).hostname);
+const URL_SETTINGS = ['TESLA_AUTH_URL', 'TESLA_TOKEN_URL', 'TESLA_EU_URL', 'TESLA_NA_URL'] as const;
+
+/** Whether any part of the configured Tesla is a stand-in. */
+export function isSimulated(config: Record<(typeof URL_SETTINGS)[number], string>): boolean {
+  return URL_SETTINGS.some((name) => {
+    const { protocol, hostname } = new URL(config[name]);
+    return protocol !== 'https:' || !hostname.endsWith('.tesla.com');
+  });
 }

@@ -1,0 +1,86 @@
+import { LIMITS, vinSchema } from '@mileage/core/schemas';
+import { z } from 'zod';
+
+/** Any block or field can be missing, null or garbled, and the others still count. */
+const orNull = <T extends z.ZodType>(schema: T): z.ZodCatch<z.ZodDefault<z.ZodNullable<T>>> =>
+  schema.nullable().default(null).catch(null);
+
+const MOST_MILES = 6_000_000;
+const MOST_KWH = 1000;
+const YEAR_2000 = 946_684_800_000;
+
+const flag = orNull(z.boolean());
+const timestamp = orNull(z.int().min(YEAR_2000));
+
+const summaryShape = {
+  state: orNull(z.string()),
+  in_service: flag,
+  granular_access: orNull(z.object({ hide_private: flag })),
+};
+
+/** A state check holds the summary only, and a data call the three blocks as well. */
+export const carReplySchema = z.object({
+  response: z.object({
+    ...summaryShape,
+    vehicle_state: orNull(
+      z.object({
+        timestamp,
+        odometer: orNull(z.number().positive().max(MOST_MILES)),
+        is_user_present: flag,
+        sentry_mode: flag,
+      }),
+    ),
+    drive_state: orNull(
+      z.object({
+        timestamp,
+        shift_state: orNull(z.enum(['P', 'R', 'N', 'D'])),
+        latitude: orNull(z.number().min(-90).max(90)),
+        longitude: orNull(z.number().min(-180).max(180)),
+      }),
+    ),
+    charge_state: orNull(
+      z.object({
+        timestamp,
+        charging_state: orNull(
+          z.enum(['Disconnected', 'NoPower', 'Starting', 'Charging', 'Stopped', 'Complete']),
+        ),
+        charge_energy_added: orNull(z.number().min(0).max(MOST_KWH)),
+        battery_level: orNull(z.number().min(0).max(100)),
+        fast_charger_present: flag,
+      }),
+    ),
+  }),
+});
+export type CarReply = z.infer<typeof carReplySchema>['response'];
+
+const listedCarSchema = z
+  .object({ vin: vinSchema, display_name: orNull(z.string()), access_type: orNull(z.string()) })
+  .transform(({ vin, display_name, access_type }) => ({
+    vin,
+    displayName: (display_name ?? '').replaceAll('\0', '').trim().slice(0, LIMITS.nameLength),
+    shared: access_type === 'DRIVER',
+  }));
+export type ListedCar = z.infer<typeof listedCarSchema>;
+
+export const carListSchema = z.object({
+  response: z.array(orNull(listedCarSchema)),
+  pagination: orNull(z.object({ next: orNull(z.union([z.number(), z.string()])) })),
+});
+
+// Tokens go into a header, so only visible ASCII will do.
+const token = z.string().regex(/^[!-~]{1,16384}$/);
+const USUAL_LIFETIME_SECONDS = 28_800;
+
+export const tokenReplySchema = z.object({
+  access_token: token,
+  refresh_token: orNull(token),
+  expires_in: z.int().positive().max(1e8).catch(USUAL_LIFETIME_SECONDS),
+});
+
+export const accessClaimsSchema = z.object({
+  sub: orNull(z.string()),
+  ou_code: orNull(z.string()),
+  scp: orNull(z.array(z.string())),
+});
+
+export const publicKeyReplySchema = z.object({ response: z.object({ public_key: z.string().min(1) }) });

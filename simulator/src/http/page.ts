@@ -10,8 +10,7 @@ const STYLE = `
   ul { padding-left: 1.25rem; }
   li { margin: 6px 0; }
   form { display: grid; gap: 12px; margin-top: 24px; }
-  button, input { min-height: 48px; border: 1px solid #6b7280; border-radius: 8px; font: inherit; }
-  input { padding: 0 12px; }
+  button { min-height: 48px; border: 1px solid #6b7280; border-radius: 8px; font: inherit; }
   button { font-weight: 600; color: inherit; background: none; cursor: pointer; }
   button:first-of-type { color: #fff; background: #4f46e5; border-color: #4f46e5; }
   button:active { opacity: 0.8; }`;
@@ -24,14 +23,10 @@ export interface Page {
   items?: string[];
   /** A form that posts to the page's own address, with the pressed button's key as `decision`. */
   buttons?: Record<string, string>;
-  emailField?: string;
 }
 
 export function pageReply(page: Page, status = 200): Reply {
   const items = page.items?.map((item) => `<li>${escapeHtml(item)}</li>`).join('');
-  const field = page.emailField
-    ? `<label for="email">${escapeHtml(page.emailField)}</label><input id="email" name="email" type="email" autocomplete="off">`
-    : '';
   const buttons = Object.entries(page.buttons ?? {})
     .map(([key, label]) => `<button name="decision" value="${escapeHtml(key)}">${escapeHtml(label)}</button>`)
     .join('');
@@ -47,7 +42,7 @@ export function pageReply(page: Page, status = 200): Reply {
 <h1>${escapeHtml(page.title)}</h1>
 <p>${escapeHtml(page.text)}</p>
 ${items ? `<ul>${items}</ul>` : ''}
-${buttons ? `<form method="post">${field}${buttons}</form>` : ''}
+${buttons ? `<form method="post">${buttons}</form>` : ''}
 </main>
 </html>`;
   return { status, body, headers: { 'content-type': 'text/html; charset=utf-8' } };

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { isInDailyWindow, localDate, localMinutes } from '../calendar';
+import { isInDailyWindow, latestStarted, localDate, localMinutes } from '../calendar';
 import type { ChargeSession, Currency, PricePeriod, PricedCharge } from '../schemas';
 import { roundMoney } from '../units';
 
@@ -12,10 +12,7 @@ interface Price {
 function priceOf(session: ChargeSession, periods: readonly PricePeriod[]): Price | undefined {
   const { startAt, utcOffsetMin, ownPrice } = session;
   if (ownPrice) return { priceKind: 'own', ...ownPrice };
-  const period = periods
-    .filter((p) => p.validFrom <= localDate(startAt, utcOffsetMin))
-    .sort((a, b) => (a.validFrom < b.validFrom ? -1 : 1))
-    .at(-1);
+  const period = latestStarted(periods, localDate(startAt, utcOffsetMin));
   if (!period) return undefined;
 
   const { pricePerKwh, offPeakPrice, offPeakFrom, offPeakTo, currency } = period;

@@ -1,0 +1,80 @@
+import { localDate, monthOf, monthsIn, shiftMonth, toInstant } from '../calendar';
+import { type DetectorState, isTripOpen, latestOdometerM, parkedPosition, pendingM } from '../detector';
+import type { LogMonth, Overview, Profile, Vehicle } from '../schemas';
+import { toKm } from '../units';
+import { accountOf, idCounter } from './account';
+import { driveThrough } from './drive';
+import { type Records, logDriving } from './records';
+import { SETTINGS } from './settings';
+import { stopsIn } from './stops';
+import type { Visitor } from './visitor';
+
+const MONTHS = 14;
+
+export interface Sample {
+  overview: Overview & { profile: Profile };
+  months: LogMonth[];
+}
+
+function monthFrom({ trips, charges, readings }: Records, month: string): LogMonth {
+  const isInMonth = ({ logDate }: { logDate: string }): boolean => monthOf(logDate) === month;
+  const opening = readings.findLast(({ kind, logDate }) => kind !== 'daily' && logDate < month);
+  return {
+    month,
+    version: 1,
+    trips: trips.filter(isInMonth),
+    voidedTrips: [],
+    charges: charges.filter(isInMonth),
+    readings: [...(opening ? [opening] : []), ...readings.filter(isInMonth)],
+    damagedIds: [],
+  };
+}
+
+function vehicleOf(id: string, state: DetectorState, { country, now }: Visitor): Vehicle {
+  return {
+    id,
+    vin: 'SAMPLE00000000001',
+    displayName: 'Model 3',
+    plate: SETTINGS[country].plate,
+    simulated: true,
+    linkState: 'linked',
+    pollState: isTripOpen(state) ? 'driving' : 'parked',
+    notice: null,
+    lastPollAt: toInstant(now),
+    lastReadingAt: toInstant(state.readingAt ?? now),
+    lastOdometerKm: toKm(latestOdometerM(state) ?? 0),
+    pendingKm: toKm(pendingM(state)),
+    parkedPosition: parkedPosition(state),
+  };
+}
+
+/** An invented account with this month and the 14 before it. The same visitor gets the same sample. */
+export function createSample(visitor: Visitor): Sample {
+  const today = localDate(visitor.now, visitor.utcOffsetAt(visitor.now));
+  const days = { from: `${shiftMonth(monthOf(today), -MONTHS)}-01`, to: today };
+  const stops = stopsIn(visitor.country);
+  const newId = idCounter();
+  const account = accountOf(days, stops, visitor, newId);
+  const vehicleId = newId();
+  const { state, ...records } = logDriving(driveThrough(days, stops, visitor), {
+    account,
+    visitor,
+    vehicleId,
+    newId,
+  });
+  const months = monthsIn(days).map((month) => monthFrom(records, month));
+
+  return {
+    overview: {
+      ...account,
+      accountId: account.profile.id,
+      email: account.profile.email,
+      today,
+      entitlement: { state: 'none', plan: null, expiresAt: null, trialUsed: false, locked: false },
+      vehicles: [vehicleOf(vehicleId, state, visitor)],
+      tariff: null,
+      months: months.map(({ month, version }) => ({ month, version })),
+    },
+    months,
+  };
+}

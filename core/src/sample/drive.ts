@@ -1,0 +1,60 @@
+import { millisecondsInDay, millisecondsInMinute as MINUTE } from 'date-fns/constants';
+import { uniformInt } from 'pure-rand/distribution/uniformInt';
+import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
+import { localWeekday, shiftDate, startOfLocalDay } from '../calendar';
+import type { Reading } from '../detector';
+import type { DateRange } from '../schemas';
+import { SampleCar } from './car';
+import { type Draw, type Outing, outingsOn } from './diary';
+import type { Stops } from './stops';
+import type { Visitor } from './visitor';
+
+const SEED = 20_260_309;
+const LOW_BATTERY_PERCENT = 55;
+
+/** The first outing is missed on every so-manieth day back, starting with a recent one. */
+const GAP_EVERY_DAYS = 71;
+const LATEST_GAP_DAYS_AGO = 3;
+
+export interface Driving {
+  /** Up to now. */
+  readings: Reading[];
+  /** What each drive was for, by the odometer at its end. */
+  outings: Map<number, Outing>;
+}
+
+/** Lives through the days, both included. */
+export function driveThrough(days: DateRange, stops: Stops, { utcOffsetAt, now }: Visitor): Driving {
+  const random = xoroshiro128plus(SEED);
+  const draw: Draw = (low, high) => uniformInt(random, low, high);
+  const car = new SampleCar(stops.home, draw);
+  const outings = new Map<number, Outing>();
+
+  function goOut(outing: Outing, midnight: number, seen: boolean): number {
+    const leavesAt = midnight + outing.leavesAt * MINUTE;
+    if (!seen) car.read(leavesAt - MINUTE);
+    const arrivedAt = car.drive(leavesAt, outing.to, seen);
+    outings.set(car.odometerM, outing);
+    if (seen && outing.to === stops.family) car.charge(arrivedAt + 10 * MINUTE, true);
+    const backAt = car.drive(arrivedAt + outing.stay * MINUTE, stops.home, seen);
+    outings.set(car.odometerM, outing);
+    if (!seen) for (const wait of [1, 6]) car.read(backAt + wait * MINUTE);
+    return backAt;
+  }
+
+  for (let date = days.from; date <= days.to; date = shiftDate(date, 1)) {
+    const offset = utcOffsetAt(Date.parse(`${date}T12:00:00Z`));
+    const midnight = startOfLocalDay(date, offset);
+    const daysAgo = (Date.parse(days.to) - Date.parse(date)) / millisecondsInDay;
+    const hasGap = daysAgo % GAP_EVERY_DAYS === LATEST_GAP_DAYS_AGO;
+
+    if (car.batteryPercent < LOW_BATTERY_PERCENT) car.charge(midnight + 60 * MINUTE, false);
+    const returns = outingsOn(localWeekday(midnight, offset), stops, draw).map((outing, index) =>
+      goOut(outing, midnight, !hasGap || index > 0),
+    );
+    // Now and then the driver charges on coming home, at the normal price.
+    const isImpatient = car.batteryPercent < LOW_BATTERY_PERCENT && draw(1, 5) === 1;
+    if (isImpatient) car.charge(Math.max(...returns) + 10 * MINUTE, false);
+  }
+  return { readings: car.readings.filter(({ at }) => at <= now), outings };
+}

@@ -1,0 +1,2 @@
+export * from './createSample';
+export type { SampleWords, Visitor } from './visitor';

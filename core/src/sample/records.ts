@@ -1,0 +1,86 @@
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import { localDate, toInstant } from '../calendar';
+import { chargeFromDetected } from '../charging';
+import {
+  type DetectedTrip,
+  type DetectorState,
+  type TripEnd,
+  detect,
+  initialDetectorState,
+} from '../detector';
+import { classifier } from '../rules';
+import type { LogMonth, NamedPosition, Trip } from '../schemas';
+import { UNKNOWN_END, applyTripChange, nameFromPlaces, newTrip } from '../trips';
+import { toKm } from '../units';
+import type { Account } from './account';
+import type { Outing } from './diary';
+import type { Driving } from './drive';
+import type { Visitor } from './visitor';
+
+export type Records = Pick<LogMonth, 'trips' | 'charges' | 'readings'>;
+
+interface Context {
+  account: Account;
+  visitor: Visitor;
+  vehicleId: string;
+  newId: () => string;
+}
+
+/** The driver has not yet looked at the trips of these last days. */
+const UNREVIEWED_MS = 6 * millisecondsInDay;
+
+function tripOf(detected: DetectedTrip, outing: Outing | undefined, context: Context): Trip {
+  const { account, visitor, vehicleId, newId } = context;
+  const nameOf = ({ position }: TripEnd): NamedPosition =>
+    (position && nameFromPlaces(position, account.places)) ??
+    (outing ? { address: outing.to.address, source: 'street' } : UNKNOWN_END);
+  const { start, end } = detected;
+  const logged = newTrip(detected, {
+    id: newId(),
+    vehicleId,
+    utcOffsetMin: visitor.utcOffsetAt(start.at),
+    startName: nameOf(start),
+    endName: nameOf(end),
+    now: end.at,
+  });
+
+  const trip = classifier(account, end.at)(logged);
+  if (!outing || trip.purpose !== 'unclassified' || visitor.now - end.at < UNREVIEWED_MS) return trip;
+  return applyTripChange(trip, {
+    id: newId(),
+    entity: 'trip',
+    entityId: trip.id,
+    createdAt: toInstant(end.at + 2 * millisecondsInHour),
+    patch: {
+      purpose: outing.purpose,
+      note: outing.note && visitor.words.notes[outing.note],
+      client: outing.to.client,
+    },
+  });
+}
+
+/** Logs the readings as the server would: through the detector and the rules. */
+export function logDriving(driving: Driving, context: Context): Records & { state: DetectorState } {
+  const { account, visitor, vehicleId, newId } = context;
+  const home = account.places.find(({ id }) => id === account.profile.homePlaceId);
+  const { trips, charges, readings }: Records = { trips: [], charges: [], readings: [] };
+  let state = initialDetectorState;
+
+  for (const reading of driving.readings) {
+    const step = detect(state, reading);
+    state = step.state;
+    for (const record of step.records) {
+      if (record.kind === 'trip') {
+        trips.push(tripOf(record, driving.outings.get(record.end.odometerM), context));
+      } else if (record.kind === 'charge') {
+        const utcOffsetMin = visitor.utcOffsetAt(record.startAt);
+        charges.push(chargeFromDetected(record, { id: newId(), vehicleId, utcOffsetMin, home }));
+      } else if (record.kind === 'reading') {
+        const tripDay = record.reason === 'trip_end' ? trips.at(-1)?.logDate : undefined;
+        const logDate = tripDay ?? localDate(record.at, visitor.utcOffsetAt(record.at));
+        readings.push({ vehicleId, kind: record.reason, logDate, odometerKm: toKm(record.odometerM) });
+      }
+    }
+  }
+  return { trips, charges, readings, state };
+}

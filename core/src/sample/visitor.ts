@@ -1,0 +1,21 @@
+import type { Country, Language } from '../schemas';
+
+type Labels<Key extends string> = Readonly<Record<Key, string>>;
+
+/** What the sample's driver would have typed, in the visitor's language. */
+export interface SampleWords {
+  places: Labels<'home' | 'work'>;
+  rules: Labels<'toWork' | 'fromWork' | 'toClient' | 'fromClient' | 'weekend'>;
+  notes: Labels<'meeting' | 'survey' | 'workshop' | 'handover'>;
+}
+
+/** Whom the sample is made for. */
+export interface Visitor {
+  country: Country;
+  language: Language;
+  timeZone: string;
+  /** Minutes east of UTC at a time in Unix milliseconds. */
+  utcOffsetAt: (at: number) => number;
+  now: number;
+  words: SampleWords;
+}

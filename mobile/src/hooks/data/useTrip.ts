@@ -3,11 +3,13 @@ import { type Trip, monthSchema } from '@mileage/core/schemas';
 import { useAppSelector } from '../../store/hooks';
 import { type MonthsStatus, selectMonths } from '../../store/selectors';
 import { useMonths } from './useMonths';
+import { useTaxYear } from './useTaxYear';
 
 /** A trip by its id. `month` is where to fetch it from, if it is older than last year. */
 export function useTrip(id: string | undefined, month?: string): { trip: Trip | null; status: MonthsStatus } {
   const { data: knownMonth } = monthSchema.safeParse(month);
-  const { status } = useMonths(knownMonth ? monthRange(knownMonth) : null);
+  const thisYear = useTaxYear()?.range;
+  const { status } = useMonths(knownMonth ? monthRange(knownMonth) : (thisYear ?? null));
   const trip = useAppSelector((state) => {
     for (const { trips } of Object.values(selectMonths(state))) {
       const found = trips.find((candidate) => candidate.id === id);

@@ -21,4 +21,4 @@ export const sync = {
     damaged_other:
       '{{count}} records failed their integrity check. They are left out of these lists and totals.',
   },
-};
+} as const;

@@ -1,0 +1,1 @@
+export { TripSketch as TripMap } from './TripSketch';

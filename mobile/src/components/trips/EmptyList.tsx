@@ -1,0 +1,53 @@
+import { monthOf } from '@mileage/core/calendar';
+import type { Overview } from '@mileage/core/schemas';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TaxYearChoice } from '../../hooks/data';
+import type { TripList } from '../../hooks/trips/useTripList';
+import { EmptyState } from '../ui';
+
+interface EmptyListProps {
+  list: TripList;
+  taxYear: TaxYearChoice;
+  overview: Overview;
+}
+
+export function EmptyList({ list, taxYear, overview }: EmptyListProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { year, currentYear, range, labelOf, setYear } = taxYear;
+  if (list.log.status !== 'complete') return null;
+
+  if (Object.values(list.narrowing).some(Boolean)) {
+    const done = list.narrowing.purpose === 'unclassified' && !!list.totals?.totalKm;
+    return (
+      <EmptyState
+        icon={done ? 'checkmark-done-outline' : 'search-outline'}
+        tone={done ? 'success' : 'accent'}
+        title={t(done ? 'trips.empty.allClassified' : 'trips.empty.filtered')}
+        action={{ label: t('trips.filter.clear'), onPress: () => list.narrow({}) }}
+      />
+    );
+  }
+  if (year !== currentYear || overview.months.some(({ month }) => month < monthOf(range.from))) {
+    const other = year === currentYear ? year - 1 : currentYear;
+    return (
+      <EmptyState
+        icon="calendar-outline"
+        title={t('trips.empty.year', { year: labelOf(year) })}
+        action={{ label: t('trips.empty.showYear', { year: labelOf(other) }), onPress: () => setYear(other) }}
+      />
+    );
+  }
+  const hasCar = overview.vehicles.some(({ linkState }) => linkState !== 'unlinked');
+  return (
+    <EmptyState
+      icon="car-sport-outline"
+      title={t('trips.empty.noTrips')}
+      text={hasCar ? undefined : t('trips.empty.noCar')}
+      action={
+        hasCar ? undefined : { label: t('trips.empty.linkCar'), onPress: () => router.push('/link-car') }
+      }
+    />
+  );
+}

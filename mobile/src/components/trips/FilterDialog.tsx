@@ -1,0 +1,120 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { typedDate } from '@mileage/core/input';
+import { type Vehicle, purposeSchema } from '@mileage/core/schemas';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import type { TaxYearChoice } from '../../hooks/data';
+import type { Narrowing } from '../../hooks/trips/useTripList';
+import { useFormat } from '../../i18n';
+import { PURPOSE_LOOK } from '../../theme';
+import { useCarName } from '../cars/useCarName';
+import { Button, ChoiceField, DateField, Dialog, useSubmit } from '../ui';
+import { CHOSEN_PURPOSES } from './purposes';
+
+interface FilterDialogProps {
+  narrowing: Narrowing;
+  taxYear: TaxYearChoice;
+  vehicles: Vehicle[];
+  onApply(narrowing: Narrowing): void;
+  onClose(): void;
+}
+
+export function FilterDialog({
+  narrowing,
+  taxYear,
+  vehicles,
+  onApply,
+  onClose,
+}: FilterDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const carName = useCarName();
+  const shown = narrowing.dates ?? taxYear.range;
+  const schema = z
+    .object({
+      vehicleId: z.string().nullable(),
+      purpose: purposeSchema.nullable(),
+      period: z.string(),
+      from: typedDate(format.language),
+      to: typedDate(format.language),
+    })
+    .refine(({ from, to }) => from <= to, { path: ['to'], error: t('trips.filter.backwards') });
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: {
+      vehicleId: narrowing.vehicleId ?? null,
+      purpose: narrowing.purpose ?? null,
+      period: narrowing.dates ? 'dates' : String(taxYear.year),
+      from: format.date(shown.from),
+      to: format.date(shown.to),
+    },
+  });
+  const { control } = form;
+  const period = useWatch({ control, name: 'period' });
+  const submit = useSubmit(form, ({ vehicleId, purpose, from, to }) => {
+    if (period !== 'dates') taxYear.setYear(Number(period));
+    onApply({
+      vehicleId: vehicleId ?? undefined,
+      purpose: purpose ?? undefined,
+      dates: period === 'dates' ? { from, to } : undefined,
+    });
+    onClose();
+  });
+  const resetDates = (): void => {
+    form.resetField('from');
+    form.resetField('to');
+  };
+
+  const actions = (
+    <>
+      <Button kind="secondary" label={t('common.cancel')} onPress={onClose} />
+      <Button label={t('trips.filter.apply')} onPress={submit} />
+    </>
+  );
+  return (
+    <Dialog visible title={t('trips.filter.title')} onClose={onClose} actions={actions}>
+      {vehicles.length > 1 && (
+        <ChoiceField
+          control={control}
+          name="vehicleId"
+          label={t('trips.filter.vehicle')}
+          options={[
+            { value: null, label: t('trips.filter.allVehicles') },
+            ...vehicles.map((vehicle) => ({ value: vehicle.id, label: carName(vehicle) })),
+          ]}
+        />
+      )}
+      <ChoiceField
+        control={control}
+        name="purpose"
+        label={t('trips.filter.purpose')}
+        options={[
+          { value: null, label: t('trips.filter.allPurposes') },
+          ...[...CHOSEN_PURPOSES, 'unclassified' as const].map((value) => ({
+            value,
+            label: t(`common.purposes.${value}`),
+            ...PURPOSE_LOOK[value],
+          })),
+        ]}
+      />
+      <ChoiceField
+        control={control}
+        name="period"
+        label={t('trips.filter.period')}
+        onChange={resetDates}
+        options={[
+          ...taxYear.years.map((year) => ({ value: String(year), label: taxYear.labelOf(year) })),
+          { value: 'dates', label: t('trips.filter.ownDates'), icon: 'calendar-outline' },
+        ]}
+      />
+      {period === 'dates' && (
+        <>
+          <DateField control={control} name="from" label={t('trips.filter.from')} />
+          <DateField control={control} name="to" label={t('trips.filter.to')} />
+        </>
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,121 @@
+import type { Vehicle } from '@mileage/core/schemas';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { TaxYearChoice } from '../../hooks/data';
+import type { Narrowing, TripList } from '../../hooks/trips/useTripList';
+import { useFormat } from '../../i18n';
+import { space } from '../../theme';
+import { CarBanners } from '../cars/CarBanners';
+import { useCarName } from '../cars/useCarName';
+import { MonthsNotice, SyncStatus } from '../sync';
+import { Banner, Choices, Column, Inline, Pill } from '../ui';
+import { FilterDialog } from './FilterDialog';
+import { TotalsCard } from './TotalsCard';
+
+interface ListHeaderProps {
+  list: TripList;
+  taxYear: TaxYearChoice;
+  vehicles: Vehicle[];
+}
+
+function ActiveFilters({
+  list: { narrowing, narrow },
+  vehicles,
+}: Omit<ListHeaderProps, 'taxYear'>): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const carName = useCarName();
+  const { vehicleId, purpose, dates } = narrowing;
+  const vehicle = vehicles.find(({ id }) => id === vehicleId);
+  const labels: Record<keyof Narrowing, string | undefined> = {
+    dates: dates && t('trips.dates', { from: format.date(dates.from), to: format.date(dates.to) }),
+    vehicleId: vehicle && carName(vehicle),
+    purpose: purpose && t(`common.purposes.${purpose}`),
+  };
+  const active = Object.entries(labels).flatMap(([key, label]) => (label ? [{ key, label }] : []));
+  if (active.length === 0) return null;
+  return (
+    <Inline wrap style={styles.tight}>
+      {active.map(({ key, label }) => (
+        <Pill
+          key={key}
+          icon="close"
+          label={label}
+          aria-label={t('trips.filter.remove', { filter: label })}
+          onPress={() => narrow({ ...narrowing, [key]: undefined })}
+        />
+      ))}
+    </Inline>
+  );
+}
+
+export function ListHeader({ list, taxYear, vehicles }: ListHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const carName = useCarName();
+  const [filtering, setFiltering] = useState(false);
+  const { narrowing, narrow, totals, log } = list;
+  const { year, currentYear, labelOf } = taxYear;
+  const offeredYears = [...new Set([currentYear, currentYear - 1, year])];
+  const driving = vehicles.filter(
+    ({ linkState, pollState }) => linkState === 'linked' && pollState === 'driving',
+  );
+
+  function showYear(chosen: number): void {
+    taxYear.setYear(chosen);
+    narrow({ ...narrowing, dates: undefined });
+  }
+
+  return (
+    <Column gap="sm" style={styles.header}>
+      <CarBanners />
+      <SyncStatus />
+      {driving.map((vehicle) => (
+        <Banner
+          key={vehicle.id}
+          icon="navigate-outline"
+          text={t('trips.driving', { car: carName(vehicle) })}
+        />
+      ))}
+      <Inline wrap spread style={styles.tight}>
+        <Choices
+          hideLabel
+          label={t('trips.year')}
+          options={offeredYears.map((value) => ({ value, label: labelOf(value) }))}
+          value={narrowing.dates ? undefined : year}
+          onChange={showYear}
+        />
+        <Pill
+          icon="options-outline"
+          label={t('trips.filter.title')}
+          selected={false}
+          onPress={() => setFiltering(true)}
+        />
+      </Inline>
+      <MonthsNotice log={log} />
+      {totals && totals.totalKm > 0 && (
+        <TotalsCard
+          totals={totals}
+          onShow={(purpose) =>
+            narrow({ ...narrowing, purpose: purpose === narrowing.purpose ? undefined : purpose })
+          }
+        />
+      )}
+      <ActiveFilters list={list} vehicles={vehicles} />
+      {filtering && (
+        <FilterDialog
+          narrowing={narrowing}
+          taxYear={taxYear}
+          vehicles={vehicles}
+          onApply={narrow}
+          onClose={() => setFiltering(false)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: space.md, paddingTop: space.sm },
+  tight: { rowGap: 0 },
+});

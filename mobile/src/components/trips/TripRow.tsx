@@ -1,0 +1,140 @@
+import type { Trip } from '@mileage/core/schemas';
+import { TRIP_SIDES, nextPurpose } from '@mileage/core/trips';
+import { type ReactElement, memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useTripEnds } from '../../hooks/trips/useTripEnds';
+import { useFormat } from '../../i18n';
+import { PURPOSE_LOOK, TOUCH_TARGET, radius, space, useAppTheme } from '../../theme';
+import { Badge, Icon, Pill, Text, Touchable } from '../ui';
+import { CheckMark } from './CheckMark';
+import { EndMark } from './EndMark';
+
+interface TripRowProps {
+  trip: Trip;
+  first: boolean;
+  last: boolean;
+  /** Given where the driver has several cars. */
+  carName: string | undefined;
+  /** Undefined unless the driver is selecting. */
+  selected: boolean | undefined;
+  onOpen(trip: Trip): void;
+  onCycle(trip: Trip): void;
+  onToggle(trips: Trip[]): void;
+}
+
+export const TripRow = memo(function TripRow(props: TripRowProps): ReactElement {
+  const { trip, first, last, carName, selected, onOpen, onCycle, onToggle } = props;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { colors } = useAppTheme();
+  const ends = useTripEnds(trip);
+  const selecting = selected !== undefined;
+  const distance = format.distance(trip.distanceKm);
+  const aside = [carName, trip.client ?? trip.note].filter(Boolean).join(' · ');
+  const touch = {
+    onPress: () => (selecting ? onToggle([trip]) : onOpen(trip)),
+    onLongPress: () => onToggle([trip]),
+  };
+  const look = {
+    borderColor: colors.outlineVariant,
+    backgroundColor: selected ? colors.primaryContainer : colors.surface,
+  };
+
+  return (
+    // The whole row takes a tap. Keyboards and screen readers get the two controls inside it.
+    <Pressable
+      testID="trip"
+      accessible={false}
+      tabIndex={-1}
+      style={({ pressed }) => [
+        styles.row,
+        first && styles.first,
+        last && styles.last,
+        look,
+        pressed && { backgroundColor: colors.surfaceVariant },
+      ]}
+      {...touch}
+    >
+      {selecting && <CheckMark checked={selected} />}
+      <View style={styles.fill}>
+        <Touchable
+          role={selecting ? 'checkbox' : 'button'}
+          aria-checked={selected}
+          aria-label={t('trips.route', {
+            time: ends.start.time,
+            from: ends.start.address,
+            to: ends.end.address,
+            distance,
+          })}
+          style={styles.route}
+          {...touch}
+        >
+          {TRIP_SIDES.map((side) => (
+            <View key={side} style={styles.line}>
+              <EndMark side={side} />
+              <Text numberOfLines={1} tone={ends[side].place ? 'muted' : 'plain'} style={styles.fill}>
+                {!!ends[side].place && <Text variant="titleSmall">{`${ends[side].place}  `}</Text>}
+                {ends[side].address}
+              </Text>
+              <Text variant="bodySmall" tone="muted" figures>
+                {ends[side].time}
+              </Text>
+            </View>
+          ))}
+        </Touchable>
+        <View style={[styles.line, styles.foot]}>
+          <View style={styles.facts}>
+            <Text variant="titleMedium" figures>
+              {distance}
+            </Text>
+            {trip.reconstructed && <Badge label={t('trips.reconstructed')} />}
+            {!!aside && (
+              <Text variant="bodySmall" tone="muted" numberOfLines={1} style={styles.aside}>
+                {aside}
+              </Text>
+            )}
+          </View>
+          {trip.purposeSource === 'rule' && (
+            <View accessible role="img" aria-label={t('trips.byRule')}>
+              <Icon name="flash" size={14} />
+            </View>
+          )}
+          <Pill
+            testID="purpose-chip"
+            label={t(`common.purposes.${trip.purpose}`)}
+            accessibilityHint={t('trips.chipHint', {
+              purpose: t(`common.purposes.${nextPurpose(trip.purpose)}`),
+            })}
+            onPress={selecting ? undefined : () => onCycle(trip)}
+            {...PURPOSE_LOOK[trip.purpose]}
+          />
+        </View>
+      </View>
+    </Pressable>
+  );
+});
+
+const INSET = space.sm + space.xs;
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: INSET,
+    marginHorizontal: space.md,
+    paddingHorizontal: INSET,
+    paddingTop: INSET,
+    paddingBottom: space.xs,
+    borderWidth: 1,
+    borderTopWidth: 0,
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  fill: { flex: 1 },
+  route: { gap: space.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  foot: { minHeight: TOUCH_TARGET },
+  facts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  aside: { flexGrow: 1, flexBasis: space.xxl },
+});

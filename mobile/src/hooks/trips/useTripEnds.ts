@@ -1,0 +1,33 @@
+import type { Trip } from '@mileage/core/schemas';
+import { type TripSide, placeAt, positionOf } from '@mileage/core/trips';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n';
+import { useAppSelector } from '../../store/hooks';
+
+export interface TripEnd {
+  /** The name of the driver's own place there. */
+  place: string | undefined;
+  address: string;
+  time: string;
+}
+
+/** Both ends of a trip in words. */
+export function useTripEnds(trip: Trip): Record<TripSide, TripEnd> {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const places = useAppSelector(({ log }) => log.overview?.places) ?? [];
+
+  function describe(side: TripSide): TripEnd {
+    const source = trip[`${side}AddressSource`];
+    const address = source === 'unknown' ? t('common.unknownAddress') : trip[`${side}Address`];
+    const place = placeAt(positionOf(trip, side), places);
+    const time = format.time(trip[`${side}At`], trip.utcOffsetMin);
+    return {
+      // A corrected address says that the stop was not at the place nearby.
+      place: source !== 'user' || place?.address === address ? place?.label : undefined,
+      address,
+      time: trip[`${side}Estimated`] ? t('trips.estimated', { time }) : time,
+    };
+  }
+  return { start: describe('start'), end: describe('end') };
+}

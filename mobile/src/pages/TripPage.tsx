@@ -1,0 +1,28 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MonthsNotice } from '../components/sync';
+import { TripDetail } from '../components/trip/TripDetail';
+import { EmptyState, Page } from '../components/ui';
+import { useOverview, useTrip } from '../hooks/data';
+
+export function TripPage(): ReactElement | null {
+  const { t } = useTranslation();
+  const { id, month } = useLocalSearchParams<{ id: string; month?: string }>();
+  const overview = useOverview();
+  const { trip, status } = useTrip(id, month);
+  if (!overview) return null;
+  if (trip) return <TripDetail key={trip.id} trip={trip} overview={overview} />;
+  return (
+    <Page title={t('trip.title')} back="/trips">
+      <MonthsNotice log={{ status, damagedIds: [] }} />
+      {status === 'complete' && (
+        <EmptyState
+          icon="search-outline"
+          title={t('trip.missing')}
+          action={{ label: t('trip.toTrips'), onPress: () => router.dismissTo('/trips') }}
+        />
+      )}
+    </Page>
+  );
+}

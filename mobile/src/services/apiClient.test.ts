@@ -1,0 +1,68 @@
+import { Refusal } from '@mileage/core/schemas';
+import { type TestServer, startTestServer } from '@mileage/server/testing/testServer';
+import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
+import { startRelay } from '../store/testing/relay';
+import { createApiClient } from './apiClient';
+import { Unreachable } from './apiFailure';
+
+let server: TestServer;
+beforeAll(async () => void (server = await startTestServer()));
+afterAll(() => server.close());
+
+const INTERNAL = { code: 'internal', message: '' };
+const PLACE = { label: 'Studio', address: 'Spindelhof 4', lat: 52.5, lng: 13.4 };
+
+async function setUp() {
+  const relay = await startRelay(server.url);
+  onTestFinished(relay.close);
+  const { token } = await server.signIn();
+  return { relay, call: createApiClient({ origin: relay.url, backoffMs: 0 }, token) };
+}
+
+it('sends parameters and bodies, and also calls that have none', async () => {
+  const { call } = await setUp();
+  await call('updateProfile', { body: { country: 'DE', timeZone: 'Europe/Berlin' } });
+  const { id } = await call('createPlace', { body: PLACE });
+  await call('deletePlace', { params: { id } });
+  expect(await call('listPlaces')).toEqual([]);
+  expect(await call('renewSession')).toEqual({ token: expect.any(String) });
+});
+
+it('rejects with the refusal and its fields, and does not try again', async () => {
+  const { relay, call } = await setUp();
+  const error = await call('createPlace', { body: { ...PLACE, radiusM: 5 } }).catch((refusal) => refusal);
+  expect(error).toBeInstanceOf(Refusal);
+  expect(error).toMatchObject({
+    code: 'invalid_input',
+    fields: [{ field: 'radiusM', fault: 'radius_range' }],
+  });
+  expect(relay.requests).toHaveLength(1);
+});
+
+it('tries a 5xx three times in all', async () => {
+  const { relay, call } = await setUp();
+  relay.answer('/places', 500, INTERNAL, 2);
+  expect(await call('listPlaces')).toEqual([]);
+  relay.answer('/rules', 500, INTERNAL, 9);
+  await expect(call('listRules')).rejects.toMatchObject({ code: 'internal' });
+  expect([relay.count('/places'), relay.count('/rules')]).toEqual([3, 3]);
+});
+
+it('never repeats a call that spends a code, or that a gateway may have passed on', async () => {
+  const { relay, call } = await setUp();
+  relay.answer('POST', 504, 'Gateway Timeout', 9);
+  await Promise.allSettled([
+    call('createSession', { body: { code: 'code', verifier: 'v'.repeat(43) } }),
+    call('finishCarLink', { body: { code: 'code', state: 'state' } }),
+    call('createPlace', { body: PLACE }),
+  ]);
+  expect(relay.requests).toHaveLength(3);
+});
+
+it("takes a dead line and a hotspot's page for being offline", async () => {
+  const { relay, call } = await setUp();
+  relay.answer('/overview', 200, '<html>Log in to the hotel Wi-Fi</html>');
+  await expect(call('getOverview')).rejects.toBeInstanceOf(Unreachable);
+  relay.offline = true;
+  await expect(call('getOverview')).rejects.toBeInstanceOf(Unreachable);
+});

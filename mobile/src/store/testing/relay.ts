@@ -1,0 +1,51 @@
+import { once } from 'node:events';
+import { type IncomingMessage, type ServerResponse, createServer, request } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+type Fault = (incoming: IncomingMessage, response: ServerResponse) => unknown;
+
+/** Stands between the app and the real server, and counts, drops, fails or delays requests. */
+export async function startRelay(target: string) {
+  const faults: { match: string; times: number; fault: Fault }[] = [];
+  const relay = { url: '', offline: false, requests: [] as string[] };
+
+  function pass(incoming: IncomingMessage, response: ServerResponse, beforeReply?: () => unknown) {
+    const { method, headers } = incoming;
+    const outgoing = request(target + incoming.url, { method, headers }, async (reply) => {
+      await beforeReply?.();
+      reply.pipe(response.writeHead(reply.statusCode!, reply.headers));
+    });
+    incoming.pipe(outgoing);
+  }
+
+  const server = createServer((incoming, response) => {
+    if (relay.offline) return response.destroy();
+    const line = `${incoming.method} ${incoming.url}`;
+    relay.requests.push(line);
+    const planned = faults.find(({ match, times }) => times > 0 && line.includes(match));
+    if (!planned) return pass(incoming, response);
+    planned.times -= 1;
+    planned.fault(incoming, response);
+  }).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  relay.url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+
+  const plan = (match: string, times: number, fault: Fault) => void faults.push({ match, times, fault });
+  return Object.assign(relay, {
+    count: (match: string) => relay.requests.filter((line) => line.includes(match)).length,
+    /** Answers in the server's place. */
+    answer: (match: string, status: number, body: unknown, times = 1) =>
+      plan(match, times, (_incoming, response) =>
+        response.writeHead(status).end(typeof body === 'string' ? body : JSON.stringify(body)),
+      ),
+    /** The server acts, and `act` runs before its reply is let through. */
+    beforeReply: (match: string, act: (response: ServerResponse) => unknown) =>
+      plan(match, 1, (incoming, response) => pass(incoming, response, () => act(response))),
+    close() {
+      server.closeAllConnections();
+      server.close();
+    },
+  });
+}
+
+export type Relay = Awaited<ReturnType<typeof startRelay>>;

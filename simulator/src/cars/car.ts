@@ -4,23 +4,23 @@ import { EverydayLife } from './everydayLife';
 import { Script } from './script';
 
 /** What a test may change at any time. */
-export interface CarTraits {
+class CarTraits {
   /** Empty for an unnamed car. */
-  name: string;
+  name = 'Simulated Model 3';
   /** Shared with the account, not owned by it. */
-  shared: boolean;
+  shared = false;
   /** Gives no position, even with the location scope. */
-  hidesLocation: boolean;
+  hidesLocation = false;
   /** Quiet minutes before it sleeps. */
-  idleMinutes: number;
+  idleMinutes = 15;
   /** True of older cars; newer ones sleep even while polled. */
-  dataCallsKeepAwake: boolean;
-  sleepsAs: 'asleep' | 'offline';
-  sentry: boolean;
+  dataCallsKeepAwake = true;
+  sleepsAs: 'asleep' | 'offline' = 'asleep';
+  sentry = false;
   /** In a tunnel or a garage: `offline`, whatever it is doing. */
-  outOfCoverage: boolean;
-  inService: boolean;
-  remoteAccess: boolean;
+  outOfCoverage = false;
+  inService = false;
+  remoteAccess = true;
 }
 
 export interface CarOptions extends Partial<CarTraits> {
@@ -33,75 +33,58 @@ export interface CarOptions extends Partial<CarTraits> {
   livesFrom?: Instant;
 }
 
-export type CarState = 'online' | 'asleep' | 'offline';
-
-export interface Car extends CarTraits {
+export class Car extends CarTraits {
   readonly seed: number;
   readonly vin: string;
   readonly script: Script;
-  stateAt(time: number): CarState;
-  /** Restarts the idle timer of an awake car. */
-  noteDataCall(time: number): void;
-  /** Cuts the idle time short, until the car next does something. */
-  fallAsleep(at: Instant): void;
-}
+  #lastDataCallAt = -Infinity;
+  #sentToSleepAt = -Infinity;
 
-const USUAL_TRAITS: CarTraits = {
-  name: 'Simulated Model 3',
-  shared: false,
-  hidesLocation: false,
-  idleMinutes: 15,
-  dataCallsKeepAwake: true,
-  sleepsAs: 'asleep',
-  sentry: false,
-  outOfCoverage: false,
-  inService: false,
-  remoteAccess: true,
-};
-
-/** A car sleeps until its script first gives it something to do. */
-export function createCar(options: CarOptions = {}): Car {
-  const {
+  constructor({
     seed = 1,
-    vin = `5YJ3E7EBXS${String(seed >>> 0)
-      .padStart(7, '0')
-      .slice(-7)}`,
+    vin,
     odometerKm = 10_000,
     position = PLACES.home,
     livesFrom,
     ...traits
-  } = options;
-  const script =
-    livesFrom === undefined
-      ? new Script(odometerKm, position)
-      : new EverydayLife(odometerKm, seed, toMs(livesFrom));
-  let lastDataCallAt = -Infinity;
-  let sentToSleepAt = -Infinity;
-
-  function isAwake(time: number): boolean {
-    const busyUntil = script.stepAt(time)?.until ?? -Infinity;
-    if (time < busyUntil || car.sentry) return true;
-    if (busyUntil <= sentToSleepAt && sentToSleepAt <= time) return false;
-    const quietSince = lastDataCallAt <= time ? Math.max(busyUntil, lastDataCallAt) : busyUntil;
-    return time < quietSince + car.idleMinutes * MINUTE;
+  }: CarOptions) {
+    super();
+    Object.assign(this, traits);
+    this.seed = seed;
+    this.vin =
+      vin ??
+      `5YJ3E7EBXS${String(seed >>> 0)
+        .padStart(7, '0')
+        .slice(-7)}`;
+    this.script =
+      livesFrom === undefined
+        ? new Script(odometerKm, position)
+        : new EverydayLife(odometerKm, seed, toMs(livesFrom));
   }
 
-  const car: Car = {
-    ...USUAL_TRAITS,
-    ...traits,
-    seed,
-    vin,
-    script,
-    stateAt(time) {
-      if (car.outOfCoverage) return 'offline';
-      return isAwake(time) ? 'online' : car.sleepsAs;
-    },
-    noteDataCall(time) {
-      if (car.dataCallsKeepAwake && car.stateAt(time) === 'online') lastDataCallAt = time;
-    },
-    fallAsleep(at) {
-      sentToSleepAt = toMs(at);
-    },
-  };
-  return car;
+  stateAt(time: number): 'online' | 'asleep' | 'offline' {
+    if (this.outOfCoverage) return 'offline';
+    return this.#isAwake(time) ? 'online' : this.sleepsAs;
+  }
+
+  /** Restarts the idle timer of an awake car. */
+  noteDataCall(time: number): void {
+    if (this.dataCallsKeepAwake && this.stateAt(time) === 'online') this.#lastDataCallAt = time;
+  }
+
+  /** Cuts the idle time short, until the car next does something. */
+  fallAsleep(at: Instant): void {
+    this.#sentToSleepAt = toMs(at);
+  }
+
+  #isAwake(time: number): boolean {
+    const busyUntil = this.script.stepAt(time)?.until ?? -Infinity;
+    if (time < busyUntil || this.sentry) return true;
+    if (busyUntil <= this.#sentToSleepAt && this.#sentToSleepAt <= time) return false;
+    const quietSince = this.#lastDataCallAt <= time ? Math.max(busyUntil, this.#lastDataCallAt) : busyUntil;
+    return time < quietSince + this.idleMinutes * MINUTE;
+  }
 }
+
+/** A car sleeps until its script first gives it something to do. */
+export const createCar = (options: CarOptions = {}): Car => new Car(options);

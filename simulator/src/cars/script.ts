@@ -80,14 +80,14 @@ export class Script {
     if (!(km >= 0 && movingMs > 0)) throw new Error('A drive needs a distance or a duration.');
     const haltMs = Math.round((plan.haltMinutes ?? 0) * MINUTE);
     const drive = { kind: 'drive', metres: Math.round(km * 1000), from, to, haltMs } as const;
-    return tripOf({ ...drive, ...this.#append(drive, startAt, movingMs + haltMs) });
+    return tripOf(this.#append(drive, startAt, movingMs + haltMs));
   }
 
   charge({ at, kwh, fast = false, kw = fast ? 120 : 11, plugInAt = at }: ChargePlan): TrueCharge {
     if (!(kwh > 0 && kw > 0)) throw new Error('A charge needs energy and power.');
     if (this.finalCondition(toMs(at)).chargingState === 'Disconnected') this.plugIn(plugInAt, fast);
     const charge = { kind: 'charge', energyWh: Math.round(kwh * 1000) } as const;
-    return chargeOf({ ...charge, ...this.#append(charge, toMs(at), Math.round((kwh / kw) * HOUR)) });
+    return chargeOf(this.#append(charge, toMs(at), Math.round((kwh / kw) * HOUR)));
   }
 
   plugIn(at: Instant, fast = false): void {
@@ -149,13 +149,17 @@ export class Script {
     return this.#steps.filter((step) => step.until <= time);
   }
 
-  #append(action: Action, at: number, durationMs = 0): Pick<Step, 'at' | 'until' | 'before'> {
+  #append<A extends Action>(
+    action: A,
+    at: number,
+    durationMs = 0,
+  ): A & Pick<Step, 'at' | 'until' | 'before'> {
     const last = this.#steps.at(-1);
     if (last && at < last.until) {
       throw new Error(`The car is busy until ${new Date(last.until).toISOString()}: script it in order.`);
     }
     const before = { ...this.finalCondition(at), gear: null };
-    const step = { ...action, at, until: at + durationMs, before };
+    const step = { at, until: at + durationMs, before, ...action };
     this.#steps.push(step);
     return step;
   }

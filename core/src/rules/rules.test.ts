@@ -1,0 +1,72 @@
+import { expect, test } from 'vitest';
+import type { Rule, Trip } from '../schemas';
+import { applyTripChange } from '../trips';
+import { HOME, WORK, bookOf, editAt, exampleRule, exampleTrip, minutesOn } from '../trips/testing/examples';
+import { classifier, ruleFinder, rulesUsingPlace } from '.';
+
+const matches = (rule: Partial<Rule>, trip: Partial<Trip> = {}) =>
+  ruleFinder(bookOf(exampleRule(rule)))(exampleTrip(trip)) !== undefined;
+
+test('the first enabled match by order wins, and the trip keeps its name', () => {
+  const book = bookOf(
+    exampleRule({ id: 'last', order: 3, purpose: 'personal' }),
+    exampleRule({ id: 'off', order: 0, purpose: 'business', enabled: false }),
+    exampleRule({ id: 'back', order: 1, fromPlace: 'work', toPlace: 'home' }),
+    exampleRule({ id: 'this', order: 2 }),
+  );
+  expect(classifier(book, minutesOn(0))(exampleTrip())).toMatchObject({
+    purpose: 'commute',
+    purposeSource: 'rule',
+    ruleId: 'this',
+    ruleName: 'To work',
+    history: [{ field: 'purpose', old: 'unclassified', new: 'commute', by: 'rule', ruleName: 'To work' }],
+  });
+});
+
+test('an unknown end matches only "any"', () => {
+  const unknownStart = { startLat: null, startLng: null };
+  expect(matches({}, unknownStart)).toBe(false);
+  expect(matches({ fromPlace: 'any', toPlace: WORK.id }, unknownStart)).toBe(true);
+});
+
+test('a rule about home matches nothing while no home is set', () => {
+  expect(ruleFinder({ ...bookOf(exampleRule()), profile: null })(exampleTrip())).toBeUndefined();
+});
+
+test('weekday and window test the local start', () => {
+  const mondayHalfPastMidnight = { startAt: '2026-03-08T23:30:00Z' };
+  expect(matches({ weekdays: [1], timeFrom: '23:00', timeTo: '01:00' }, mondayHalfPastMidnight)).toBe(true);
+  expect(matches({ weekdays: [7] }, mondayHalfPastMidnight)).toBe(false);
+  expect(matches({ timeFrom: '08:00', timeTo: '08:01' })).toBe(true);
+  expect(matches({ timeFrom: '07:00', timeTo: '08:00' })).toBe(false);
+});
+
+test('a reconstructed trip of over an hour is left to the driver', () => {
+  expect(matches({}, { reconstructed: true, endAt: '2026-03-09T08:00:00Z' })).toBe(true);
+  expect(matches({}, { reconstructed: true, endAt: '2026-03-09T08:00:01Z' })).toBe(false);
+  expect(matches({}, { reconstructed: false, endAt: '2026-03-09T12:00:00Z' })).toBe(true);
+});
+
+test('a trip that the user or another rule has decided is left alone', () => {
+  expect(matches({}, { purpose: 'unclassified', purposeSource: 'user' })).toBe(false);
+  expect(matches({}, { purpose: 'personal', purposeSource: 'rule' })).toBe(false);
+});
+
+test('a rule fills note and client only where the user has not', () => {
+  const classify = classifier(bookOf(exampleRule({ note: 'Office day', client: 'Acme' })), minutesOn(9));
+  expect(classify(exampleTrip({ note: 'Mine' }))).toMatchObject({ note: 'Mine', client: 'Acme' });
+  const cleared = applyTripChange(exampleTrip({ client: 'Old' }), editAt(1, { client: '' }));
+  expect(classify(cleared)).toMatchObject({ note: 'Office day', client: null });
+});
+
+test('a place is in use by its id or as home, even by a rule that is off', () => {
+  const book = bookOf(
+    exampleRule({ id: 'a', toPlace: 'any', enabled: false }),
+    exampleRule({ id: 'b', fromPlace: WORK.id, toPlace: 'any' }),
+  );
+  expect([HOME.id, WORK.id, 'other'].map((id) => rulesUsingPlace(id, book).map((rule) => rule.id))).toEqual([
+    ['a'],
+    ['b'],
+    [],
+  ]);
+});

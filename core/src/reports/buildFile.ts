@@ -1,0 +1,48 @@
+import { chargesCsv } from './chargesCsv';
+import { chargesDocument } from './chargesDocument';
+import type { CsvDialect } from './csv';
+import { writeHtml } from './html';
+import { type Paper, paperOf } from './page';
+import { type Report, chosenCars } from './report';
+import { tripsCsv } from './tripsCsv';
+import { tripsDocument } from './tripsDocument';
+
+export interface CsvFile {
+  name: string;
+  mimeType: 'text/csv';
+  text: string;
+}
+
+/** What a print engine needs to make the PDF. */
+export interface PdfSource {
+  name: string;
+  html: string;
+  paper: Paper;
+}
+
+/** A CSV has no room for a warning, so the name carries those that its reader must not miss. */
+function baseName(report: Report): string {
+  const { fileName } = report.words;
+  const { subject, range } = report.request;
+  return [
+    fileName[subject],
+    range.from,
+    range.to,
+    chosenCars(report).some((car) => car.simulated) && fileName.invented,
+    report.records.damagedIds.length > 0 && fileName.incomplete,
+  ]
+    .filter(Boolean)
+    .join('_');
+}
+
+export function buildCsv(report: Report, dialect: CsvDialect): CsvFile {
+  const write = report.request.subject === 'trips' ? tripsCsv : chargesCsv;
+  return { name: `${baseName(report)}.csv`, mimeType: 'text/csv', text: write(report, dialect) };
+}
+
+export function buildPdfSource(report: Report): PdfSource {
+  const compose = report.request.subject === 'trips' ? tripsDocument : chargesDocument;
+  const paper = paperOf(report.account.profile.country);
+  const name = baseName(report);
+  return { name: `${name}.pdf`, html: writeHtml(compose(report), paper, name), paper };
+}

@@ -1,0 +1,6 @@
+export * from './buildFile';
+export { CSV_DIALECTS, type CsvDialect, defaultDialect } from './csv';
+export type { Paper } from './page';
+export * from './report';
+export * from './review';
+export type * from './words';

@@ -1,0 +1,68 @@
+import { isInRange } from '../calendar';
+import { priceCharge } from '../charging';
+import type { Format } from '../format';
+import type {
+  DateRange,
+  LogMonth,
+  Overview,
+  PricedCharge,
+  Profile,
+  Purpose,
+  Trip,
+  Vehicle,
+} from '../schemas';
+import { tierStartOf } from '../totals';
+import type { ReportWords } from './words';
+
+export interface ReportRequest {
+  subject: 'trips' | 'charging';
+  range: DateRange;
+  /** Absent for all cars. */
+  vehicleId?: string;
+  purposes: readonly Purpose[];
+}
+
+export type ReportRecords = Omit<LogMonth, 'month' | 'version'>;
+
+export interface Report {
+  request: ReportRequest;
+  account: Pick<Overview, 'today' | 'vehicles' | 'pricePeriods' | 'officialRates'> & { profile: Profile };
+  /** Every month that `rangeToLoad` touches, whole and oldest first. */
+  records: ReportRecords;
+  /** When the records last agreed with the server, in Unix milliseconds. */
+  syncedAt: number | null;
+  /** Edits that the records show, and that the server has not confirmed. */
+  unsentCount: number;
+  format: Format;
+  words: ReportWords;
+  carName: (vehicle: Vehicle) => string;
+}
+
+/** What a report is about, without its wording. */
+export type Selection = Pick<Report, 'request' | 'account' | 'records'>;
+
+/** A tiered rate depends on all business distance since the tax year began, whatever the range. */
+export function rangeToLoad({ subject, range }: ReportRequest, profile: Profile): DateRange {
+  return subject === 'trips' ? { from: tierStartOf(range.from, profile), to: range.to } : range;
+}
+
+/** Whether a record is of the chosen days and car. */
+export function isCovered(record: Pick<Trip, 'vehicleId' | 'logDate'>, request: ReportRequest): boolean {
+  const { vehicleId = record.vehicleId, range } = request;
+  return record.vehicleId === vehicleId && isInRange(record.logDate, range);
+}
+
+export const chosenTrips = (trips: readonly Trip[], request: ReportRequest): Trip[] =>
+  trips.filter((trip) => isCovered(trip, request) && request.purposes.includes(trip.purpose));
+
+/** At home and away. */
+export const coveredCharges = ({ request, account, records }: Selection): PricedCharge[] =>
+  records.charges
+    .filter((session) => isCovered(session, request))
+    .map((session) => priceCharge(session, account.pricePeriods));
+
+export const homeCharges = (selection: Selection): PricedCharge[] =>
+  coveredCharges(selection).filter((charge) => charge.atHome);
+
+export const chosenCars = ({ request, account }: Selection): Vehicle[] =>
+  account.vehicles.filter(({ id }) => id === (request.vehicleId ?? id));

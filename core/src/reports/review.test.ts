@@ -1,0 +1,26 @@
+import { expect, it } from 'vitest';
+import { isStale, reviewOf } from './review';
+import { aReport, tripChain } from './testing/aReport';
+
+it('counts what an accountant would send back', () => {
+  const trips = tripChain([
+    { km: 1, note: 'Meeting' },
+    { km: 1, client: 'A name is no reason' },
+    { km: 1, note: 'Meeting', startAddressSource: 'town' },
+    { km: 1, endAddressSource: 'unknown' },
+    { km: 1, purpose: 'personal', endAddressSource: 'town' },
+    { km: 1, purpose: 'unclassified' },
+    { km: 1, purpose: 'unclassified', startAt: '2027-01-01T10:00:00.000Z' },
+  ]);
+  expect(reviewOf(aReport('DE', { trips }, { purposes: ['business', 'personal'] }))).toEqual({
+    recordCount: 5,
+    unclassified: 1,
+    withoutReason: 2,
+    withoutStreet: 2,
+    unpriced: 0,
+  });
+});
+
+it('calls records stale after 24 hours', () => {
+  expect([isStale(0, 86_400_000), isStale(0, 86_400_001)]).toEqual([false, true]);
+});

@@ -37,7 +37,7 @@ export class SampleCar {
       stampedAt: at,
       odometerM: this.odometerM,
       gear: 'P',
-      position: this.position,
+      position: { lat: this.position.lat, lng: this.position.lng },
       chargingState: 'Disconnected',
       energyAddedWh: this.counterWh,
       batteryPercent: this.batteryPercent,
@@ -55,7 +55,7 @@ export class SampleCar {
       this.read(startAt - MINUTE / 2);
       for (let at = startAt; at < endAt; at += DRIVING_STEP_MS) {
         const odometerM = this.odometerM + Math.round((metres * (at - startAt)) / (endAt - startAt));
-        this.read(at, { gear: 'D', odometerM, position: at === startAt ? this.position : null });
+        this.read(at, { gear: 'D', odometerM, ...(at > startAt && { position: null }) });
       }
     }
     this.odometerM += metres;

@@ -12,7 +12,7 @@ import type { Visitor } from './visitor';
 const SEED = 20_260_309;
 const LOW_BATTERY_PERCENT = 55;
 
-/** The first outing is missed on every so-manieth day back, starting with a recent one. */
+/** Now and then a drive home is missed. The latest gap hides a whole outing, which invites a split. */
 const GAP_EVERY_DAYS = 71;
 const LATEST_GAP_DAYS_AGO = 3;
 
@@ -30,15 +30,15 @@ export function driveThrough(days: DateRange, stops: Stops, { utcOffsetAt, now }
   const car = new SampleCar(stops.home, draw);
   const outings = new Map<number, Outing>();
 
-  function goOut(outing: Outing, midnight: number, seen: boolean): number {
+  function goOut(outing: Outing, midnight: number, seen: { out: boolean; back: boolean }): number {
     const leavesAt = midnight + outing.leavesAt * MINUTE;
-    if (!seen) car.read(leavesAt - MINUTE);
-    const arrivedAt = car.drive(leavesAt, outing.to, seen);
+    if (!seen.out) car.read(leavesAt - MINUTE);
+    const arrivedAt = car.drive(leavesAt, outing.to, seen.out);
     outings.set(car.odometerM, outing);
-    if (seen && outing.to === stops.family) car.charge(arrivedAt + 10 * MINUTE, true);
-    const backAt = car.drive(arrivedAt + outing.stay * MINUTE, stops.home, seen);
+    if (seen.out && outing.to === stops.family) car.charge(arrivedAt + 10 * MINUTE, true);
+    const backAt = car.drive(arrivedAt + outing.stay * MINUTE, stops.home, seen.back);
     outings.set(car.odometerM, outing);
-    if (!seen) for (const wait of [1, 6]) car.read(backAt + wait * MINUTE);
+    if (!seen.back) for (const wait of [1, 6]) car.read(backAt + wait * MINUTE);
     return backAt;
   }
 
@@ -50,7 +50,10 @@ export function driveThrough(days: DateRange, stops: Stops, { utcOffsetAt, now }
 
     if (car.batteryPercent < LOW_BATTERY_PERCENT) car.charge(midnight + 60 * MINUTE, false);
     const returns = outingsOn(localWeekday(midnight, offset), stops, draw).map((outing, index) =>
-      goOut(outing, midnight, !hasGap || index > 0),
+      goOut(outing, midnight, {
+        out: index > 0 || daysAgo !== LATEST_GAP_DAYS_AGO,
+        back: index > 0 || !hasGap,
+      }),
     );
     // Now and then the driver charges on coming home, at the normal price.
     const isImpatient = car.batteryPercent < LOW_BATTERY_PERCENT && draw(1, 5) === 1;

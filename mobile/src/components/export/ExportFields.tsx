@@ -1,0 +1,71 @@
+import { CSV_DIALECTS, type Report } from '@mileage/core/reports';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { TaxYearChoice } from '../../hooks/data/useTaxYear';
+import type { ExportForm } from '../../hooks/useExport';
+import { PURPOSE_LOOK } from '../../theme';
+import { useCarName } from '../cars/useCarName';
+import { ChoiceField, MultiChoiceField } from '../ui';
+import { ALL_CARS, FILE_FORMATS, PURPOSES, SUBJECTS } from './exportForm';
+import { PeriodFields } from './PeriodFields';
+
+interface ExportFieldsProps {
+  form: ExportForm;
+  account: Report['account'];
+  taxYear: TaxYearChoice;
+}
+
+export function ExportFields({ form, account, taxYear }: ExportFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const carName = useCarName();
+  const { control } = form;
+  const [subject, fileFormat] = useWatch({ control, name: ['subject', 'fileFormat'] });
+  const cars = account.vehicles.map((car) => ({ value: car.id, label: carName(car) }));
+  return (
+    <>
+      <ChoiceField
+        control={control}
+        name="subject"
+        label={t('export.subject')}
+        options={SUBJECTS.map((value) => ({ value, label: t(`export.subjects.${value}`) }))}
+      />
+      <PeriodFields form={form} today={account.today} country={account.profile.country} taxYear={taxYear} />
+      {cars.length > 1 && (
+        <ChoiceField
+          control={control}
+          name="car"
+          label={t('export.car')}
+          options={[{ value: ALL_CARS, label: t('export.allCars') }, ...cars]}
+        />
+      )}
+      {subject === 'trips' && (
+        <MultiChoiceField
+          control={control}
+          name="purposes"
+          label={t('export.purposes')}
+          options={PURPOSES.map((value) => ({
+            value,
+            label: t(`common.purposes.${value}`),
+            ...PURPOSE_LOOK[value],
+          }))}
+        />
+      )}
+      <ChoiceField
+        control={control}
+        name="fileFormat"
+        label={t('export.format')}
+        options={FILE_FORMATS.map((value) => ({ value, label: t(`export.formats.${value}`) }))}
+      />
+      {fileFormat === 'csv' && (
+        <ChoiceField
+          control={control}
+          name="dialect"
+          label={t('export.dialect')}
+          hint={t('export.dialectHint')}
+          options={CSV_DIALECTS.map((value) => ({ value, label: t(`export.dialects.${value}`) }))}
+        />
+      )}
+    </>
+  );
+}

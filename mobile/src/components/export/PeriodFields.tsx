@@ -1,0 +1,64 @@
+import { monthOf, monthRange, shiftMonth, taxYearRange } from '@mileage/core/calendar';
+import type { Country, DateRange } from '@mileage/core/schemas';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { TaxYearChoice } from '../../hooks/data/useTaxYear';
+import type { ExportForm } from '../../hooks/useExport';
+import { useFormat } from '../../i18n';
+import { Choices, Column, DateField, Inline } from '../ui';
+
+interface PeriodFieldsProps {
+  form: ExportForm;
+  today: string;
+  country: Country;
+  taxYear: TaxYearChoice;
+}
+
+const YEARS_OFFERED = 2;
+
+/** The usual periods in one tap, and any other by its dates. */
+export function PeriodFields({ form, today, country, taxYear }: PeriodFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { control } = form;
+  const [from, to] = useWatch({ control, name: ['from', 'to'] });
+
+  const preset = (label: string, range: DateRange): DateRange & { label: string } => ({
+    label,
+    from: format.date(range.from),
+    to: format.date(range.to),
+  });
+  const presets = [
+    ...taxYear.years
+      .slice(0, YEARS_OFFERED)
+      .map((year) => preset(taxYear.labelOf(year), taxYearRange(year, country))),
+    preset(t('export.lastMonth'), monthRange(shiftMonth(monthOf(today), -1))),
+  ];
+
+  function choose(index: number): void {
+    for (const end of ['from', 'to'] as const) form.setValue(end, presets[index]?.[end] ?? '');
+    void form.trigger(['from', 'to']);
+  }
+
+  return (
+    <Column gap="sm">
+      <Choices
+        label={t('export.period')}
+        options={presets.map(({ label }, value) => ({ label, value }))}
+        value={presets.findIndex((range) => range.from === from && range.to === to)}
+        onChange={choose}
+      />
+      <Inline style={styles.dates}>
+        {(['from', 'to'] as const).map((name) => (
+          <Column key={name} grow>
+            <DateField control={control} name={name} label={t(`export.${name}`)} />
+          </Column>
+        ))}
+      </Inline>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ dates: { alignItems: 'flex-start' } });

@@ -1,0 +1,92 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  type Report,
+  type Review,
+  buildCsv,
+  buildPdfSource,
+  defaultDialect,
+  rangeToLoad,
+  reviewOf,
+} from '@mileage/core/reports';
+import type { DateRange } from '@mileage/core/schemas';
+import { useMemo } from 'react';
+import { type UseFormReturn, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useCarName } from '../components/cars/useCarName';
+import {
+  ALL_CARS,
+  PURPOSES,
+  type ExportChoice,
+  type ExportValues,
+  exportSchema,
+} from '../components/export/exportForm';
+import { reportWords } from '../components/export/reportWords';
+import { useSubmit } from '../components/ui';
+import { useFormat } from '../i18n';
+import { sharePdf } from '../services/print';
+import { shareFile } from '../services/share';
+import { type LoadedMonths, useMonths, useSync } from './data';
+
+export type ExportForm = UseFormReturn<ExportValues, unknown, ExportChoice>;
+
+interface Export {
+  form: ExportForm;
+  /** Null while a field is wrong. */
+  log: LoadedMonths | null;
+  /** Null until every month that the file depends on is on the device. */
+  review: Review | null;
+  /** False where the file would be empty or lack a month. A wrong field is reported on submitting. */
+  canSubmit: boolean;
+  submit: () => Promise<void>;
+}
+
+export function useExport(account: Report['account'], firstRange: DateRange): Export {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const carName = useCarName();
+  const { syncedAt, unsentCount } = useSync();
+  const schema = useMemo(() => exportSchema(format.language, t), [format, t]);
+  const form = useForm<ExportValues, unknown, ExportChoice>({
+    resolver: zodResolver(schema),
+    mode: 'onTouched',
+    defaultValues: {
+      subject: 'trips',
+      from: format.date(firstRange.from),
+      to: format.date(firstRange.to),
+      car: ALL_CARS,
+      purposes: PURPOSES,
+      fileFormat: 'pdf',
+      dialect: defaultDialect(account.profile.country),
+    },
+  });
+
+  const values = useWatch({ control: form.control });
+  const request = useMemo(() => schema.safeParse(values).data?.request, [schema, values]);
+  const records = useMonths(request ? rangeToLoad(request, account.profile) : null);
+  const review = useMemo(
+    () => (request && records.status === 'complete' ? reviewOf({ request, account, records }) : null),
+    [request, account, records],
+  );
+
+  const submit = useSubmit(form, async ({ fileFormat, dialect }) => {
+    if (!request || !review) return;
+    const report = {
+      request,
+      account,
+      records,
+      syncedAt,
+      unsentCount,
+      format,
+      carName,
+      words: reportWords(t),
+    };
+    try {
+      await (fileFormat === 'csv' ? shareFile(buildCsv(report, dialect)) : sharePdf(buildPdfSource(report)));
+    } catch {
+      form.setError('root', { message: t('export.failed') });
+    }
+  });
+
+  const canSubmit = !request || (review !== null && review.recordCount > 0);
+  return { form, log: request ? records : null, review, canSubmit, submit };
+}

@@ -1,0 +1,71 @@
+import type { Report } from '@mileage/core/reports';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CarBanners } from '../components/cars/CarBanners';
+import { ExportFields } from '../components/export/ExportFields';
+import { ExportReview } from '../components/export/ExportReview';
+import { FreshnessNotice } from '../components/export/FreshnessNotice';
+import { MonthsNotice } from '../components/sync';
+import { Button, FormError, Page, Section, Text } from '../components/ui';
+import { useOverview, useTaxYear } from '../hooks/data';
+import type { TaxYearChoice } from '../hooks/data/useTaxYear';
+import { useExport } from '../hooks/useExport';
+import { useLanguage } from '../i18n';
+
+interface ExportFormPageProps {
+  account: Report['account'];
+  taxYear: TaxYearChoice;
+}
+
+function ExportFormPage({ account, taxYear }: ExportFormPageProps): ReactElement {
+  const { t } = useTranslation();
+  const { form, log, review, canSubmit, submit } = useExport(account, taxYear.range);
+  const { subject, fileFormat } = form.getValues();
+  const footer = (
+    <>
+      {log && <MonthsNotice log={log} />}
+      <FormError control={form.control} />
+      {review && (
+        <Text tone="muted" aria-live="polite">
+          {review.recordCount > 0
+            ? t(`export.count.${subject}`, { count: review.recordCount })
+            : t('export.nothing')}
+        </Text>
+      )}
+      <Button
+        icon="share-outline"
+        label={t(`export.submit.${fileFormat}`)}
+        onPress={submit}
+        busy={form.formState.isSubmitting}
+        disabled={!canSubmit}
+      />
+    </>
+  );
+  return (
+    <Page title={t('common.tabs.export')} footer={footer}>
+      <FreshnessNotice />
+      <CarBanners />
+      <ExportFields form={form} account={account} taxYear={taxYear} />
+      {review && (
+        <Section title={t('export.review')}>
+          <ExportReview subject={subject} review={review} />
+        </Section>
+      )}
+      <Text variant="bodySmall" tone="muted">
+        {t('common.notTaxAdvice')}
+      </Text>
+    </Page>
+  );
+}
+
+export function ExportPage(): ReactElement | null {
+  const overview = useOverview();
+  const taxYear = useTaxYear();
+  const language = useLanguage();
+  const account = useMemo(() => overview?.profile && { ...overview, profile: overview.profile }, [overview]);
+  if (!account || !taxYear) return null;
+  // Typed dates mean another day in another language, and the defaults follow the country.
+  return (
+    <ExportFormPage key={`${language} ${account.profile.country}`} account={account} taxYear={taxYear} />
+  );
+}

@@ -106,3 +106,7 @@ it("gives a later user a past too, once started, and leaves the first user's alo
   expect(Date.parse((await bob.trips())[0]!.endAt)).toBeLessThan(clock.now() - millisecondsInDay);
   expect(await ann.trips()).toEqual(before);
 });
+
+it('keeps the odometer that existing logs were made from', () => {
+  expect(truth.script.conditionAt(Date.parse('2027-01-01T00:00:00Z')).odometerM).toBe(28630608);
+});

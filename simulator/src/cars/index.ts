@@ -1,3 +1,3 @@
 export { type CarReply, VEHICLE_UNAVAILABLE, answerDataCall, answerStateCheck, summaryOf } from './bodies';
 export { type Car, type CarOptions, createCar } from './car';
-export type { TrueCharge, TrueTrip } from './script';
+export type { DrivePlan, TrueCharge, TrueTrip } from './script';

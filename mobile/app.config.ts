@@ -32,7 +32,10 @@ const config: ExpoConfig = {
       'SYSTEM_ALERT_WINDOW',
     ].map((name) => `android.permission.${name}`),
   },
-  extra: { apiUrl: EXPO_PUBLIC_API_URL },
+  extra: {
+    apiUrl: EXPO_PUBLIC_API_URL,
+    hasMapsKey: { android: !!GOOGLE_MAPS_ANDROID_KEY, ios: !!GOOGLE_MAPS_IOS_KEY },
+  },
   web: { output: 'single', favicon: './assets/badge.png' },
   plugins: [
     ['expo-router', { sitemap: false }],

@@ -4,6 +4,7 @@ import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Logo } from '../components/frame/Logo';
 import { Button, Column, IconButton, Inline, Page, Pill, Text, useAction } from '../components/ui';
+import { DeletedNotice } from '../components/welcome/DeletedNotice';
 import { RouteDrawing } from '../components/welcome/RouteDrawing';
 import { useSessionActions } from '../hooks/data';
 
@@ -24,6 +25,7 @@ export function WelcomePage(): ReactElement {
         />
       }
     >
+      <DeletedNotice />
       <Column gap="lg" style={styles.pitch}>
         <RouteDrawing />
         <Column>

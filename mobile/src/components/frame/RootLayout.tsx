@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { DeletionProvider } from '../../contexts/DeletionContext';
 import { StoreProvider } from '../../store/StoreProvider';
 import { Frame } from './Frame';
 import { Look } from './Look';
@@ -11,7 +12,9 @@ export function RootLayout(): ReactElement {
       <StoreProvider>
         <Frame>
           <SampleBanner />
-          <RootStack />
+          <DeletionProvider>
+            <RootStack />
+          </DeletionProvider>
         </Frame>
       </StoreProvider>
     </Look>

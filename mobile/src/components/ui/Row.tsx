@@ -14,9 +14,20 @@ interface RowProps {
   onPress?: () => unknown;
   /** Stands beside the pressable part, in place of the chevron, so it may be a control itself. */
   trailing?: ReactNode;
+  /** Below the detail. */
+  children?: ReactNode;
 }
 
-export function Row({ title, detail, value, icon, tone, onPress, trailing }: RowProps): ReactElement {
+export function Row({
+  title,
+  detail,
+  value,
+  icon,
+  tone,
+  onPress,
+  trailing,
+  children,
+}: RowProps): ReactElement {
   const content = (
     <>
       {icon && <Icon name={icon} tone={tone} />}
@@ -25,6 +36,7 @@ export function Row({ title, detail, value, icon, tone, onPress, trailing }: Row
           {title}
         </Text>
         {!!detail && <Text tone="muted">{detail}</Text>}
+        {!!children && <View style={styles.below}>{children}</View>}
       </View>
       {!!value && (
         <Text tone="muted" figures style={styles.value}>
@@ -61,5 +73,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm + space.xs,
   },
   words: { flex: 1 },
+  below: { marginTop: space.xs },
   value: { maxWidth: '55%', textAlign: 'right' },
 });

@@ -1,9 +1,9 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Text as PaperText } from 'react-native-paper';
+import { Text as PaperText, type TextProps as PaperTextProps } from 'react-native-paper';
 import { type Tone, useTone } from '../../theme';
 
-interface TextProps extends ComponentProps<typeof PaperText<never>> {
+interface TextProps extends PaperTextProps<never> {
   tone?: Tone;
   /** Tabular numerals, for figures in columns. */
   figures?: boolean;

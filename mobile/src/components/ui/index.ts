@@ -1,6 +1,7 @@
 export { Banner } from './Banner';
 export { type Action, Button, IconButton } from './Button';
 export { Card, Section } from './Card';
+export { ChoiceCard } from './ChoiceCard';
 export { Choices, MultiChoices, type Option, Toggle } from './Choices';
 export { DateField } from './DateField';
 export { ConfirmDialog, Dialog } from './Dialog';
@@ -8,6 +9,7 @@ export { DiscardGuard } from './DiscardGuard';
 export { ChoiceField, FormError, MultiChoiceField, TextField, ToggleField } from './fields';
 export { Icon } from './Icon';
 export { Input } from './Input';
+export { Intro } from './Intro';
 export { Labelled } from './Labelled';
 export { Column, Inline } from './Layout';
 export { Page } from './Page';

@@ -1,1 +1,31 @@
-export const paywall = {} as const;
+export const paywall = {
+  title: 'Subscription',
+  headline: 'Unlock your log',
+  intro: 'Subscribe to see and export your trips. Meanwhile your car is still logged, for up to 30 days.',
+  benefits: {
+    trips: 'Every trip, sorted by your rules',
+    totals: 'Totals that match the odometer',
+    charging: 'Home charging at your own price',
+    export: 'CSV and PDF for your accountant',
+  },
+  plan: 'Plan',
+  plans: {
+    weekly: { name: 'Weekly', price: '{{price}} a week', period: 'One week at a time' },
+    yearly: { name: 'Yearly', price: '{{price}} a year', period: 'A whole tax year' },
+  },
+  trial_one: '{{count}} day free',
+  trial_other: '{{count}} days free',
+  startTrial: 'Start free trial',
+  subscribe: 'Subscribe',
+  restore: 'Restore purchase',
+  nothingToRestore: 'There is no purchase to restore on this account.',
+  local: 'Test billing: no money is taken.',
+  states: {
+    none: 'No subscription',
+    trial: 'Free trial until {{date}}',
+    active: 'Active until {{date}}',
+    grace: 'Payment overdue, open until {{date}}',
+    expired: 'Ended on {{date}}',
+    free: 'Free on this server',
+  },
+} as const;

@@ -1,1 +1,50 @@
-export const settings = {} as const;
+export const settings = {
+  cars: { title: 'Cars', link: 'Link your car', add: 'Add a car' },
+  log: {
+    title: 'Your log',
+    rules: 'Rules',
+    places: 'Home, work and other places',
+    rates: 'Mileage rates',
+    prices: 'Electricity prices',
+    country: 'Country',
+  },
+  account: { title: 'Account' },
+  profile: {
+    title: 'Profile',
+    name: 'Your name',
+    nameHint: 'Printed on your PDF reports.',
+    unit: 'Distance unit',
+    timeZone: 'Time zone',
+    timeZoneHint: 'Sets the day and time of new trips. Past trips stay as they are.',
+    useDeviceZone: 'Use {{zone}}',
+  },
+  display: {
+    title: 'Display',
+    theme: 'Theme',
+    themes: { system: 'System', light: 'Light', dark: 'Dark' },
+    language: 'Language',
+  },
+  data: { title: 'Your data', download: 'Download my data', downloadDetail: 'A complete copy, as JSON' },
+  revoke: {
+    label: 'Revoke car access',
+    text: 'Unlinking a car stops logging. To withdraw your consent at Tesla too, remove this app from the third-party apps in your Tesla account. Your trips are kept.',
+    open: 'Revoke access at Tesla',
+  },
+  deletion: {
+    label: 'Delete my data',
+    text: 'Your account, trips, charging sessions and car links are deleted at once, and from backups within 30 days. This cannot be undone, so export what you need for your taxes first.',
+    word: 'DELETE',
+    prompt: 'Type {{word}} to confirm',
+    confirm: 'Delete everything',
+    done: 'Your data has been deleted',
+    doneText: 'Only you can withdraw the consent that you gave at Tesla.',
+  },
+  signOut: {
+    label: 'Sign out',
+    title: 'Sign out with unsent edits?',
+    unsent_one: '{{count}} edit has not reached the server. Signing out now loses it.',
+    unsent_other: '{{count}} edits have not reached the server. Signing out now loses them.',
+    anyway: 'Sign out anyway',
+  },
+  version: 'Version {{version}}',
+} as const;

@@ -1,0 +1,73 @@
+import { expect, expectAccessible, test } from './support';
+
+test('a signed-out visitor is led to Welcome from any page of the log', async ({ page, app }) => {
+  await page.goto('/rules');
+  await expect(page).toHaveURL('/welcome');
+  await expect(app.text('not tax advice')).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('a 401 returns to Sign-in', async ({ page, app }) => {
+  const { user } = await app.linkedUser();
+  await app.open(user);
+  await expect(app.heading('Trips')).toBeVisible();
+  await user.call('endSession');
+  await app.catchUp();
+  await expect(page).toHaveURL('/sign-in');
+  await expect(app.text('Your session has ended')).toBeVisible();
+});
+
+test('a user without a profile is led to Country setup', async ({ page, app, world }) => {
+  await app.open(await world.signIn(), '/settings');
+  await expect(page).toHaveURL('/setup');
+});
+
+test('back works after a deep link, and an unknown address leads home', async ({ page, app }) => {
+  await app.open(await app.setUpUser(), '/settings-profile');
+  await app.button('Back').click();
+  await expect(page).toHaveURL('/settings');
+
+  await page.goto('/no/such/page');
+  await expect(app.text('Page not found')).toBeVisible();
+  await app.button('Go to the start').click();
+  await expect(page).toHaveURL('/trips');
+});
+
+test('a first start that cannot reach the server keeps its address and can be retried', async ({
+  app,
+  context,
+}) => {
+  await context.route('**/api/**', (route) => route.abort());
+  await app.open(await app.setUpUser(), '/settings');
+  await expect(app.text('The server cannot be reached')).toBeVisible();
+  await context.unrouteAll();
+  await app.button('Try again').click();
+  await expect(app.heading('Settings')).toBeVisible();
+});
+
+test('the sample has a banner and a way out', async ({ page, app }) => {
+  await page.goto('/');
+  await app.button('Try with sample data').click();
+  await app.openTab('Settings');
+  await expect(app.text('Sample data. Nothing is saved.')).toBeVisible();
+  await app.button('Leave sample').click();
+  await expect(page).toHaveURL('/welcome');
+});
+
+test.describe('privacy', () => {
+  test.use({ serverEnv: { HOSTING_COUNTRY: 'FI' } });
+
+  test('names the hosting country, and leads to the licences', async ({ page, app }) => {
+    await page.goto('/');
+    await app.button('Privacy').click();
+    await expect(app.text('Hosting country: Finland')).toBeVisible();
+    await expect(app.text('can see when and how far an account drove')).toBeVisible();
+    await expectAccessible(page);
+
+    await app.button('Third-party licences').click();
+    await expect(app.text('OpenStreetMap contributors')).toBeVisible();
+    await app.button('react-native-paper MIT').click();
+    await expect(page.getByRole('dialog')).toContainText('Permission is hereby granted');
+    await expectAccessible(page);
+  });
+});

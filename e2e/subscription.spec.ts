@@ -1,0 +1,46 @@
+import { expireSubscription } from '@mileage/server/testing/subscribe';
+import { PLACES } from '@mileage/simulator/town';
+import { expect, test } from './support';
+
+test('check 11: a lapsed subscription shows the paywall, and restoring reopens Trips', async ({
+  page,
+  app,
+}) => {
+  const { user, car } = await app.linkedUser();
+  await app.drive(car, { to: PLACES.work, km: 20 });
+  await expireSubscription(user);
+  await app.open(user);
+
+  await expect(app.heading('Unlock your log')).toBeVisible();
+  await expect(page.getByTestId('trip')).toHaveCount(0);
+  await expect(app.text('days free')).toHaveCount(0);
+  for (const tab of ['Charging', 'Odometer', 'Export']) {
+    await app.openTab(tab);
+    await expect(page).toHaveURL(`/${tab.toLowerCase()}`);
+    await expect(app.heading('Unlock your log')).toBeVisible();
+  }
+  await app.openTab('Settings');
+  await expect(app.button(/^Subscription/)).toContainText('Ended on 08/03/2026');
+
+  await app.openTab('Trips');
+  await app.button('Restore purchase').click();
+  await expect(page.getByTestId('trip')).toContainText('20.0 km');
+});
+
+test('a failed purchase leaves the log locked, and can be retried', async ({ app, world, context }) => {
+  const user = await app.setUpUser();
+  await world.linkCar(user);
+  await app.open(user);
+  await app.button('Restore purchase').click();
+  await expect(app.text('There is no purchase to restore')).toBeVisible();
+
+  await context.route('**/api/entitlement', (route) => route.abort());
+  await app.radio(/^Weekly/).click();
+  await app.button('Start free trial').click();
+  await expect(app.text('The server cannot be reached')).toBeVisible();
+  await context.unrouteAll();
+  await app.button('Try again').click();
+
+  await expect(app.heading('Trips')).toBeVisible();
+  expect(await user.call('getEntitlement')).toMatchObject({ state: 'trial', plan: 'weekly' });
+});

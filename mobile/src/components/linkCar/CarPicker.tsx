@@ -1,0 +1,41 @@
+import type { OfferedCar } from '@mileage/core/schemas';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCarName } from '../cars/useCarName';
+import { Badge, ChoiceCard, Inline, Intro } from '../ui';
+
+interface CarPickerProps {
+  cars: OfferedCar[];
+  simulated: boolean;
+  picked: string[];
+  onChange: (vins: string[]) => void;
+}
+
+export function CarPicker({ cars, simulated, picked, onChange }: CarPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const nameOf = useCarName();
+  const toggle = (vin: string): void =>
+    onChange(picked.includes(vin) ? picked.filter((other) => other !== vin) : [...picked, vin]);
+  return (
+    <>
+      <Intro headline={t('linkCar.pick.headline')} text={t('linkCar.pick.text')} />
+      {cars.map((car) => (
+        <ChoiceCard
+          key={car.vin}
+          role="checkbox"
+          title={nameOf(car)}
+          detail={car.vin}
+          checked={car.linked || picked.includes(car.vin)}
+          disabled={car.linked}
+          onPress={() => toggle(car.vin)}
+        >
+          <Inline wrap gap="xs">
+            {simulated && <Badge tone="warning" label={t('cars.simulated')} />}
+            {car.shared && <Badge label={t('linkCar.pick.shared')} />}
+            {car.linked && <Badge tone="success" label={t('linkCar.pick.linked')} />}
+          </Inline>
+        </ChoiceCard>
+      ))}
+    </>
+  );
+}

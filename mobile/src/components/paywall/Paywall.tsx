@@ -1,0 +1,66 @@
+import type { Plan } from '@mileage/core/schemas';
+import type { Href } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOverview } from '../../hooks/data';
+import { usePaywall } from '../../hooks/usePaywall';
+import { useService } from '../../hooks/useService';
+import { Banner, Button, Column, ErrorState, Icon, Inline, Intro, Loading, Page, Text } from '../ui';
+import { PlanPicker } from './PlanPicker';
+
+const BENEFITS = ['trips', 'totals', 'charging', 'export'] as const;
+
+export function Paywall({ back, onPaid }: { back?: Href; onPaid?: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const withTrial = !useOverview()?.entitlement.trialUsed;
+  const takesNoMoney = useService().value?.billing === 'local';
+  const { offers, place, pending, failure } = usePaywall(onPaid);
+  const [plan, setPlan] = useState<Plan>('yearly');
+
+  const footer = (
+    <>
+      {failure && (
+        <Banner
+          tone="error"
+          text={failure.text}
+          action={{ label: t('common.retry'), onPress: failure.retry }}
+        />
+      )}
+      <Button
+        label={t(withTrial ? 'paywall.startTrial' : 'paywall.subscribe')}
+        busy={pending === plan}
+        disabled={!offers.value || !!pending}
+        onPress={() => place(plan)}
+      />
+      <Button
+        kind="quiet"
+        label={t('paywall.restore')}
+        busy={pending === 'restore'}
+        disabled={!!pending}
+        onPress={() => place('restore')}
+      />
+    </>
+  );
+
+  return (
+    <Page title={t('paywall.title')} back={back} footer={footer}>
+      <Intro headline={t('paywall.headline')} text={t('paywall.intro')} />
+      <Column gap="sm">
+        {BENEFITS.map((benefit) => (
+          <Inline key={benefit}>
+            <Icon name="checkmark" tone="accent" />
+            <Column grow>
+              <Text>{t(`paywall.benefits.${benefit}`)}</Text>
+            </Column>
+          </Inline>
+        ))}
+      </Column>
+      {offers.value && (
+        <PlanPicker offers={offers.value} withTrial={withTrial} value={plan} onChange={setPlan} />
+      )}
+      {!offers.value &&
+        (offers.error ? <ErrorState error={offers.error} onRetry={offers.retry} /> : <Loading />)}
+      {takesNoMoney && <Banner tone="warning" icon="flask-outline" text={t('paywall.local')} />}
+    </Page>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { openOutside } from '../../services/browserFlow';
+import { Card, Row, Section } from '../ui';
+
+export function DataCredits(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('privacy.credits.title')}>
+      <Card flush>
+        <Row
+          title={t('privacy.credits.streets')}
+          onPress={() => openOutside('https://www.openstreetmap.org/copyright')}
+        />
+        <Row
+          title={t('privacy.credits.towns')}
+          onPress={() => openOutside('https://www.geonames.org/about.html')}
+        />
+      </Card>
+    </Section>
+  );
+}

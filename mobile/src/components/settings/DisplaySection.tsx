@@ -1,0 +1,49 @@
+import { type Language, languageSchema } from '@mileage/core/schemas';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePreferences } from '../../contexts/PreferencesContext';
+import { useCall, useSession } from '../../hooks/data';
+import { useLanguage } from '../../i18n';
+import { LANGUAGE_NAMES } from '../../i18n/languages';
+import { showError } from '../../services/notices';
+import { themeChoiceSchema } from '../../services/preferences';
+import { Card, Choices, Section } from '../ui';
+
+const THEME_ICONS = { system: 'contrast-outline', light: 'sunny-outline', dark: 'moon-outline' } as const;
+const LANGUAGES = languageSchema.options.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+
+export function DisplaySection(): ReactElement {
+  const { t } = useTranslation();
+  const call = useCall();
+  const { status } = useSession();
+  const { theme, choose } = usePreferences();
+
+  function chooseLanguage(language: Language): void {
+    choose({ language });
+    if (status === 'signedIn') call('updateProfile', { body: { language } }).catch(showError);
+  }
+
+  const themes = themeChoiceSchema.options.map((value) => ({
+    value,
+    label: t(`settings.display.themes.${value}`),
+    icon: THEME_ICONS[value],
+  }));
+  return (
+    <Section title={t('settings.display.title')}>
+      <Card>
+        <Choices
+          label={t('settings.display.theme')}
+          options={themes}
+          value={theme}
+          onChange={(chosen) => choose({ theme: chosen })}
+        />
+        <Choices
+          label={t('settings.display.language')}
+          options={LANGUAGES}
+          value={useLanguage()}
+          onChange={chooseLanguage}
+        />
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,59 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { emailSchema } from '@mileage/core/schemas';
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useSession } from '../../hooks/data';
+import { useSignIn } from '../../hooks/useSignIn';
+import { errorText } from '../../i18n';
+import { Banner, Button, FormError, Intro, TextField, useAction, useSubmit } from '../ui';
+
+const resolver = zodResolver(z.object({ email: emailSchema }));
+
+interface EmailStepProps {
+  lastEmail: string;
+  offersGoogle: boolean;
+  onSent: (email: string) => void;
+}
+
+export function EmailStep({ lastEmail, offersGoogle, onSent }: EmailStepProps): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { expired } = useSession();
+  const { sendLink, startGoogle } = useSignIn();
+  const google = useAction(startGoogle);
+  const form = useForm({ resolver, defaultValues: { email: lastEmail } });
+  const submit = useSubmit(form, async ({ email }) => {
+    await sendLink(email);
+    onSent(email);
+  });
+  return (
+    <>
+      {expired && <Banner tone="warning" text={t('signIn.expired')} />}
+      <Intro headline={t('signIn.headline')} text={t('signIn.intro')} />
+      <TextField
+        control={form.control}
+        name="email"
+        kind="email"
+        label={t('signIn.email')}
+        returnKeyType="send"
+        onSubmitEditing={submit}
+      />
+      <FormError control={form.control} />
+      <Button label={t('signIn.send')} busy={form.formState.isSubmitting} onPress={submit} />
+      {offersGoogle && (
+        <Button
+          kind="secondary"
+          icon="logo-google"
+          label={t('signIn.google')}
+          busy={google.busy}
+          onPress={google.run}
+        />
+      )}
+      {!!google.error && <Banner tone="error" text={errorText(google.error)} />}
+      <Button kind="quiet" label={t('signIn.privacy')} onPress={() => router.push('/privacy')} />
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessExplained } from '../components/linkCar/AccessExplained';
+import { CarPicker } from '../components/linkCar/CarPicker';
+import { Banner, Button, EmptyState, Intro, Page } from '../components/ui';
+import { type CarLink, type CarOffer, useCarLink } from '../hooks/useCarLink';
+import { useService } from '../hooks/useService';
+import { errorText } from '../i18n';
+
+interface StepProps {
+  link: CarLink;
+  simulated: boolean;
+}
+
+export function LinkCarPage(): ReactElement {
+  const link = useCarLink();
+  const simulated = !!useService().value?.simulatedTesla;
+  return link.offer?.cars.length ? (
+    <PickStep link={link} offer={link.offer} simulated={simulated} />
+  ) : (
+    <ConsentStep link={link} simulated={simulated} />
+  );
+}
+
+function ConsentStep({ link, simulated }: StepProps): ReactElement {
+  const { t } = useTranslation();
+  const label = link.offer
+    ? t('linkCar.noCars.retry')
+    : t(link.denied || link.error ? 'common.retry' : 'linkCar.start');
+  const footer = (
+    <>
+      {link.denied && (
+        <Banner tone="error" title={t('linkCar.denied.title')} text={t('linkCar.denied.text')} />
+      )}
+      {!!link.error && <Banner tone="error" text={errorText(link.error)} />}
+      <Button label={label} busy={link.busy} onPress={link.start} />
+    </>
+  );
+  return (
+    <Page
+      title={t('linkCar.title')}
+      back="/trips"
+      actions={<Button kind="quiet" label={t('linkCar.later')} onPress={link.leave} />}
+      footer={footer}
+    >
+      {link.offer ? (
+        <EmptyState icon="car-outline" title={t('linkCar.noCars.title')} text={t('linkCar.noCars.text')} />
+      ) : (
+        <>
+          <Intro headline={t('linkCar.headline')} text={t('linkCar.intro')} />
+          {simulated && <Banner tone="warning" icon="flask-outline" text={t('linkCar.simulated')} />}
+          <AccessExplained />
+        </>
+      )}
+    </Page>
+  );
+}
+
+function PickStep({ link, offer: { cars }, simulated }: StepProps & { offer: CarOffer }): ReactElement {
+  const { t } = useTranslation();
+  // Among several cars, one may be a partner's: none is tracked unless it is ticked.
+  const [picked, setPicked] = useState(cars.length === 1 ? cars.map((car) => car.vin) : []);
+  const count = picked.length;
+  const hasLinked = cars.some((car) => car.linked);
+  const label =
+    count > 0 ? t('linkCar.pick.submit', { count }) : t(hasLinked ? 'common.continue' : 'linkCar.pick.none');
+  const footer = (
+    <>
+      {!!link.error && (
+        <Banner
+          tone="error"
+          text={errorText(link.error)}
+          action={{ label: t('linkCar.start'), onPress: link.start }}
+        />
+      )}
+      <Button
+        label={label}
+        busy={link.busy}
+        disabled={count === 0 && !hasLinked}
+        onPress={() => link.add(picked)}
+      />
+    </>
+  );
+  return (
+    <Page title={t('linkCar.title')} back="/trips" footer={footer}>
+      <CarPicker cars={cars} simulated={simulated} picked={picked} onChange={setPicked} />
+    </Page>
+  );
+}

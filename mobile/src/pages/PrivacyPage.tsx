@@ -1,0 +1,50 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DataCredits } from '../components/privacy/DataCredits';
+import { Button, Card, Intro, Page, Row } from '../components/ui';
+import { useSession } from '../hooks/data';
+import { useService } from '../hooks/useService';
+import { errorText, useLanguage } from '../i18n';
+import { countryName } from '../utils/countryName';
+
+const TOPICS = [
+  ['stored', 'document-text-outline'],
+  ['encrypted', 'lock-closed-outline'],
+  ['clear', 'lock-open-outline'],
+  ['parties', 'people-outline'],
+  ['control', 'hand-left-outline'],
+] as const;
+
+function useHostingText(): string {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { value: service, error } = useService();
+  if (useSession().status === 'sample') return t('privacy.hosting.sample');
+  if (!service) return error ? errorText(error) : t('common.loading');
+  if (!service.hostingCountry) return t('privacy.hosting.undeclared');
+  return t('privacy.hosting.country', { country: countryName(service.hostingCountry, language) });
+}
+
+export function PrivacyPage(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  return (
+    <Page title={t('privacy.title')} back="/">
+      <Intro headline={t('privacy.headline')} text={t('privacy.intro')} />
+      <Card flush>
+        <Row icon="server-outline" title={t('privacy.hosting.title')} detail={useHostingText()} />
+        {TOPICS.map(([topic, icon]) => (
+          <Row
+            key={topic}
+            icon={icon}
+            title={t(`privacy.topics.${topic}.title`)}
+            detail={t(`privacy.topics.${topic}.text`)}
+          />
+        ))}
+      </Card>
+      <DataCredits />
+      <Button kind="quiet" label={t('privacy.licences.title')} onPress={() => router.push('/licences')} />
+    </Page>
+  );
+}

@@ -1,0 +1,81 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type Profile, profileSchema, unitSchema } from '@mileage/core/schemas';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  Card,
+  ChoiceField,
+  DiscardGuard,
+  FormError,
+  Page,
+  Row,
+  TextField,
+  useGoBack,
+  useSubmit,
+} from '../components/ui';
+import { useCall, useProfile } from '../hooks/data';
+import { deviceTimeZone } from '../services/deviceTimeZone';
+import { showNotice } from '../services/notices';
+
+const resolver = zodResolver(profileSchema.pick({ name: true, unit: true, timeZone: true }));
+
+export function ProfilePage(): ReactElement | null {
+  const profile = useProfile();
+  return profile && <ProfileForm profile={profile} />;
+}
+
+function ProfileForm({ profile: { email, name, unit, timeZone } }: { profile: Profile }): ReactElement {
+  const { t } = useTranslation();
+  const call = useCall();
+  const goBack = useGoBack('/settings');
+  const form = useForm({ resolver, defaultValues: { name, unit, timeZone } });
+  const { control, formState } = form;
+  const deviceZone = deviceTimeZone();
+  const units = unitSchema.options.map((value) => ({ value, label: t(`common.units.${value}`) }));
+
+  const submit = useSubmit(form, async (body) => {
+    await call('updateProfile', { body });
+    form.reset(body);
+    showNotice(t('common.saved'));
+    goBack();
+  });
+
+  const footer = (
+    <>
+      <FormError control={control} />
+      <Button label={t('common.save')} busy={formState.isSubmitting} onPress={submit} />
+    </>
+  );
+  return (
+    <Page title={t('settings.profile.title')} back="/settings" footer={footer}>
+      <Card flush>
+        <Row icon="mail-outline" title={t('signIn.email')} detail={email} />
+      </Card>
+      <TextField
+        control={control}
+        name="name"
+        label={t('settings.profile.name')}
+        hint={t('settings.profile.nameHint')}
+        autoComplete="name"
+      />
+      <ChoiceField control={control} name="unit" label={t('settings.profile.unit')} options={units} />
+      <TextField
+        control={control}
+        name="timeZone"
+        label={t('settings.profile.timeZone')}
+        hint={t('settings.profile.timeZoneHint')}
+      />
+      {deviceZone !== form.watch('timeZone') && (
+        <Button
+          kind="secondary"
+          icon="phone-portrait-outline"
+          label={t('settings.profile.useDeviceZone', { zone: deviceZone })}
+          onPress={() => form.setValue('timeZone', deviceZone, { shouldDirty: true, shouldValidate: true })}
+        />
+      )}
+      <DiscardGuard when={formState.isDirty && !formState.isSubmitting} />
+    </Page>
+  );
+}

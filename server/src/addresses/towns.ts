@@ -8,6 +8,9 @@ import { keysOf } from './words';
 /** Further from its centre than this, a town's name would mislead. */
 const TOWN_REACH_M = 25_000;
 
+/** What people leave off New York City, Frankfurt am Main and Newcastle upon Tyne. */
+const QUALIFIER = / City$|[ -](am|an|im|in|bei|aan|on|upon)[ -].*| \(.*/;
+
 /** Held as columns, which take a fraction of the memory of an object for each town. */
 class Gazetteer {
   readonly #names: string[] = [];
@@ -46,7 +49,8 @@ class Gazetteer {
     this.#countries.forEach((code, id) => {
       if (code !== country) return;
       const town = this.#town(id);
-      for (const key of keysOf(town.town)) names.set(key, [...(names.get(key) ?? []), town]);
+      const keys = new Set([town.town, town.town.replace(QUALIFIER, '')].flatMap(keysOf));
+      for (const key of keys) names.set(key, [...(names.get(key) ?? []), town]);
     });
     this.#namesByCountry.set(country, names);
     return names;

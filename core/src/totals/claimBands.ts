@@ -1,11 +1,15 @@
 import Big from 'big.js';
+import type { Instant } from '../calendar';
 import type { ClaimBand, Trip, TripFilter } from '../schemas';
 import { matchesFilter } from '../trips';
 import { MILLIMETRES_PER_UNIT, roundMoney, toMetres } from '../units';
 import { type RateBasis, type RateInForce, rateOn, tierStartOf } from './rates';
 
 /** The fields of a trip that totals need. None of them is encrypted. */
-export type CountedTrip = Pick<Trip, 'vehicleId' | 'logDate' | 'startAt' | 'purpose' | 'distanceKm'>;
+export interface CountedTrip extends Pick<Trip, 'vehicleId' | 'logDate' | 'purpose' | 'distanceKm'> {
+  /** Only to order a day's trips, so all in one form. */
+  startAt: Instant;
+}
 
 interface Band extends Pick<ClaimBand, 'rate' | 'currency' | 'unit' | 'source'> {
   millimetres: number;
@@ -51,7 +55,9 @@ export function claimBands(trips: readonly CountedTrip[], filter: TripFilter, ba
     bands.set(key, band);
   }
 
-  const business = trips.filter((trip) => trip.purpose === 'business').sort(inDrivingOrder);
+  const from = filter.from && tierStartOf(filter.from, basis.profile);
+  const counting: TripFilter = { purpose: 'business', from, to: filter.to };
+  const business = trips.filter((trip) => matchesFilter(trip, counting)).sort(inDrivingOrder);
   for (const [date, dayTrips] of byDay(business)) {
     const inForce = rateOn(date, basis);
     const limit = inForce.tier ? inForce.tier.limit * MILLIMETRES_PER_UNIT[inForce.unit] : Infinity;

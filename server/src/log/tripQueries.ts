@@ -1,8 +1,7 @@
-import { toInstant } from '@mileage/core/calendar';
 import type { DateRange, Trip, TripFilter } from '@mileage/core/schemas';
 import type { CountedTrip } from '@mileage/core/totals';
-import { toKm } from '@mileage/core/units';
 import { type SQL, desc, eq, inArray, not, sql } from 'drizzle-orm';
+import { rowsOf } from '../storage/database';
 import { type Scope, found, ownedBy } from '../storage/scope';
 import { eqIfGiven, loggedIn } from './conditions';
 import type { Opened } from './openRows';
@@ -95,18 +94,12 @@ export async function* tripBatches(scope: Scope, condition?: SQL): AsyncGenerato
 }
 
 /** Needs no decryption, so it is quick, and a trip with a damaged address still counts. */
-export async function listCountedTrips(scope: Scope, range: DateRange): Promise<CountedTrip[]> {
-  const { vehicleId, logDate, startAt, purpose } = trips;
-  const distanceM = sql`${trips.endOdoM} - ${trips.startOdoM}`.mapWith(Number);
-  const rows = await scope.db
-    .select({ vehicleId, logDate, startAt, purpose, distanceM })
-    .from(trips)
-    .where(liveTrips(scope, loggedIn(trips, range)));
-  return rows.map((row) => ({
-    vehicleId: row.vehicleId,
-    logDate: row.logDate,
-    startAt: toInstant(row.startAt),
-    purpose: row.purpose,
-    distanceKm: toKm(row.distanceM),
-  }));
+export function listCountedTrips(scope: Scope, range: DateRange): Promise<CountedTrip[]> {
+  // Plain SQL, because the query builder takes longer to map a year's rows than the database to find them.
+  return rowsOf(
+    scope.db,
+    sql`select ${trips.vehicleId} as "vehicleId", ${trips.logDate}::text as "logDate", ${trips.purpose},
+          ${trips.startAt}::float8 as "startAt", (${trips.endOdoM} - ${trips.startOdoM})::float8 / 1000 as "distanceKm"
+        from ${trips} where ${liveTrips(scope, loggedIn(trips, range))}`,
+  );
 }

@@ -214,7 +214,7 @@ describe('charging', () => {
     expect(await charges(driver)).toMatchObject([{ cost: '5.00', priceKind: 'own' }]);
   });
 
-  test("a supplier's periods replace only its own from that day, and too many change nothing", async () => {
+  test("a supplier's periods replace only its own from their first day, and too many change nothing", async () => {
     const driver = await newDriver(server);
     const flat = (validFrom: string, pricePerKwh = '0.2') => ({
       validFrom,
@@ -223,15 +223,15 @@ describe('charging', () => {
       offPeakFrom: null,
       offPeakTo: null,
     });
-    const replace = async (from: string, periods: ReturnType<typeof flat>[]) =>
-      writing(await driver.scope(), (scope) => replaceSupplierPeriods(scope, from, periods));
+    const replace = async (periods: ReturnType<typeof flat>[]) =>
+      writing(await driver.scope(), (scope) => replaceSupplierPeriods(scope, periods));
     await driver.call('createPricePeriod', { body: flat('2026-03-01', '0.9') });
-    await replace('2026-01-01', [flat('2026-01-01'), flat('2026-02-10')]);
-    await replace('2026-02-01', [flat('2026-02-01', '0.3'), flat('2026-03-01', '0.4')]);
+    await replace([flat('2026-01-01'), flat('2026-02-10')]);
+    await replace([flat('2026-02-01', '0.3'), flat('2026-03-01', '0.4')]);
     const tooMany = Array.from({ length: LIMITS.pricePeriodsPerUser }, (_, day) =>
       flat(shiftDate('2024-01-01', day)),
     );
-    await expect(replace('2024-01-01', tooMany)).rejects.toEqual(refusal('limit_reached'));
+    await expect(replace(tooMany)).rejects.toEqual(refusal('limit_reached'));
     expect((await driver.call('listPricePeriods')).map(({ pricePerKwh }) => pricePerKwh)).toEqual([
       '0.2',
       '0.3',

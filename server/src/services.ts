@@ -31,7 +31,7 @@ export type Replacements = Partial<Pick<Services, 'clock' | 'log' | 'mailer' | '
 export async function openServices(config: Config, replacements: Replacements = {}): Promise<Services> {
   const {
     clock = systemClock,
-    log = createLogger(config.LOG_LEVEL ?? (config.production ? 'info' : 'warn')),
+    log = createLogger(config.LOG_LEVEL),
     mailer = createMailer(config),
     geocoder = createGeocoder(),
     tesla = createFleetApi(config),

@@ -5,19 +5,30 @@ import { OperatorError } from '../operatorError';
 import { pollingSettings } from '../polling/settings';
 import { teslaSettings } from '../tesla/settings';
 import { httpUrl, oneOf, wholeNumber } from './fields';
+import { GOOGLE_ISSUER, OCTOPUS_URL, productionFault } from './production';
 
 const settingsSchema = z.object({
   NODE_ENV: z.string().toLowerCase().optional(),
   HOST: z.string().default('127.0.0.1'),
-  PORT: wholeNumber(0, 65_535).default(8081),
-  METRICS_PORT: wholeNumber(0, 65_535).optional(),
-  PUBLIC_URL: httpUrl
-    .refine((url) => new URL(url).origin === url.toLowerCase(), 'must have no path')
-    .optional(),
-  TRUSTED_PROXIES: z.string().default('loopback'),
+  PORT: wholeNumber(1, 65_535).default(8081),
+  METRICS_PORT: wholeNumber(1, 65_535).optional(),
+  PUBLIC_URL: httpUrl.refine((url) => /^https?:\/\/[^/?#]+$/i.test(url), 'must have no path').optional(),
+  TRUSTED_PROXIES: z
+    .string()
+    .default('loopback')
+    .transform((list) => list.split(',').map((entry) => entry.trim()))
+    .pipe(
+      z.array(
+        z.union(
+          [z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+          'must list addresses or ranges, with commas',
+        ),
+      ),
+    ),
   LOG_LEVEL: oneOf(['debug', 'info', 'warn', 'error', 'silent']).optional(),
   DATA_DIR: z.string().default('.data'),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }).optional(),
+  BACKUP_DIR: z.string().optional(),
   MASTER_KEY_FILE: z.string().optional(),
   HOSTING_COUNTRY: z.string().toUpperCase().optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }).optional(),
@@ -25,8 +36,8 @@ const settingsSchema = z.object({
   OPERATOR_EMAIL: z.email('must be an e-mail address').optional(),
   GOOGLE_CLIENT_ID: z.string().optional(),
   GOOGLE_CLIENT_SECRET: z.string().optional(),
-  GOOGLE_ISSUER: httpUrl.default('https://accounts.google.com'),
-  OCTOPUS_URL: httpUrl.default('https://api.octopus.energy'),
+  GOOGLE_ISSUER: httpUrl.default(GOOGLE_ISSUER),
+  OCTOPUS_URL: httpUrl.default(OCTOPUS_URL),
   RATES_FILE: z.string().optional(),
   REQUESTS_PER_MINUTE: wholeNumber(1, 1e9).default(1200),
   SIGN_INS_PER_HOUR: wholeNumber(1, 1e9).default(120),
@@ -41,6 +52,8 @@ export type Environment = Record<string, string | undefined>;
 
 export type Config = z.output<typeof settingsSchema> & {
   PUBLIC_URL: string;
+  BACKUP_DIR: string;
+  LOG_LEVEL: string;
   production: boolean;
   masterKeyFile: string;
 };
@@ -64,12 +77,18 @@ export function readConfig(environment: Environment): Config {
   if (halfSet) throw new OperatorError(`Set both ${halfSet.join(' and ')}, or neither.`);
 
   const settings = parsed.data;
+  const production = settings.NODE_ENV === 'production';
   const dataDir = resolve(settings.DATA_DIR);
-  return {
+  const config = {
     ...settings,
+    BACKUP_DIR: resolve(settings.BACKUP_DIR ?? join(dataDir, 'backups')),
     DATA_DIR: dataDir,
     PUBLIC_URL: settings.PUBLIC_URL ?? `http://127.0.0.1:${settings.PORT}`,
-    production: settings.NODE_ENV === 'production',
+    LOG_LEVEL: settings.LOG_LEVEL ?? (production ? 'info' : 'warn'),
+    production,
     masterKeyFile: resolve(settings.MASTER_KEY_FILE ?? join(dataDir, 'keys', 'master-keys.json')),
   };
+  const fault = production ? productionFault(config) : null;
+  if (fault) throw new OperatorError(fault);
+  return config;
 }

@@ -10,9 +10,9 @@ import { profileHandlers } from '../profiles/handlers';
 import { ruleHandlers } from '../rules/handlers';
 import { tariffHandlers } from '../tariffs/handlers';
 import { vehicleHandlers } from '../vehicles/handlers';
-import type { Handlers } from './handler';
+import type { AllHandlers } from './handler';
 
-export const allHandlers: Handlers = {
+export const allHandlers: AllHandlers = {
   ...accountHandlers,
   ...authHandlers,
   ...addressHandlers,

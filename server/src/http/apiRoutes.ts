@@ -1,25 +1,19 @@
 import { API_PREFIX, type Operation, type OperationName, operations } from '@mileage/core/api';
 import { Refusal, errorReplySchema } from '@mileage/core/schemas';
-import { millisecondsInMinute } from 'date-fns/constants';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { type Caller, authenticate } from '../auth/sessions';
 import { readEntitlement } from '../entitlements/store';
 import type { Services } from '../services';
 import { allHandlers } from './allHandlers';
 import type { Visitor } from './handler';
-import { spend } from './rateLimit';
+import { spendRequest } from './rateLimit';
 
 async function admit(
   services: Services,
   { access }: Operation,
   request: FastifyRequest,
 ): Promise<Visitor | Caller> {
-  const limit = {
-    name: 'requests',
-    max: services.config.REQUESTS_PER_MINUTE,
-    windowMs: millisecondsInMinute,
-  };
-  await spend(services, limit, request.ip);
+  await spendRequest(services, request.ip);
   if (access === 'public') return { services, ip: request.ip };
 
   const caller = await authenticate(services, request.headers.authorization);

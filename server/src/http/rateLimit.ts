@@ -1,7 +1,9 @@
 import { Refusal } from '@mileage/core/schemas';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { sql } from 'drizzle-orm';
 import type { Services } from '../services';
 import { found } from '../storage/scope';
+import { clientOf } from './clientOf';
 import { rateLimits } from './tables';
 
 export interface RateLimit {
@@ -38,4 +40,9 @@ export async function spend(services: Services, limit: RateLimit, subject: strin
       .returning(),
   );
   if (count > limit.max) throw new RateLimited(Math.ceil((expiresAt - now) / 1000));
+}
+
+export function spendRequest(services: Services, ip: string): Promise<void> {
+  const max = services.config.REQUESTS_PER_MINUTE;
+  return spend(services, { name: 'requests', max, windowMs: millisecondsInMinute }, clientOf(ip));
 }

@@ -1,14 +1,37 @@
-import { Command } from 'commander';
+#!/usr/bin/env node
+import { existsSync } from 'node:fs';
+import { Command, Option } from 'commander';
+import { version } from '../../package.json';
 import { addAddressCommands } from '../addresses/commands';
+import { addBackupCommands } from '../backups/commands';
 import { OperatorError } from '../operatorError';
 import { addReplayCommands } from '../replay/commands';
+import { addKeyCommands } from '../storage/commands';
 import { addTeslaCommands } from '../tesla/commands';
+import type { Role } from './launch';
 
-const program = new Command('tesla-mileage-log');
+if (existsSync('.env')) process.loadEnvFile();
+
+const program = new Command('tesla-mileage-log')
+  .description(
+    'An automatic mileage log for Tesla drivers. Settings come from the environment and from ./.env.',
+  )
+  .version(version);
+
+program
+  .command('start', { isDefault: true })
+  .description('run the web app, the API and the poller (the default)')
+  .addOption(new Option('--only <role>', 'run one half').choices(['api', 'worker']))
+  .action(async ({ only }: { only?: Role }) => (await import('./start')).start(process.env, only));
 addTeslaCommands(program);
 addAddressCommands(program);
+addKeyCommands(program);
+addBackupCommands(program);
 addReplayCommands(program);
+
 await program.parseAsync().catch((error: unknown) => {
-  if (!(error instanceof OperatorError)) throw error;
+  // The system's own messages are one line that names the path, such as a folder that cannot be written.
+  const isForOperator = error instanceof OperatorError || (error instanceof Error && 'syscall' in error);
+  if (!isForOperator) throw error;
   program.error(error.message);
 });

@@ -1,0 +1,35 @@
+import { pipeline } from 'node:stream/promises';
+import { readDeletedList } from '../accounts/deletedList';
+import type { Config } from '../config/config';
+import { readMasterKeys } from '../storage/masterKeyFile';
+import { readBackup } from './backupFile';
+import { withPostgresTool } from './postgresTools';
+
+const REQUIRE_EMPTY = `
+do $$ begin
+  if exists (select from pg_tables where schemaname in ('public', 'drizzle')) then
+    raise 'the database is not empty; restore into a new one';
+  end if;
+end $$;
+`;
+
+/** One transaction that commits only after the whole file has been read and the deleted are gone again. */
+export async function restore(config: Config, path: string): Promise<void> {
+  const deletedIds = await readDeletedList(config);
+  const keys = readMasterKeys(config.masterKeyFile);
+
+  async function* script(): AsyncGenerator<string | Buffer> {
+    yield `begin;${REQUIRE_EMPTY}`;
+    yield* readBackup(path, keys);
+    yield `\ndelete from public.users where id = any ('{${deletedIds.join(',')}}');\ncommit;\nanalyze;\n`;
+  }
+
+  await withPostgresTool(
+    config,
+    ['psql', '--no-psqlrc', '--quiet', '--set=ON_ERROR_STOP=1'],
+    ({ stdin, stdout }) => {
+      stdout.resume();
+      return pipeline(script, stdin);
+    },
+  );
+}

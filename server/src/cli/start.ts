@@ -1,0 +1,24 @@
+import type { Config, Environment } from '../config/config';
+import { isSimulated } from '../tesla/settings';
+import { type Role, launch } from './launch';
+
+function announce(config: Config, only: Role | undefined): void {
+  if (only === 'worker') return console.log('Polling.');
+  if (isSimulated(config)) console.log('Tesla is simulated: link the simulated car, and its trips appear.');
+  if (!config.SMTP_URL) console.log('No mail server is set, so sign-in links appear here.');
+  console.log(`\nOpen ${config.PUBLIC_URL}\n`);
+}
+
+/** Runs until interrupted, then finishes the requests and polls under way. */
+export async function start(environment: Environment, only?: Role): Promise<void> {
+  const stops: (() => unknown)[] = [];
+  // Not `once`: npm passes on a Ctrl-C that the terminal has already sent, which would cut the stop short.
+  const interrupted = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  try {
+    const { config } = await launch(environment, only, (stop) => stops.unshift(stop));
+    announce(config, only);
+    await interrupted;
+  } finally {
+    for (const stop of stops) await stop();
+  }
+}

@@ -1,1 +1,22 @@
-export const charging = {} as const;
+export const charging = {
+  empty: 'No home charging yet.',
+  emptyText: 'Charge at home, and each session appears here with its cost.',
+  homeUnset: 'Set your home, so that we can tell which charging happens there.',
+  pricePrompt_one: '{{count}} home session has no price, so it has no cost.',
+  pricePrompt_other: '{{count}} home sessions have no price, so they have no cost.',
+  addPrice: 'Add a price',
+  batterySide: 'The kWh are those added to the battery. Your meter reads somewhat more.',
+  atHome: '{{energy}} at home',
+  withoutPrice_one: '{{count}} without a price',
+  withoutPrice_other: '{{count}} without a price',
+  about: 'about {{time}}',
+  away: 'Away from home',
+  noPrice: 'No price',
+  prices: {
+    normal: '{{price}}/kWh, normal',
+    offPeak: '{{price}}/kWh, off-peak',
+    own: '{{price}}/kWh, set by you',
+  },
+  editTitle: 'Price of the session on {{date}}',
+  editHint: 'Leave it empty to use your price periods.',
+} as const;

@@ -1,1 +1,25 @@
-export const odometer = {} as const;
+export const odometer = {
+  taxYear: 'Tax year',
+  car: 'Car',
+  noCar: 'No car is linked yet',
+  linkCar: 'Link your car',
+  empty: 'No readings in this year',
+  emptyText: 'A newly linked car gives its first reading when it next wakes.',
+  graph: 'Graph of the odometer, from {{from}} to {{to}}',
+  marker: 'Gap on {{date}}: {{distance}}',
+  reconciliation: 'Reconciliation',
+  lines: {
+    startOdoKm: 'Start-of-year reading',
+    endOdoKm: 'End reading',
+    differenceKm: 'Difference',
+    tripsKm: 'Sum of trips',
+    pendingKm: 'Not in a trip yet',
+    mismatchKm: 'Mismatch',
+  },
+  reconciles: 'The trips add up to the odometer.',
+  mismatch: 'The trips do not add up to the odometer. Report this before you file.',
+  gaps_one: '{{count}} gap',
+  gaps_other: '{{count}} gaps',
+  gapsText: 'The car drove while we could not read it, so these trips were rebuilt from the odometer.',
+  moreGaps: 'Show earlier gaps',
+} as const;

@@ -1,0 +1,39 @@
+import type { PricedCharge } from '@mileage/core/schemas';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { useFormat } from '../../i18n';
+import { Row } from '../ui';
+
+interface ChargeRowProps {
+  charge: PricedCharge;
+  /** Given only where there are several cars. */
+  carName?: string;
+  onEdit: () => void;
+}
+
+export function ChargeRow({ charge, carName, onEdit }: ChargeRowProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { atHome, priceKind, pricePerKwh, cost, currency } = charge;
+  const time = format.time(charge.startAt, charge.utcOffsetMin);
+  const price =
+    priceKind && pricePerKwh && currency
+      ? t(`charging.prices.${priceKind}`, { price: format.price(pricePerKwh, currency) })
+      : t(atHome ? 'charging.noPrice' : 'charging.away');
+
+  return (
+    <View testID="charge">
+      <Row
+        icon={atHome ? 'home-outline' : 'flash-outline'}
+        tone={atHome ? undefined : 'muted'}
+        title={`${format.date(charge.logDate)} · ${charge.timesEstimated ? t('charging.about', { time }) : time}`}
+        detail={[[format.energy(charge.energyKwh), carName].filter(Boolean).join(' · '), price].join('\n')}
+        value={cost && currency ? format.money({ amount: cost, currency }) : undefined}
+        onPress={atHome ? onEdit : undefined}
+      />
+      <Divider />
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import { isInRange } from '@mileage/core/calendar';
+import type { DateRange, OdometerReading } from '@mileage/core/schemas';
+
+export interface CurvePoint {
+  date: string;
+  km: number;
+}
+
+/** One car's highest reading of each day, after the reading that the period opens at. */
+export function odometerCurve(
+  readings: readonly OdometerReading[],
+  vehicleId: string,
+  range: DateRange,
+  openingKm: number,
+): CurvePoint[] {
+  const own = readings.filter(
+    (reading) => reading.vehicleId === vehicleId && isInRange(reading.logDate, range),
+  );
+  const highest = new Map<string, number>();
+  for (const { logDate, odometerKm } of own)
+    highest.set(logDate, Math.max(highest.get(logDate) ?? 0, odometerKm));
+
+  const opening = { date: own.find(({ kind }) => kind === 'first')?.logDate ?? range.from, km: openingKm };
+  // A gap is dated by its start, so its end can stand above the readings of the days that follow.
+  let km = openingKm;
+  const days = [...highest].sort(([a], [b]) => a.localeCompare(b));
+  return [opening, ...days.map(([date, dayKm]) => ({ date, km: (km = Math.max(km, dayKm)) }))];
+}

@@ -1,0 +1,72 @@
+import { type Country, type FoundAddress, addressSchema } from '@mileage/core/schemas';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCall } from '../../hooks/data';
+import { useLookup } from '../../hooks/useLookup';
+import { errorText } from '../../i18n';
+import { Banner, Card, Column, Input, Row, Text } from '../ui';
+
+const SHORTEST_SEARCH = 4;
+const TYPING_PAUSE_MS = 300;
+
+interface AddressSearchProps {
+  label: string;
+  country: Country;
+  text: string;
+  onChangeText: (text: string) => void;
+  onPick: (found: FoundAddress) => void;
+  /** The text is a picked result, so there is nothing to look for. */
+  settled?: boolean;
+  /** What to do when nothing is found. */
+  wayOut: string;
+  error?: string;
+}
+
+export function AddressSearch(props: AddressSearchProps): ReactElement {
+  const { label, country, text, onChangeText, onPick, settled, wayOut, error } = props;
+  const { t } = useTranslation();
+  const call = useCall();
+  const wanted = settled ? '' : (addressSchema.safeParse(text).data ?? '');
+  const search = useMemo(
+    () =>
+      wanted.length < SHORTEST_SEARCH
+        ? null
+        : () => call('searchAddresses', { body: { text: wanted, country } }),
+    [call, wanted, country],
+  );
+  const { result: found, error: failure } = useLookup(search, TYPING_PAUSE_MS);
+  const progress = search && !found && !failure ? 'searching' : 'hint';
+
+  return (
+    <Column gap="sm">
+      <Input
+        label={label}
+        value={text}
+        onChangeText={onChangeText}
+        autoComplete="street-address"
+        returnKeyType="search"
+        hint={t(`places.search.${settled ? 'found' : progress}`)}
+        error={error}
+      />
+      {!!failure && <Banner tone="error" text={errorText(failure)} />}
+      {found?.length === 0 && <Banner tone="warning" title={t('places.search.nothing')} text={wayOut} />}
+      {!!found?.length && (
+        <>
+          <Card flush>
+            {found.map((one) => (
+              <Row
+                key={`${one.address} ${one.lat}`}
+                icon="location-outline"
+                title={one.address}
+                onPress={() => onPick(one)}
+              />
+            ))}
+          </Card>
+          <Text variant="bodySmall" tone="muted">
+            {t('places.search.credit')}
+          </Text>
+        </>
+      )}
+    </Column>
+  );
+}

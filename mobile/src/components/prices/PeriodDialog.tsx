@@ -1,0 +1,77 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { orBlank, typedDate, typedDecimal, typedTime } from '@mileage/core/input';
+import { type Currency, pricePerKwhSchema, pricePeriodInputSchema } from '@mileage/core/schemas';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useCall } from '../../hooks/data';
+import { useFormat } from '../../i18n';
+import { DateField, TextField } from '../ui';
+import { FormDialog } from '../ui/FormDialog';
+import { TimeWindowFields } from '../ui/TimeWindowFields';
+
+interface PeriodDialogProps {
+  currency: Currency;
+  suggestedStart: string;
+  onClose: () => void;
+}
+
+export function PeriodDialog({ currency, suggestedStart, onClose }: PeriodDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const call = useCall();
+  const typedPeriod = z.object({
+    validFrom: typedDate(format.language),
+    pricePerKwh: typedDecimal(pricePerKwhSchema),
+    offPeakPrice: orBlank(typedDecimal(pricePerKwhSchema)),
+    offPeakFrom: orBlank(typedTime),
+    offPeakTo: orBlank(typedTime),
+  });
+  const form = useForm({
+    resolver: zodResolver(
+      typedPeriod
+        .transform((typed): z.input<typeof pricePeriodInputSchema> => typed)
+        .pipe(pricePeriodInputSchema),
+    ),
+    defaultValues: {
+      validFrom: format.date(suggestedStart),
+      pricePerKwh: '',
+      offPeakPrice: '',
+      offPeakFrom: '',
+      offPeakTo: '',
+    },
+  });
+  const { control } = form;
+
+  return (
+    <FormDialog
+      title={t('prices.add')}
+      form={form}
+      onSave={(body) => call('createPricePeriod', { body })}
+      onClose={onClose}
+    >
+      <DateField control={control} name="validFrom" label={t('prices.validFrom')} />
+      <TextField
+        control={control}
+        name="pricePerKwh"
+        kind="decimal"
+        label={t('prices.price')}
+        suffix={currency}
+      />
+      <TextField
+        control={control}
+        name="offPeakPrice"
+        kind="decimal"
+        label={t('prices.offPeakPrice')}
+        suffix={currency}
+      />
+      <TimeWindowFields
+        control={control}
+        from={{ name: 'offPeakFrom', label: t('prices.offPeakFrom') }}
+        to={{ name: 'offPeakTo', label: t('prices.offPeakTo') }}
+        hint={t('prices.offPeakHint')}
+      />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,39 @@
+import type { PricePeriod } from '@mileage/core/schemas';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCall } from '../../hooks/data';
+import { useFormat } from '../../i18n';
+import { Row } from '../ui';
+import { DeleteButton } from '../ui/DeleteButton';
+
+export function PeriodRow({ period }: { period: PricePeriod }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const call = useCall();
+  const { id, pricePerKwh, offPeakPrice, offPeakFrom, offPeakTo, currency, source } = period;
+  const date = format.date(period.validFrom);
+  const offPeak =
+    offPeakPrice &&
+    offPeakFrom &&
+    offPeakTo &&
+    t('prices.offPeak', {
+      price: format.price(offPeakPrice, currency),
+      from: format.timeOfDay(offPeakFrom),
+      to: format.timeOfDay(offPeakTo),
+    });
+
+  return (
+    <Row
+      title={t('prices.perKwh', { price: format.price(pricePerKwh, currency) })}
+      detail={[offPeak, t(`prices.from.${source}`, { date })].filter(Boolean).join('\n')}
+      trailing={
+        <DeleteButton
+          compact
+          label={t('prices.delete', { date })}
+          text={t('prices.deleteText')}
+          onDelete={() => call('deletePricePeriod', { params: { id } })}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { typedDate } from '@mileage/core/input';
+import { tariffInputSchema } from '@mileage/core/schemas';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useCall } from '../../hooks/data';
+import { useFormat } from '../../i18n';
+import { Button, DateField, TextField } from '../ui';
+import { FormDialog } from '../ui/FormDialog';
+
+interface TariffDialogProps {
+  suggestedStart: string;
+  onEnterByHand: () => void;
+  onClose: () => void;
+}
+
+export function TariffDialog({ suggestedStart, onEnterByHand, onClose }: TariffDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const call = useCall();
+  const form = useForm({
+    resolver: zodResolver(tariffInputSchema.extend({ since: typedDate(format.language) })),
+    defaultValues: { code: '', since: format.date(suggestedStart) },
+  });
+
+  return (
+    <FormDialog
+      title={t('prices.tariff.import')}
+      saveLabel={t('prices.tariff.confirm')}
+      form={form}
+      onSave={(body) => call('followTariff', { body })}
+      onClose={onClose}
+    >
+      {form.formState.errors.root && (
+        <Button kind="secondary" label={t('prices.tariff.byHand')} onPress={onEnterByHand} />
+      )}
+      <TextField
+        control={form.control}
+        name="code"
+        kind="code"
+        label={t('prices.tariff.code')}
+        hint={t('prices.tariff.codeHint')}
+      />
+      <DateField control={form.control} name="since" label={t('prices.tariff.since')} />
+    </FormDialog>
+  );
+}

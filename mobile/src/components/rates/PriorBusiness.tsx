@@ -1,0 +1,100 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { monthRange, taxYearOf, taxYearStart } from '@mileage/core/calendar';
+import { typedDecimal } from '@mileage/core/input';
+import { type Profile, decimalSchema, fault } from '@mileage/core/schemas';
+import { kmToUnit, unitToKm } from '@mileage/core/units';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useCall, useTaxYear } from '../../hooks/data';
+import type { Account } from '../../hooks/useAccount';
+import { useFormat } from '../../i18n';
+import { Card, Row, Section, Text, TextField } from '../ui';
+import { FormDialog } from '../ui/FormDialog';
+
+// One decimal at most, which also settles "4.500" as thousands.
+const distanceSchema = decimalSchema.regex(/^\d{1,6}(\.\d)?$/, fault('number_invalid'));
+
+interface PriorDialogProps {
+  profile: Profile;
+  start: string;
+  distanceKm: number;
+  onClose: () => void;
+}
+
+function PriorDialog({ profile, start, distanceKm, onClose }: PriorDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const call = useCall();
+  const { unit, priorBusiness } = profile;
+  const form = useForm({
+    resolver: zodResolver(z.object({ distance: typedDecimal(distanceSchema, unit) })),
+    defaultValues: { distance: format.editable(kmToUnit(distanceKm, unit).toFixed(1)) },
+  });
+
+  function save({ distance }: { distance: string }): Promise<unknown> {
+    const others = priorBusiness.filter((prior) => prior.taxYearStart !== start);
+    return call('updateProfile', {
+      body: { priorBusiness: [...others, { taxYearStart: start, distanceKm: unitToKm(distance, unit) }] },
+    });
+  }
+
+  return (
+    <FormDialog title={t('rates.prior.title')} form={form} onSave={save} onClose={onClose}>
+      <TextField
+        control={form.control}
+        name="distance"
+        kind="decimal"
+        label={t('rates.prior.distance')}
+        suffix={unit}
+      />
+    </FormDialog>
+  );
+}
+
+/** Only the tax year in which logging began can have distance from before it. */
+export function PriorBusiness({
+  account: { profile, months, today },
+}: {
+  account: Account;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const years = useTaxYear();
+  const [editing, setEditing] = useState<string>();
+  if (!years) return null;
+
+  // A British April belongs to two tax years, and the overview only says the month.
+  const { from, to } = months[0] ? monthRange(months[0].month) : { from: today, to: today };
+  const firstYears = [...new Set([from, to].map((day) => taxYearOf(day, profile.country)))];
+  const priorKm = (start: string): number =>
+    profile.priorBusiness.find((prior) => prior.taxYearStart === start)?.distanceKm ?? 0;
+
+  return (
+    <Section title={t('rates.prior.title')}>
+      <Text tone="muted">{t('rates.prior.text')}</Text>
+      <Card flush>
+        {firstYears.map((year) => {
+          const start = taxYearStart(year, profile.country);
+          return (
+            <Row
+              key={year}
+              title={years.labelOf(year)}
+              value={format.distance(priorKm(start))}
+              onPress={() => setEditing(start)}
+            />
+          );
+        })}
+      </Card>
+      {editing && (
+        <PriorDialog
+          profile={profile}
+          start={editing}
+          distanceKm={priorKm(editing)}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,55 @@
+import type { Place, Rule } from '@mileage/core/schemas';
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '../../i18n';
+import { PURPOSE_LOOK, space } from '../../theme';
+import { Badge, Card, IconButton, Inline, Row, Toggle } from '../ui';
+import { ruleConditions } from './ruleWords';
+
+interface RuleCardProps {
+  rule: Rule;
+  places: Place[];
+  onSwitch: (enabled: boolean) => void;
+  /** Absent at the ends of the list. */
+  onMoveUp?: () => void;
+  onMoveDown?: () => void;
+}
+
+export function RuleCard({ rule, places, onSwitch, onMoveUp, onMoveDown }: RuleCardProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const router = useRouter();
+  const { id, name, purpose, enabled } = rule;
+  return (
+    <Card flush>
+      <Row
+        title={name}
+        tone={enabled ? undefined : 'muted'}
+        detail={ruleConditions(rule, places, format)}
+        onPress={() => router.push(`/rule/${id}`)}
+      />
+      <Inline spread wrap style={styles.controls}>
+        <Badge label={t(`common.purposes.${purpose}`)} {...PURPOSE_LOOK[purpose]} />
+        <Inline gap="xs">
+          <IconButton
+            icon="arrow-up"
+            label={t('rules.moveUp', { name })}
+            disabled={!onMoveUp}
+            onPress={() => onMoveUp?.()}
+          />
+          <IconButton
+            icon="arrow-down"
+            label={t('rules.moveDown', { name })}
+            disabled={!onMoveDown}
+            onPress={() => onMoveDown?.()}
+          />
+          <Toggle hideLabel label={t('rules.switch', { name })} value={enabled} onChange={onSwitch} />
+        </Inline>
+      </Inline>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ controls: { paddingHorizontal: space.md } });

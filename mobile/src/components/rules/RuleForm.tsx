@@ -1,0 +1,94 @@
+import { ruleSchema } from '@mileage/core/schemas';
+import type { TripSide } from '@mileage/core/trips';
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Account } from '../../hooks/useAccount';
+import { useRuleForm } from '../../hooks/useRuleForm';
+import { useFormat } from '../../i18n';
+import { PURPOSE_LOOK } from '../../theme';
+import { PLACE_ICONS, PLACE_ROLES, roleOf } from '../places/placeRoles';
+import { Button, Card, ChoiceField, MultiChoiceField, type Option, Section, TextField } from '../ui';
+import { DeleteButton } from '../ui/DeleteButton';
+import { FormPage } from '../ui/FormPage';
+import { TimeWindowFields } from '../ui/TimeWindowFields';
+import { type DraftPlace, type RuleDraft, shortAddress } from './ruleFromTrip';
+import { rulePlaceName } from './ruleWords';
+
+const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
+function placeOptions({ places, profile }: Account, draft: RuleDraft, side: TripSide): Option<DraftPlace>[] {
+  const named = (value: DraftPlace): Option<DraftPlace> => ({ value, label: rulePlaceName(value, places) });
+  const inDraft = [draft.fromPlace, draft.toPlace];
+  const newPlace = draft.newPlaces?.[side];
+  return [
+    named('any'),
+    ...PLACE_ROLES.map((role) => ({ ...named(role), icon: PLACE_ICONS[role] })),
+    ...places.filter(({ id }) => !roleOf(id, profile) || inDraft.includes(id)).map(({ id }) => named(id)),
+    ...(newPlace ? [{ value: side, label: shortAddress(newPlace.address), icon: 'add' as const }] : []),
+  ];
+}
+
+export function RuleForm({ account, draft }: { account: Account; draft: RuleDraft }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const router = useRouter();
+  const { form, save, remove } = useRuleForm(draft);
+  const { control } = form;
+  const { id } = draft;
+  const purposes = ruleSchema.shape.purpose.options.map((value) => ({
+    value,
+    label: t(`common.purposes.${value}`),
+    ...PURPOSE_LOOK[value],
+  }));
+
+  return (
+    <FormPage title={t(id ? 'rules.edit' : 'rules.add')} back="/rules" form={form} onSave={save}>
+      <TextField control={control} name="name" label={t('rules.name')} />
+      <ChoiceField control={control} name="purpose" label={t('rules.purpose')} options={purposes} />
+      <Section title={t('rules.where')}>
+        <Card>
+          <ChoiceField
+            control={control}
+            name="fromPlace"
+            label={t('rules.from')}
+            options={placeOptions(account, draft, 'start')}
+          />
+          <ChoiceField
+            control={control}
+            name="toPlace"
+            label={t('rules.to')}
+            options={placeOptions(account, draft, 'end')}
+          />
+          <Button kind="quiet" icon="add" label={t('places.add')} onPress={() => router.push('/place/new')} />
+        </Card>
+      </Section>
+      <Section title={t('rules.when')}>
+        <Card>
+          <MultiChoiceField
+            control={control}
+            name="weekdays"
+            label={t('rules.weekdays')}
+            hint={t('rules.weekdaysHint')}
+            options={WEEKDAYS.map((value) => ({ value, label: format.weekday(value) }))}
+          />
+          <TimeWindowFields
+            control={control}
+            from={{ name: 'timeFrom', label: t('rules.timeFrom') }}
+            to={{ name: 'timeTo', label: t('rules.timeTo') }}
+            hint={t('rules.timeHint')}
+          />
+        </Card>
+      </Section>
+      <Section title={t('rules.fills')}>
+        <Card>
+          <TextField control={control} name="note" label={t('rules.note')} multiline />
+          <TextField control={control} name="client" label={t('rules.client')} />
+        </Card>
+      </Section>
+      {id && (
+        <DeleteButton label={t('rules.delete')} text={t('rules.deleteText')} onDelete={() => remove(id)} />
+      )}
+    </FormPage>
+  );
+}

@@ -1,0 +1,46 @@
+import { COUNTRIES, type Country, countrySchema, currencySchema } from '@mileage/core/schemas';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Choices, Inline, Text } from '../ui';
+
+export type Locality = { country: Country } & Pick<(typeof COUNTRIES)[Country], 'unit' | 'currency'>;
+
+interface CountryFieldsProps {
+  value: Locality | undefined;
+  onChange: (locality: Locality) => void;
+}
+
+/** Unit and currency follow the country, and the currency can then be changed. */
+export function CountryFields({ value, onChange }: CountryFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Choices
+        label={t('setup.country')}
+        options={countrySchema.options.map((country) => ({
+          value: country,
+          label: t(`common.countries.${country}`),
+        }))}
+        value={value?.country}
+        onChange={(country) =>
+          onChange({ country, unit: COUNTRIES[country].unit, currency: COUNTRIES[country].currency })
+        }
+      />
+      {value && (
+        <>
+          <Inline spread wrap>
+            <Text variant="labelLarge">{t('setup.unit')}</Text>
+            <Text>{t(`common.units.${value.unit}`)}</Text>
+          </Inline>
+          <Choices
+            label={t('setup.currency')}
+            hint={t('setup.currencyHint')}
+            options={currencySchema.options.map((currency) => ({ value: currency, label: currency }))}
+            value={value.currency}
+            onChange={(currency) => onChange({ ...value, currency })}
+          />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { placeIdOf } from '@mileage/core/rules';
+import { positionOf } from '@mileage/core/trips';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { PlaceForm } from '../components/places/PlaceForm';
+import { PLACE_ROLES, roleOf } from '../components/places/placeRoles';
+import { Loading } from '../components/ui';
+import { useTrip } from '../hooks/data';
+import { useAccount } from '../hooks/useAccount';
+import { useFirstValue } from '../hooks/useFirstValue';
+import { NotFoundPage } from './NotFoundPage';
+
+type Params = Partial<Record<'id' | 'role' | 'tripId' | 'month' | 'end', string>>;
+
+export function PlacePage(): ReactElement | null {
+  const params = useLocalSearchParams<Params>();
+  const account = useAccount();
+  const { trip, status } = useTrip(params.tripId, params.month);
+
+  const askedRole = PLACE_ROLES.find((role) => role === params.role);
+  const id = askedRole ? placeIdOf(askedRole, account?.profile ?? null) : params.id;
+  const place = useFirstValue(account?.places.find((candidate) => candidate.id === id));
+
+  if (!account) return null;
+  if (!place && params.id !== 'new') return <NotFoundPage />;
+  if (params.tripId && !trip && status === 'loading') return <Loading />;
+
+  const side = params.end === 'start' ? 'start' : 'end';
+  const position = trip && positionOf(trip, side);
+  const found = position ? { ...position, address: trip[`${side}Address`] } : undefined;
+  return (
+    <PlaceForm
+      account={account}
+      draft={{ place, role: askedRole ?? roleOf(place?.id, account.profile), found }}
+    />
+  );
+}

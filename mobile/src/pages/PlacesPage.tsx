@@ -1,0 +1,52 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PLACE_ICONS, PLACE_ROLES, ROLE_FIELDS, roleOf } from '../components/places/placeRoles';
+import { Button, Card, Page, Row, Section, Text } from '../components/ui';
+import { useAccount } from '../hooks/useAccount';
+
+export function PlacesPage(): ReactElement | null {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const account = useAccount();
+  if (!account) return null;
+  const { places, profile } = account;
+  const others = places.filter(({ id }) => !roleOf(id, profile));
+
+  return (
+    <Page
+      title={t('places.title')}
+      back="/settings"
+      footer={<Button icon="add" label={t('places.add')} onPress={() => router.push('/place/new')} />}
+    >
+      <Card flush>
+        {PLACE_ROLES.map((role) => (
+          <Row
+            key={role}
+            icon={PLACE_ICONS[role]}
+            title={t(`places.roles.${role}`)}
+            detail={places.find(({ id }) => id === profile[ROLE_FIELDS[role]])?.address ?? t('places.notSet')}
+            onPress={() => router.push(`/place/new?role=${role}`)}
+          />
+        ))}
+      </Card>
+      <Section title={t('places.others')}>
+        {others.length === 0 ? (
+          <Text tone="muted">{t('places.othersEmpty')}</Text>
+        ) : (
+          <Card flush>
+            {others.map(({ id, label, address }) => (
+              <Row
+                key={id}
+                icon={PLACE_ICONS.other}
+                title={label}
+                detail={address}
+                onPress={() => router.push(`/place/${id}`)}
+              />
+            ))}
+          </Card>
+        )}
+      </Section>
+    </Page>
+  );
+}

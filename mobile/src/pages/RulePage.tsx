@@ -1,0 +1,21 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { RuleForm } from '../components/rules/RuleForm';
+import { ruleFromTrip } from '../components/rules/ruleFromTrip';
+import { Loading } from '../components/ui';
+import { useTrip } from '../hooks/data';
+import { useAccount } from '../hooks/useAccount';
+import { useFirstValue } from '../hooks/useFirstValue';
+import { NotFoundPage } from './NotFoundPage';
+
+export function RulePage(): ReactElement | null {
+  const { id, tripId, month } = useLocalSearchParams<Partial<Record<'id' | 'tripId' | 'month', string>>>();
+  const account = useAccount();
+  const { trip, status } = useTrip(tripId, month);
+  const rule = useFirstValue(account?.rules.find((candidate) => candidate.id === id));
+
+  if (!account) return null;
+  if (!rule && id !== 'new') return <NotFoundPage />;
+  if (tripId && !trip && status === 'loading') return <Loading />;
+  return <RuleForm account={account} draft={rule ?? (trip ? ruleFromTrip(trip, account) : {})} />;
+}

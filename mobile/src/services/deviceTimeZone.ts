@@ -1,0 +1,3 @@
+import { getCalendars } from 'expo-localization';
+
+export const deviceTimeZone = (): string => getCalendars()[0].timeZone ?? 'UTC';

@@ -1,0 +1,2 @@
+export * from './logbook';
+export * from './observations';

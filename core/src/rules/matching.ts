@@ -26,7 +26,7 @@ export function rulesUsingPlace(placeId: string, { rules, profile }: Omit<RuleBo
 }
 
 /** A long gap may hide several journeys, so only the driver can say what it was. */
-export const isLongGap = (trip: Trip): boolean =>
+const isLongGap = (trip: Trip): boolean =>
   trip.reconstructed && Date.parse(trip.endAt) - Date.parse(trip.startAt) > millisecondsInHour;
 
 function endTest(end: RulePlace, book: RuleBook): (position: Position | null) => boolean {

@@ -66,16 +66,18 @@ export async function deletePricePeriod(scope: Scope, id: string): Promise<void>
 }
 
 /**
- * Puts a UK supplier's periods in place of those from their first day on. Earlier ones stay, and so
+ * Puts a UK supplier's periods in place of those from a day on. Earlier ones stay, and so
  * does every period that the user typed. Call it inside `writing`.
  */
-export async function replaceSupplierPeriods(scope: Scope, periods: PricePeriodInput[]): Promise<void> {
-  const [from] = periods.map(({ validFrom }) => validFrom).sort();
-  if (!from) return;
+export async function replaceSupplierPeriods(
+  scope: Scope,
+  from: string,
+  periods: PricePeriodInput[],
+): Promise<void> {
   await scope.db
     .delete(pricePeriods)
     .where(
       ownedBy(scope, pricePeriods, eq(pricePeriods.source, 'supplier'), gte(pricePeriods.validFrom, from)),
     );
-  await insertPeriods(scope, periods, { currency: 'GBP', source: 'supplier' });
+  if (periods.length > 0) await insertPeriods(scope, periods, { currency: 'GBP', source: 'supplier' });
 }

@@ -224,7 +224,7 @@ describe('charging', () => {
       offPeakTo: null,
     });
     const replace = async (periods: ReturnType<typeof flat>[]) =>
-      writing(await driver.scope(), (scope) => replaceSupplierPeriods(scope, periods));
+      writing(await driver.scope(), (scope) => replaceSupplierPeriods(scope, periods[0]!.validFrom, periods));
     await driver.call('createPricePeriod', { body: flat('2026-03-01', '0.9') });
     await replace([flat('2026-01-01'), flat('2026-02-10')]);
     await replace([flat('2026-02-01', '0.3'), flat('2026-03-01', '0.4')]);

@@ -2,7 +2,7 @@ import { DEFAULT_POLL_SETTINGS, type PollSettings, outageMs } from '../schedule/
 import { followCharge, passChargeTime } from './charges';
 import { followMileage } from './mileage';
 import type { Observation, Reading } from './observation';
-import { isRise } from './odometer';
+import { isOldReply, isRise } from './odometer';
 import { timeOfReading } from './readingTime';
 import type { DetectorRecord } from './records';
 import type { Sample } from './sample';
@@ -39,9 +39,11 @@ export function detect(
   return { state: { ...state, mileage }, records };
 }
 
-/** Null for a reading that is no later than the last one. */
+/** Null for a reading that says nothing new. */
 function sampleOf(reading: Reading, { mileage, readingAt }: DetectorState): Sample | null {
   const odometerM = reading.odometerM !== null && reading.odometerM > 0 ? reading.odometerM : null;
+  if (mileage && odometerM !== null && isOldReply(mileage.odometer, odometerM, reading.stampedAt))
+    return null;
   const rose = odometerM !== null && (mileage === null || isRise(mileage.odometer, odometerM));
   const at = timeOfReading(reading, readingAt, rose);
   if (at === null) return null;

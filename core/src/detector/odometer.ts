@@ -40,11 +40,18 @@ export function isRise({ highest, leap }: Odometer, odometerM: number): boolean 
   return odometerM > highest.odometerM && odometerM !== leap?.odometerM;
 }
 
+/** A reply from earlier on the road is rightly lower. Further back than a week, it is the car's clock that is wrong. */
+export function isOldReply(odometer: Odometer, odometerM: number, stampedAt: number | null): boolean {
+  if (stampedAt === null || odometer.stampedAt === null) return false;
+  const age = odometer.stampedAt - stampedAt;
+  return odometerM <= odometer.highest.odometerM - SHORTEST_TRIP_M && age > 0 && age < WEEK;
+}
+
 export function judge(odometer: Odometer, sample: MeasuredSample, stampedAt: number | null): Verdict {
   const { highest, leap } = odometer;
   const { at, odometerM } = sample;
   const rise = odometerM - highest.odometerM;
-  if (rise < -SLACK_M) return judgeLow(odometer, sample, stampedAt);
+  if (rise < -SLACK_M) return judgeLow(odometer, sample);
 
   const confirmsLeap = leap !== null && odometerM >= leap.odometerM && canFollow(leap, sample);
   if (!canFollow(highest, sample) && !confirmsLeap) {
@@ -74,12 +81,8 @@ function canFollow(earlier: Value, later: Value): boolean {
   return rise >= -SLACK_M && isPossibleRise(rise, later.at - earlier.at);
 }
 
-function judgeLow(odometer: Odometer, low: MeasuredSample, stampedAt: number | null): Verdict {
+function judgeLow(odometer: Odometer, low: MeasuredSample): Verdict {
   const sample = { ...low, odometerM: null, position: null };
-  // An old reply that is served again is rightly lower. Further back than a week, it is the clock that is wrong.
-  const age = stampedAt === null || odometer.stampedAt === null ? 0 : odometer.stampedAt - stampedAt;
-  if (age > 0 && age < WEEK) return { odometer, sample };
-
   const previous = odometer.lows.at(-1);
   const lows = [...(previous && canFollow(previous, low) ? odometer.lows : []), low].slice(
     -LOWS_THAT_PROVE_A_GLITCH,

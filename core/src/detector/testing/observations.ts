@@ -1,5 +1,5 @@
 import type { Position } from '../../schemas';
-import type { Failure, Observation, Presence, Reading } from '..';
+import type { ChargingState, Failure, Observation, Presence, Reading } from '..';
 
 // Times are minutes after 08:00 UTC on 9 March 2026, and odometers are km.
 export const minute = (minutes: number) => Date.parse('2026-03-09T08:00:00Z') + Math.round(minutes * 60_000);
@@ -57,3 +57,17 @@ export function every<T extends Observation>(
 
 export const asleep = (from: number, to: number) =>
   every(15, from, to, (minutes) => check('asleep', minutes));
+
+/** Parked at home at 100 km, with the counter in kWh. */
+export const inState =
+  (chargingState: ChargingState | null) =>
+  (at: number, kwh: number | null, more: Partial<Reading> = {}) =>
+    parked(at, 100, HOME, {
+      chargingState,
+      energyAddedWh: kwh === null ? null : Math.round(kwh * 1000),
+      ...more,
+    });
+export const unplugged = inState('Disconnected');
+export const waiting = inState('Stopped');
+export const charging = inState('Charging');
+export const complete = inState('Complete');

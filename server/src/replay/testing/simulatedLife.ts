@@ -30,15 +30,10 @@ export function simulateLife({ days, settings, ...carOptions }: LifeOptions) {
   const between = (low: number, high: number) => low + uniformFloat64(generator) * (high - low);
   const car = createCar({ livesFrom: START, ...carOptions });
   const log = new Logbook(settings);
-  // The car is read once when it is linked.
-  log.observe(
-    toObservation(
-      'data',
-      200,
-      answerDataCall(createCar({ ...carOptions, livesFrom: START, sentry: true }), START).body,
-      START,
-    ),
-  );
+  // The car is awake when it is linked.
+  car.sentry = true;
+  log.observe(toObservation('data', 200, answerDataCall(car, START).body, START));
+  car.sentry = carOptions.sentry ?? false;
 
   const outcomes: PollOutcome[] = [];
   const end = START + days * DAY;

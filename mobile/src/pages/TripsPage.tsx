@@ -36,7 +36,7 @@ function Trips({ overview, taxYear }: { overview: Overview; taxYear: TaxYearChoi
         )}
         <Button
           kind="quiet"
-          icon="flash-outline"
+          icon="git-branch-outline"
           label={t('trips.rules')}
           onPress={() => router.push('/rules')}
         />

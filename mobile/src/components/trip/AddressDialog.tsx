@@ -9,7 +9,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { useEdits } from '../../hooks/data';
-import { Button, Dialog, Inline, Labelled, Pill, TextField, useSubmit } from '../ui';
+import { Inline, Labelled, Pill, TextField } from '../ui';
+import { FormDialog } from '../ui/FormDialog';
 
 const formSchema = z.object({ address: addressSchema });
 
@@ -32,15 +33,15 @@ export function AddressDialog({ trip, side, onClose }: AddressDialogProps): Reac
   const field = `${side}Address` as const;
   const stored = trip[`${field}Source`] === 'unknown' ? '' : trip[field];
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { address: stored } });
-  const submit = useSubmit(form, ({ address }) => {
+
+  function correct({ address }: z.output<typeof formSchema>): void {
     if (address !== stored) editTrips([trip], { [field]: address });
-    onClose();
-  });
+  }
 
   function saveAsPlace(role: 'home' | 'work' | undefined): void {
     // A correction that was typed goes along, so that it is not lost and the place gets it too.
     const { data } = formSchema.safeParse(form.getValues());
-    if (data && data.address !== stored) editTrips([trip], { [field]: data.address });
+    if (data) correct(data);
     onClose();
     router.push({
       pathname: '/place/new',
@@ -48,20 +49,13 @@ export function AddressDialog({ trip, side, onClose }: AddressDialogProps): Reac
     });
   }
 
-  const actions = (
-    <>
-      <Button kind="secondary" label={t('common.cancel')} onPress={onClose} />
-      <Button label={t('common.save')} onPress={submit} />
-    </>
-  );
   return (
-    <Dialog visible title={t(`trip.address.edit.${side}`)} onClose={onClose} actions={actions}>
+    <FormDialog title={t(`trip.address.edit.${side}`)} form={form} onSave={correct} onClose={onClose}>
       <TextField
         control={form.control}
         name="address"
         label={t('trip.address.label')}
         hint={t('trip.address.hint')}
-        onSubmitEditing={submit}
       />
       {positionOf(trip, side) && (
         <Labelled label={t('trip.address.saveAs')}>
@@ -77,7 +71,7 @@ export function AddressDialog({ trip, side, onClose }: AddressDialogProps): Reac
           </Inline>
         </Labelled>
       )}
-    </Dialog>
+    </FormDialog>
   );
 }
 

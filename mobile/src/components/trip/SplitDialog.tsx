@@ -11,7 +11,8 @@ import { z } from 'zod';
 import { useCall } from '../../hooks/data';
 import { useFormat } from '../../i18n';
 import { showNotice } from '../../services/notices';
-import { Button, ChoiceField, DateField, Dialog, FormError, TextField, useSubmit } from '../ui';
+import { ChoiceField, DateField, TextField } from '../ui';
+import { FormDialog } from '../ui/FormDialog';
 
 interface SplitDialogProps {
   trip: Trip;
@@ -50,22 +51,21 @@ export function SplitDialog({ trip, places, onClose }: SplitDialogProps): ReactE
   const [typed, chosenPlaceId] = useWatch({ control, name: ['odometerKm', 'placeId'] });
   const stopKm = odometerSchema.safeParse(typed).data;
 
-  const submit = useSubmit(form, async ({ odometerKm, date, placeId, address }) => {
+  async function split({ odometerKm, date, placeId, address }: z.output<typeof schema>): Promise<void> {
     const place = places.find(({ id }) => id === placeId);
     const stop = place ? { position: { lat: place.lat, lng: place.lng } } : { address: address ?? undefined };
     await call('splitTrip', { params: { id: trip.id }, body: { odometerKm, date, ...stop } });
     showNotice(t('trip.split.done'));
-    onClose();
-  });
+  }
 
-  const actions = (
-    <>
-      <Button kind="secondary" label={t('common.cancel')} onPress={onClose} />
-      <Button label={t('trip.split.action')} busy={form.formState.isSubmitting} onPress={submit} />
-    </>
-  );
   return (
-    <Dialog visible title={t('trip.split.title')} onClose={onClose} actions={actions}>
+    <FormDialog
+      title={t('trip.split.title')}
+      form={form}
+      saveLabel={t('trip.split.action')}
+      onSave={split}
+      onClose={onClose}
+    >
       <TextField
         control={control}
         name="odometerKm"
@@ -101,7 +101,6 @@ export function SplitDialog({ trip, places, onClose }: SplitDialogProps): ReactE
           hint={t('trip.split.addressHint')}
         />
       )}
-      <FormError control={control} />
-    </Dialog>
+    </FormDialog>
   );
 }

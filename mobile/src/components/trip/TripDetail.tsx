@@ -70,7 +70,7 @@ export function TripDetail({ trip, overview }: { trip: Trip; overview: Overview 
       <TextField control={form.control} name="client" label={t('trip.client')} onSubmitEditing={save} />
       <Card flush>
         <Row
-          icon="flash-outline"
+          icon="git-branch-outline"
           title={t('trip.makeRule')}
           detail={t('trip.makeRuleHint')}
           onPress={() => router.push(`/rule/new?tripId=${trip.id}&month=${monthOf(trip.logDate)}`)}

@@ -10,7 +10,8 @@ import type { Narrowing } from '../../hooks/trips/useTripList';
 import { useFormat } from '../../i18n';
 import { PURPOSE_LOOK } from '../../theme';
 import { useCarName } from '../cars/useCarName';
-import { Button, ChoiceField, DateField, Dialog, useSubmit } from '../ui';
+import { ChoiceField, DateField, FormDialog } from '../ui';
+import { FormDialog } from '../ui/FormDialog';
 import { CHOSEN_PURPOSES } from './purposes';
 
 interface FilterDialogProps {
@@ -53,28 +54,27 @@ export function FilterDialog({
   });
   const { control } = form;
   const period = useWatch({ control, name: 'period' });
-  const submit = useSubmit(form, ({ vehicleId, purpose, from, to }) => {
+  function apply({ vehicleId, purpose, from, to }: z.output<typeof schema>): void {
     if (period !== 'dates') taxYear.setYear(Number(period));
     onApply({
       vehicleId: vehicleId ?? undefined,
       purpose: purpose ?? undefined,
       dates: period === 'dates' ? { from, to } : undefined,
     });
-    onClose();
-  });
+  }
   const resetDates = (): void => {
     form.resetField('from');
     form.resetField('to');
   };
 
-  const actions = (
-    <>
-      <Button kind="secondary" label={t('common.cancel')} onPress={onClose} />
-      <Button label={t('trips.filter.apply')} onPress={submit} />
-    </>
-  );
   return (
-    <Dialog visible title={t('trips.filter.title')} onClose={onClose} actions={actions}>
+    <FormDialog
+      title={t('trips.filter.title')}
+      form={form}
+      saveLabel={t('trips.filter.apply')}
+      onSave={apply}
+      onClose={onClose}
+    >
       {vehicles.length > 1 && (
         <ChoiceField
           control={control}
@@ -115,6 +115,6 @@ export function FilterDialog({
           <DateField control={control} name="to" label={t('trips.filter.to')} />
         </>
       )}
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -1,10 +1,9 @@
 import type { Purpose } from '@mileage/core/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { PURPOSE_LOOK } from '../../theme';
-import { Inline, Pill } from '../ui';
+import { Inline } from '../ui';
 import { CHOSEN_PURPOSES } from './purposes';
+import { PurposeTile } from './PurposeTile';
 
 export function MarkBar({
   disabled,
@@ -15,19 +14,17 @@ export function MarkBar({
 }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Inline wrap gap="xs" style={styles.bar}>
+    <Inline wrap>
       {CHOSEN_PURPOSES.map((purpose) => (
-        <Pill
+        <PurposeTile
           key={purpose}
-          label={t(`common.purposes.${purpose}`)}
+          purpose={purpose}
+          lit={!disabled}
           aria-label={t('trips.select.markAs', { purpose: t(`common.purposes.${purpose}`) })}
           disabled={disabled}
           onPress={() => onMark(purpose)}
-          {...PURPOSE_LOOK[purpose]}
         />
       ))}
     </Inline>
   );
 }
-
-const styles = StyleSheet.create({ bar: { justifyContent: 'space-evenly', rowGap: 0 } });

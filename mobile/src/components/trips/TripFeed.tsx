@@ -1,7 +1,6 @@
 import { monthOf } from '@mileage/core/calendar';
 import type { Trip, Vehicle } from '@mileage/core/schemas';
 import { nextPurpose } from '@mileage/core/trips';
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { type ReactElement, useCallback } from 'react';
 import { StyleSheet } from 'react-native';
@@ -13,6 +12,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { sync } from '../../store/sync';
 import { space } from '../../theme';
 import { useCarName } from '../cars/useCarName';
+import { RecordList } from '../lists/RecordList';
 import { useAction } from '../ui';
 import { DayHeading } from './DayHeading';
 import { TripRow } from './TripRow';
@@ -27,9 +27,6 @@ interface TripFeedProps {
 
 const keyOf = (item: ListItem): string => item.key;
 const kindOf = (item: ListItem): string => item.kind;
-
-/** Otherwise a new trip would be added above the top edge, out of sight. */
-const STAY_AT_TOP = { disabled: true };
 
 const open = ({ id, logDate }: Trip): void => router.push(`/trip/${id}?month=${monthOf(logDate)}`);
 
@@ -70,14 +67,13 @@ export function TripFeed({
   }
 
   return (
-    <FlashList
+    <RecordList
       data={items}
       renderItem={renderItem}
       keyExtractor={keyOf}
       getItemType={kindOf}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
-      maintainVisibleContentPosition={STAY_AT_TOP}
       keyboardShouldPersistTaps="handled"
       refreshing={pull.busy}
       onRefresh={pull.run}

@@ -30,7 +30,6 @@ export const TripRow = memo(function TripRow(props: TripRowProps): ReactElement 
   const { colors } = useAppTheme();
   const ends = useTripEnds(trip);
   const selecting = selected !== undefined;
-  const distance = format.distance(trip.distanceKm);
   const aside = [carName, trip.client ?? trip.note].filter(Boolean).join(' · ');
   const touch = {
     onPress: () => (selecting ? onToggle([trip]) : onOpen(trip)),
@@ -61,12 +60,6 @@ export const TripRow = memo(function TripRow(props: TripRowProps): ReactElement 
         <Touchable
           role={selecting ? 'checkbox' : 'button'}
           aria-checked={selected}
-          aria-label={t('trips.route', {
-            time: ends.start.time,
-            from: ends.start.address,
-            to: ends.end.address,
-            distance,
-          })}
           style={styles.route}
           {...touch}
         >
@@ -86,7 +79,7 @@ export const TripRow = memo(function TripRow(props: TripRowProps): ReactElement 
         <View style={[styles.line, styles.foot]}>
           <View style={styles.facts}>
             <Text variant="titleMedium" figures>
-              {distance}
+              {format.distance(trip.distanceKm)}
             </Text>
             {trip.reconstructed && <Badge label={t('trips.reconstructed')} />}
             {!!aside && (
@@ -97,7 +90,7 @@ export const TripRow = memo(function TripRow(props: TripRowProps): ReactElement 
           </View>
           {trip.purposeSource === 'rule' && (
             <View accessible role="img" aria-label={t('trips.byRule')}>
-              <Icon name="flash" size={14} />
+              <Icon name="git-branch-outline" size={14} />
             </View>
           )}
           <Pill

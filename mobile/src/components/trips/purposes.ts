@@ -1,4 +1,4 @@
-import type { Purpose } from '@mileage/core/schemas';
+import { ruleSchema } from '@mileage/core/schemas';
 
-/** The purposes that a driver can give a trip, in the order shown. */
-export const CHOSEN_PURPOSES = ['business', 'commute', 'personal'] as const satisfies Purpose[];
+/** The purposes that a driver or a rule can give a trip, in the order shown. */
+export const CHOSEN_PURPOSES = ruleSchema.shape.purpose.options;

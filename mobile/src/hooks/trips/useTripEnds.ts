@@ -1,6 +1,7 @@
 import type { Trip } from '@mileage/core/schemas';
 import { type TripSide, placeAt, positionOf } from '@mileage/core/trips';
 import { useTranslation } from 'react-i18next';
+import { addressText } from '../../components/places/addressText';
 import { useFormat } from '../../i18n';
 import { useAppSelector } from '../../store/hooks';
 
@@ -19,7 +20,7 @@ export function useTripEnds(trip: Trip): Record<TripSide, TripEnd> {
 
   function describe(side: TripSide): TripEnd {
     const source = trip[`${side}AddressSource`];
-    const address = source === 'unknown' ? t('common.unknownAddress') : trip[`${side}Address`];
+    const address = addressText(trip[`${side}Address`], source);
     const place = placeAt(positionOf(trip, side), places);
     const time = format.time(trip[`${side}At`], trip.utcOffsetMin);
     return {

@@ -17,7 +17,6 @@ export const trips = {
   reconstructed: 'Reconstructed',
   byRule: 'Set by a rule',
   estimated: '≈ {{time}}',
-  route: '{{time}}, from {{from}} to {{to}}, {{distance}}',
   chipHint: 'Changes the purpose to {{purpose}}',
   marked_one: 'Trip marked as {{purpose}}',
   marked_other: '{{count}} trips marked as {{purpose}}',

@@ -1,0 +1,103 @@
+import { SPOTS, seedLog } from '@mileage/server/testing/seedLog';
+import { expect, expectAccessible, test } from './support';
+import { WEEK, tripsScreen } from './support/tripsScreen';
+
+test('a note, a client and a corrected address are saved, with their history', async ({
+  app,
+  page,
+  world,
+}) => {
+  const trips = tripsScreen(page);
+  const user = await world.signIn();
+  const { id } = (await seedLog(user, { trips: WEEK })).trips[3]!;
+  await app.open(user);
+  await trips.open('8.0 km');
+  await expect(page.getByRole('img', { name: /Map/ })).toContainText('StartEnd');
+  await expect(page.getByTestId('trip-start')).toContainText('12:00 · Odometer 10,063.0 km');
+  await expect(page.getByTestId('trip-end')).toContainText('12:30 · Odometer 10,071.0 km');
+  await expect(app.text('30 min')).toBeVisible();
+  await expect(app.button('Split')).toBeHidden();
+
+  await app.field('Note').fill('x'.repeat(501));
+  await app.button('Save').click();
+  await expect(app.text('too long')).toBeVisible();
+  await app.field('Note').fill('  Fetched the <b>plans</b> ');
+  await app.field('Client or project').fill('Kranich Bau');
+  await app.button('Back').click();
+  await app.button('Keep editing').click();
+
+  // This edit syncs while the note is still unsaved, and must not wipe it.
+  await page.getByRole('radio', { name: 'Business' }).click();
+  await app.button('Edit the start').click();
+  await app.field('Address').fill('Copy shop, Färberzeile 33');
+  await page.getByRole('dialog').getByRole('button', { name: 'Save' }).click();
+  await app.button('Save').click();
+  await expect(app.button('Save')).toBeHidden();
+
+  await expect
+    .poll(() => user.call('getTrip', { params: { id } }))
+    .toMatchObject({
+      purpose: 'business',
+      note: 'Fetched the <b>plans</b>',
+      client: 'Kranich Bau',
+      startAddress: 'Copy shop, Färberzeile 33',
+    });
+  await expect(page.getByTestId('history-entry')).toContainText([
+    '(empty) → Kranich Bau',
+    '(empty) → Fetched the <b>plans</b>',
+    `${SPOTS.shop.address} → Copy shop, Färberzeile 33`,
+    'Unclassified → Business',
+  ]);
+  await expectAccessible(page);
+  await app.button('Back').click();
+  await expect(trips.row('8.0 km')).toContainText(/Copy shop.*Kranich Bau/);
+});
+
+test("a reconstructed trip is split in the driver's unit, on the day and at the place given", async ({
+  app,
+  page,
+  world,
+}) => {
+  const trips = tripsScreen(page);
+  const user = await world.signIn();
+  await seedLog(user, {
+    profile: { country: 'GB', timeZone: 'Europe/London' },
+    startOdoKm: 16_093.44,
+    trips: [{ startAt: '2026-03-02T08:00:00Z', minutes: 3 * 24 * 60, km: 160.934, reconstructed: true }],
+  });
+  await user.call('createPlace', { body: { ...SPOTS.client, label: 'Site' } });
+  await app.open(user);
+  await trips.open('100.0 mi');
+  await app.button('Split').click();
+  const confirm = page.getByRole('dialog').getByRole('button', { name: 'Split' });
+
+  await app.field('Odometer at the stop').fill('10100');
+  await app.field('Day the second trip began').fill('06/03/2026');
+  await confirm.click();
+  await expect(app.text('Enter a reading between 10,000.0 mi and 10,100.0 mi.')).toBeVisible();
+  await expect(app.text('Choose a day from 02/03/2026 to 05/03/2026.')).toBeVisible();
+
+  await app.field('Odometer at the stop').fill('10,030');
+  await expect(app.text('This gives two trips, of 30.0 mi and 70.0 mi.')).toBeVisible();
+  await app.field('Day the second trip began').fill('4/3/2026');
+  await page.getByRole('radio', { name: 'Site' }).click();
+  await confirm.click();
+  await expect(page.getByTestId('trip-end')).toContainText(SPOTS.client.address);
+  await app.button('Back').click();
+  await expect(trips.row('30.0 mi')).toBeVisible();
+  await expect(app.heading(/4 Mar 2026/)).toContainText('70.0 mi');
+});
+
+test('a trip gives its end to a place, and itself to a rule', async ({ app, world }) => {
+  const user = await world.signIn();
+  const { id } = (await seedLog(user, { trips: WEEK })).trips[1]!;
+  await app.open(user, `/trip/${id}`);
+  await app.button('Edit the start').click();
+  await app.button('Home').click();
+  await app.button('Save').click();
+  await expect.poll(() => user.call('listPlaces')).toMatchObject([SPOTS.home]);
+
+  await app.button(/Make a rule from this trip/).click();
+  await app.button('Save').click();
+  await expect.poll(() => user.call('listRules')).toMatchObject([{ fromPlace: 'home', purpose: 'business' }]);
+});

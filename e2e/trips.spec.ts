@@ -1,0 +1,224 @@
+import { SPOTS, seedLog } from '@mileage/server/testing/seedLog';
+import { subscribe } from '@mileage/server/testing/subscribe';
+import type { TestUser } from '@mileage/server/testing/testServer';
+import { PLACES } from '@mileage/simulator/town';
+import { expect, expectAccessible, test } from './support';
+import { WEEK, storedPurposes, tripsScreen } from './support/tripsScreen';
+
+const HOUR = 3_600_000;
+
+async function addCommuteRule(user: TestUser) {
+  const add = async (label: string, { lat, lng }: typeof PLACES.home) =>
+    (await user.call('createPlace', { body: { label, address: `${label} address`, lat, lng } })).id;
+  const [homePlaceId, workPlaceId] = [await add('Home', PLACES.home), await add('Work', PLACES.work)];
+  await user.call('updateProfile', { body: { homePlaceId, workPlaceId } });
+  await user.call('createRule', {
+    body: { name: 'To work', fromPlace: 'home', toPlace: 'work', purpose: 'commute' },
+  });
+}
+
+for (const asleep of [false, true]) {
+  test(`check 2: a drive from home to work is a commute by rule${asleep ? ', from a sleeping car' : ''}`, async ({
+    app,
+    page,
+  }) => {
+    const trips = tripsScreen(page);
+    const { user, car, status } = await app.linkedUser();
+    await addCommuteRule(user);
+    await app.open(user);
+    await expect(app.text('No trips yet — drive and they appear here.')).toBeVisible();
+    if (asleep) await app.runUntil('2026-03-09T09:00:00Z');
+    expect((await status()).pollState).toBe(asleep ? 'asleep' : 'parked');
+
+    await app.drive(car, { to: PLACES.work, km: 18 });
+    await expect(trips.chip('18.0 km')).toHaveText(/Commute/);
+    await expect(trips.rows).toHaveCount(1);
+    await expect(trips.rows).toContainText(/Home address.*Work address/);
+    await expect(trips.rows).not.toContainText('Reconstructed');
+    await trips.open('18.0 km');
+    await expect(app.text('Set by the rule “To work”')).toBeVisible();
+  });
+}
+
+test('check 3: one tap makes a commute business, and Undo gives it back to its rule', async ({
+  app,
+  page,
+}) => {
+  const trips = tripsScreen(page);
+  const { user, car } = await app.linkedUser();
+  await addCommuteRule(user);
+  await app.open(user);
+  await app.drive(car, { to: PLACES.work, km: 18 });
+  const stored = async () => (await user.call('listTrips', { query: {} })).trips[0];
+  await expect(trips.total('business')).toHaveText('0.0 km');
+
+  await trips.chip('18.0 km').click();
+  await expect.poll(stored).toMatchObject({ purpose: 'business', purposeSource: 'user' });
+  await app.button('Undo').click();
+  await expect(trips.total('commute')).toHaveText('18.0 km');
+  await expect.poll(stored).toMatchObject({ purpose: 'commute', purposeSource: 'rule' });
+
+  await trips.chip('18.0 km').click();
+  await expect(trips.total('business')).toHaveText('18.0 km');
+  await expect(trips.total('commute')).toHaveText('0.0 km');
+  await expect(trips.claim).toHaveText('€4.50');
+  await trips.open('18.0 km');
+  await expect(app.text('Set by you')).toBeVisible();
+});
+
+test('check 4: missed polls give a 42 km reconstructed trip and no mismatch', async ({
+  app,
+  page,
+  world,
+}) => {
+  const { user, car, vehicleId } = await app.linkedUser();
+  await app.open(user);
+  car.script.drive({ at: world.clock.now() + HOUR, to: PLACES.family, km: 42 });
+  world.clock.advance(5 * HOUR);
+  car.script.wake(world.clock.now());
+  await app.runUntil(world.clock.now() + HOUR / 4);
+
+  await expect(tripsScreen(page).row('42.0 km')).toContainText('Reconstructed');
+  expect(await user.call('getReconciliation', { params: { id: vehicleId }, query: {} })).toMatchObject({
+    startOdoKm: 10_000,
+    endOdoKm: 10_042,
+    mismatchKm: 0,
+  });
+  await app.openTab('Odometer');
+  await expect(page.getByTestId('mismatchKm')).toHaveText(/^Mismatch0\.0+\skm/);
+});
+
+test('check 10: the sample shows trips, blocks edits with a notice, and asks the server nothing', async ({
+  app,
+  page,
+}) => {
+  const trips = tripsScreen(page);
+  const asked: string[] = [];
+  page.on('request', (request) => void (request.url().includes('/api/') && asked.push(request.url())));
+  await page.goto('/');
+  await app.button('Try with sample data').click();
+  const chip = page.getByTestId('purpose-chip').first();
+  const before = [await chip.innerText(), await trips.claim.innerText()];
+
+  await chip.click();
+  await expect(app.text('Sample data cannot be changed')).toBeVisible();
+  expect([await chip.innerText(), await trips.claim.innerText()]).toEqual(before);
+  await page.reload();
+  await expect(chip).toBeVisible();
+  await app.catchUp();
+  expect(asked).toEqual([]);
+});
+
+test('the empty list leads to linking a car, and then says that the car sleeps', async ({
+  app,
+  page,
+  world,
+}) => {
+  const user = await app.setUpUser();
+  await subscribe(user);
+  await app.open(user);
+  await expect(app.button('Link your car')).toBeVisible();
+  await expectAccessible(page);
+  await world.linkCar(user, { car: world.newCar({ asleep: true }) });
+  await app.catchUp();
+  await expect(app.text('Waiting for the car to wake')).toBeVisible();
+  await expect(app.button('Link your car')).toBeHidden();
+});
+
+test('the unclassified count leads to its trips, which are marked together and undone together', async ({
+  app,
+  page,
+  world,
+}) => {
+  const trips = tripsScreen(page);
+  const user = await world.signIn();
+  await seedLog(user, { trips: WEEK });
+  await app.open(user);
+  await app.button(/2 trips to classify/).click();
+  await expect(trips.rows).toHaveCount(2);
+  await expectAccessible(page);
+
+  await app.button('Select').click();
+  await page.getByRole('checkbox', { name: /5 Mar 2026/ }).click();
+  await expect(app.heading('2 selected')).toBeVisible();
+  await expectAccessible(page);
+  await app.button('Mark as Personal').click();
+  await expect(trips.total('personal')).toHaveText('15.0 km');
+  await expect.poll(() => storedPurposes(user)).toEqual(['commute', 'business', 'personal', 'personal']);
+  await app.button('Undo').click();
+  await expect(trips.total('unclassified')).toHaveText('15.0 km');
+
+  // A tapped trip stays under the thumb although it has left the filter.
+  await trips.chip('7.0 km').click();
+  await trips.chip('7.0 km').click();
+  await expect.poll(() => storedPurposes(user)).toEqual(['commute', 'business', 'personal', 'unclassified']);
+});
+
+test('filters narrow the list and the totals, and reach back to older years', async ({
+  app,
+  page,
+  world,
+}) => {
+  const trips = tripsScreen(page);
+  const user = await world.signIn();
+  const earlier = [
+    { startAt: '2023-06-01T08:00:00Z', km: 23, purpose: 'business' as const },
+    { startAt: '2025-12-31T22:30:00Z', km: 25, minutes: 20, purpose: 'business' as const },
+  ];
+  await seedLog(user, { trips: [...earlier, ...WEEK] });
+  await seedLog(user, {
+    displayName: 'Model Y',
+    trips: [{ startAt: '2026-03-06T08:00:00Z', km: 60, to: SPOTS.client, purpose: 'business' }],
+  });
+  await app.open(user);
+  const choose = (name: string) => page.getByRole('dialog').getByRole('radio', { name }).click();
+  await expect(trips.claim).toHaveText('€30.00');
+  await trips.claim.click();
+  await expect(app.text('100 km × €0.30')).toBeVisible();
+  await page.getByRole('radio', { name: '2025' }).click();
+  await expect(trips.claim).toHaveText('€7.50');
+
+  await app.button('Filter').click();
+  await choose('2023');
+  await app.button('Show trips').click();
+  await expect(trips.row('23.0 km')).toBeVisible();
+
+  await app.button('Filter').click();
+  await choose('Model 3');
+  await choose('Business');
+  await choose('Other dates');
+  await app.field('From').fill('3.3.2026');
+  await app.field('To').fill('2026-03-01');
+  await app.button('Show trips').click();
+  await expect(app.text('The last day cannot be before the first.')).toBeVisible();
+  await app.field('To').fill('6/3/2026');
+  await app.button('Show trips').click();
+  await expect(trips.rows).toHaveText([/40\.0\skm/]);
+  await expect(trips.claim).toHaveText('€12.00');
+  await app.button('Remove filter: Model 3').click();
+  await expect(trips.rows).toHaveCount(2);
+});
+
+test('the list comes back from a trip where it was left, with only the rows in view', async ({
+  app,
+  page,
+  world,
+}) => {
+  const trips = tripsScreen(page);
+  const user = await world.signIn();
+  const lengths = Array.from({ length: 60 }, (_, at) => at + 1);
+  await seedLog(user, {
+    trips: lengths.map((km) => ({ startAt: Date.parse('2026-03-01') + km * HOUR, km })),
+  });
+  await app.open(user);
+  await trips.row('60.0 km').hover();
+  await page.mouse.wheel(0, 2000);
+  await trips.row('39.0 km').scrollIntoViewIfNeeded();
+  const top = async () => Math.round((await trips.row('39.0 km').boundingBox())!.y);
+  const before = await top();
+
+  await trips.open('39.0 km');
+  await app.button('Back').click();
+  await expect.poll(top).toBe(before);
+  expect(await trips.rows.count()).toBeLessThan(30);
+});

@@ -4,3 +4,4 @@ export type { Paper } from './page';
 export * from './report';
 export * from './review';
 export type * from './words';
+export { PRINTED_DECIMALS, reconciliationSteps, stepsToDecimal } from './printedDistance';

@@ -4,7 +4,8 @@ import { type Role, launch } from './launch';
 
 function announce(config: Config, only: Role | undefined): void {
   if (only === 'worker') return console.log('Polling.');
-  if (isSimulated(config)) console.log('Tesla is simulated: link the simulated car, and its trips appear.');
+  if (isSimulated(config))
+    console.log('Tesla is simulated. Its car lives at Kilowatt Lane 12 and works at Ledger Quay 8.');
   if (!config.SMTP_URL) console.log('No mail server is set, so sign-in links appear here.');
   console.log(`\nOpen ${config.PUBLIC_URL}\n`);
 }

@@ -1,5 +1,5 @@
 import type { PricedCharge } from '@mileage/core/schemas';
-import { FlashList } from '@shopify/flash-list';
+
 import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +9,7 @@ import type { Account } from '../../hooks/useAccount';
 import { type ChargeListItem, useChargeList } from '../../hooks/useChargeList';
 import { space } from '../../theme';
 import { useCarName } from '../cars/useCarName';
+import { RecordList } from '../lists/RecordList';
 import { MonthsNotice, SyncStatus } from '../sync';
 import { Banner, Column, EmptyState, Text } from '../ui';
 import { YearChoice } from '../years/YearChoice';
@@ -62,12 +63,11 @@ export function ChargeList({ account, years }: { account: Account; years: TaxYea
 
   return (
     <>
-      <FlashList
+      <RecordList
         data={items}
         renderItem={renderItem}
         keyExtractor={(item) => ('month' in item ? item.month : item.id)}
         getItemType={(item) => ('month' in item ? 'month' : 'charge')}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={header}
       />
       {editing && (

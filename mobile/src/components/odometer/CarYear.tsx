@@ -25,12 +25,11 @@ export function CarYear({ vehicle, range, today, log: { trips, readings } }: Car
   const year = useMemo(() => {
     const reconciliation = reconcile({ range, today, vehicle, readings, trips });
     if (!reconciliation) return null;
-    const gaps = trips.filter(
-      (trip) => trip.reconstructed && matchesFilter(trip, { ...range, vehicleId: vehicle.id }),
-    );
+    const driven = trips.filter((trip) => matchesFilter(trip, { ...range, vehicleId: vehicle.id }));
     return {
       reconciliation,
-      gaps,
+      driven,
+      gaps: driven.filter((trip) => trip.reconstructed),
       curve: odometerCurve(readings, vehicle.id, range, reconciliation.startOdoKm),
     };
   }, [range, today, vehicle, readings, trips]);
@@ -46,7 +45,7 @@ export function CarYear({ vehicle, range, today, log: { trips, readings } }: Car
         <OdometerGraph range={range} curve={year.curve} gaps={year.gaps} onOpenGap={open} />
       </Card>
       <Section title={t('odometer.reconciliation')}>
-        <ReconciliationCard reconciliation={year.reconciliation} />
+        <ReconciliationCard reconciliation={year.reconciliation} trips={year.driven} />
       </Section>
       {year.gaps.length > 0 && <GapList gaps={year.gaps} onOpen={open} />}
     </>

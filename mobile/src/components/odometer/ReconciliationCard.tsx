@@ -1,5 +1,5 @@
-import type { Reconciliation } from '@mileage/core/schemas';
-import { kmToUnit } from '@mileage/core/units';
+import { PRINTED_DECIMALS, reconciliationSteps, stepsToDecimal } from '@mileage/core/reports';
+import type { Reconciliation, Trip } from '@mileage/core/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n';
@@ -7,19 +7,23 @@ import { Banner, Card, Column, Inline, Text } from '../ui';
 
 const LINES = ['startOdoKm', 'endOdoKm', 'differenceKm', 'tripsKm', 'pendingKm', 'mismatchKm'] as const;
 
-export function ReconciliationCard({ reconciliation }: { reconciliation: Reconciliation }): ReactElement {
+interface ReconciliationCardProps {
+  reconciliation: Reconciliation;
+  trips: Trip[];
+}
+
+/** The same figures as in the PDF, so that the arithmetic is exact as shown, in miles too. */
+export function ReconciliationCard({ reconciliation, trips }: ReconciliationCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { mismatchKm, pendingKm } = reconciliation;
-  const reconciles = mismatchKm === 0;
-  // A mismatch of a few metres must not round to 0.0.
-  const figure = (km: number): string =>
-    `${format.number(kmToUnit(km, format.unit), reconciles ? 1 : 3)}\u00a0${format.unit}`;
+  const steps = reconciliationSteps(reconciliation, trips, format.unit);
+  const reconciles = reconciliation.mismatchKm === 0;
 
   return (
     <Card>
       <Column gap="sm">
-        {LINES.filter((line) => line !== 'pendingKm' || pendingKm > 0).map((line) => {
+        {LINES.map((line, index) => {
+          if (line === 'pendingKm' && reconciliation.pendingKm === 0) return null;
           const variant = line === 'mismatchKm' ? 'titleSmall' : 'bodyMedium';
           return (
             <Inline key={line} testID={line} spread>
@@ -29,7 +33,7 @@ export function ReconciliationCard({ reconciliation }: { reconciliation: Reconci
                 </Text>
               </Column>
               <Text variant={variant} figures>
-                {figure(reconciliation[line])}
+                {format.number(stepsToDecimal(steps[index] ?? 0), PRINTED_DECIMALS)}&nbsp;{format.unit}
               </Text>
             </Inline>
           );

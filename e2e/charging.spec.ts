@@ -1,0 +1,87 @@
+import { startOctopusSimulator } from '@mileage/simulator/octopus';
+import { PLACES } from '@mileage/simulator/town';
+import { type App, expect, expectAccessible, test } from './support';
+
+async function driverAtHome(app: App, profile = {}) {
+  const driver = await app.linkedUser(profile);
+  const { lat, lng } = PLACES.home;
+  const home = await driver.user.call('createPlace', {
+    body: { lat, lng, label: 'Home', address: 'Kilowatt Lane 12' },
+  });
+  await driver.user.call('updateProfile', { body: { homePlaceId: home.id } });
+  return driver;
+}
+
+test.use({ startsAt: '2026-03-09T23:30:00Z' });
+
+test('check 5: a 20 kWh home session from 01:00 costs 2.00 at the off-peak price', async ({ page, app }) => {
+  const { user, car } = await driverAtHome(app);
+  await app.open(user, '/charging');
+  await expect(app.text('No home charging yet.')).toBeVisible();
+  await app.button('Prices').click();
+  await app.button('Add a price').click();
+  await app.field('Price per kWh').fill('7');
+  await app.button('Save').click();
+  await expect(app.text('The price must be above 0 and at most 5.')).toBeVisible();
+  await app.field('Price per kWh').fill('0,30');
+  await app.field('Off-peak price (optional)').fill('€ 0.10');
+  await app.field('Off-peak from').fill('0:00');
+  await app.field('Off-peak until').fill('06.00');
+  await expectAccessible(page);
+  await app.button('Save').click();
+  await expect(app.text('Off-peak €0.10, 00:00–06:00')).toBeVisible();
+  await app.button('Back').click();
+
+  car.script.charge({ at: '2026-03-10T00:00:00Z', kwh: 20, kw: 11 });
+  await app.runUntil('2026-03-10T03:00:00Z');
+  await expect(page.getByTestId('charge')).toContainText(/20\.00\skWh\s€0\.10\/kWh, off-peak€2\.00/);
+  await expect(page.getByTestId('charge-month')).toContainText('€2.00');
+  await expectAccessible(page);
+});
+
+test('check 6: without a price the cost is blank, and a prompt leads to Prices', async ({ page, app }) => {
+  const { user, car } = await driverAtHome(app);
+  car.script.charge({ at: '2026-03-10T00:00:00Z', kwh: 10, kw: 11 });
+  await app.open(user, '/charging');
+  await app.runUntil('2026-03-10T02:00:00Z');
+  const session = page.getByTestId('charge');
+  await expect(session).toContainText('No price');
+  await expect(session).not.toContainText('€');
+  await expect(app.text('1 home session has no price')).toBeVisible();
+
+  await app.button('Add a price').click();
+  await expect(app.heading('Prices')).toBeVisible();
+  await app.button('Add a price').click();
+  await app.field('Price per kWh').fill('0.25');
+  await app.button('Save').click();
+  await app.button('Back').click();
+  await expect(session).toContainText('€2.50');
+
+  await session.getByRole('button').click();
+  await app.field('Price per kWh').fill('0,4');
+  await app.button('Save').click();
+  await expect(session).toContainText('€0.40/kWh, set by you€4.00');
+  await expect.poll(async () => (await user.call('listCharges', { query: {} }))[0]?.cost).toBe('4.00');
+});
+
+const withSupplier = test.extend({
+  serverEnv: async ({ startsAt }, use) => {
+    const octopus = await startOctopusSimulator({ clock: { now: () => Date.parse(startsAt) } });
+    await use(octopus.env);
+    await octopus.close();
+  },
+});
+
+withSupplier('a British driver imports Go, and is offered manual entry for Agile', async ({ app }) => {
+  await app.open(await app.setUpUser({ country: 'GB', timeZone: 'Europe/London' }), '/prices');
+  await app.button('Import an Octopus tariff').click();
+  await app.field('Tariff code').fill('E-1R-AGILE-24-10-01-C');
+  await app.button('Import').click();
+  await expect(app.text('This tariff does not fit one price')).toBeVisible();
+  await expect(app.button('Enter a price myself')).toBeVisible();
+
+  await app.field('Tariff code').fill(' e-1r-go-var-22-10-14-a ');
+  await app.button('Import').click();
+  await expect(app.text(/Off-peak £0\.\d+, 00:30–05:30/)).toBeVisible();
+  await expect(app.text('Prices are kept up to date.')).toBeVisible();
+});

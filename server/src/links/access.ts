@@ -7,7 +7,7 @@ import { otherRegion } from '../tesla/regions';
 import { REFRESH_PENDING, refreshLink } from './refresh';
 import { type LinkRow, links } from './tables';
 
-export type LinkAccess = Access & { locationGranted: boolean };
+type LinkAccess = Access & { locationGranted: boolean };
 type Call<T> = (access: LinkAccess) => Promise<T | Fault>;
 
 /** A new token cures these, or shows which scopes are left. */

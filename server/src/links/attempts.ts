@@ -6,7 +6,7 @@ import { type Scope, ownedBy, writing } from '../storage/scope';
 import { linkAttempts } from './tables';
 
 /** Long enough to find a password and a second factor. */
-export const ATTEMPT_LIFETIME_MS = 15 * millisecondsInMinute;
+const ATTEMPT_LIFETIME_MS = 15 * millisecondsInMinute;
 
 const hashOf = (scope: Scope, state: string): Buffer =>
   scope.services.keyring.signInHash('link_state', state);

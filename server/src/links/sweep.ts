@@ -7,7 +7,7 @@ import { dropUnusedLinks, hasNoCar } from './store';
 import { linkAttempts, links } from './tables';
 
 /** How long a user has to pick a car after consenting. */
-export const PICKING_TIME_MS = millisecondsInHour;
+const PICKING_TIME_MS = millisecondsInHour;
 
 /** Erases expired attempts, and the tokens of users who consented and then picked no car. */
 export async function sweepLinks(services: Services): Promise<void> {

@@ -5,7 +5,7 @@ import type { OperatorFault } from '../tesla/faults';
 import { fleetPauses } from './tables';
 
 /** After this the cars are tried again, and the first refusal renews the pause. */
-export const PAUSE_MS = 15 * millisecondsInMinute;
+const PAUSE_MS = 15 * millisecondsInMinute;
 
 /** A refusal this soon after a pause belongs to the same incident. */
 const SAME_INCIDENT_MS = millisecondsInHour;

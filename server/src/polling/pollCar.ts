@@ -40,7 +40,7 @@ export function createCarPoll(
 ): (car: ClaimedCar) => Promise<number> {
   const { clock, db, log } = services;
   const settings = pollSettingsOf(services.config);
-  const write = createPollWriter(db);
+  const write = createPollWriter(services);
 
   async function consult(
     scope: Scope,

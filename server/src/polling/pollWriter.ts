@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { DetectorRecord } from '@mileage/core/detector';
 import { eq, sql } from 'drizzle-orm';
 import { storeRecords } from '../log/storeRecords';
+import type { Services } from '../services';
 import { type Db, rowsOf } from '../storage/database';
 import { type Scope, ownedBy, writing } from '../storage/scope';
 import { NO_LEASE, type VehicleRow, vehicles } from '../vehicles/tables';
@@ -56,14 +57,17 @@ async function writeTogether(db: Db, rows: PolledRow[]): Promise<Set<string>> {
 }
 
 /** Most polls change only the car's own row. Those that end while one batch is being written share the next. */
-export function createPollWriter(db: Db): WritePoll {
+export function createPollWriter({ db, log }: Services): WritePoll {
   let open: { rows: PolledRow[]; written: Promise<Set<string>> } | null = null;
   let previous: Promise<unknown> = Promise.resolve();
 
   async function writeInTurn(rows: PolledRow[]): Promise<Set<string>> {
     await Promise.allSettled([previous, setImmediate()]);
     open = null;
-    return writeTogether(db, rows);
+    return writeTogether(db, rows).catch((err: unknown) => {
+      log.warn({ err }, 'batch failed, so its cars are written one by one');
+      return new Set();
+    });
   }
 
   function joinBatch(row: PolledRow): Promise<Set<string>> {

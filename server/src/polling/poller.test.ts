@@ -155,6 +155,15 @@ it.each([
   },
 );
 
+it('lets a car that needs 15 quiet minutes fall asleep within an hour of parking', async () => {
+  const { car } = await world.driver({ idleMinutes: 15, dataCallsKeepAwake: true });
+  await world.runUntil(car.script.drive({ at: clock.now(), to: PLACES.work }).endAt + HOUR);
+  expect(car.stateAt(clock.now())).toBe('asleep');
+  world.takeCalls();
+  await world.runFor(2 * HOUR);
+  expect(new Set(world.takeCalls())).toEqual(new Set(['state 200']));
+});
+
 it('a damaged car stays in the list, and can be unlinked', async () => {
   const { unlink, vehicleId } = await world.driver();
   await db.update(vehicles).set({ sealed: sql`'\\x0102'::bytea` });

@@ -48,6 +48,10 @@ describe('a refused Fleet API call', () => {
     expect(apiFault({ body: '', ...reply }).fault).toBe(meanings[name as keyof typeof REPLIES]);
   });
 
+  it('is taken as our billing limit, which pauses every car, only where it names the limit', () => {
+    expect(apiFault({ status: 403, body: { error: 'account disabled' } }).fault).toBe('scope_missing');
+  });
+
   it.each([
     [{ 'retry-after': '90' }, '', 90],
     [{ 'ratelimit-reset': '12' }, '', 12],

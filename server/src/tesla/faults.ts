@@ -48,7 +48,7 @@ const ANY_CALL: FaultTable = [
   [[200], 'malformed'],
   [[400, 401], 'credentials', /unauthorized_client|invalid_client|client_not_found/],
   [[402], 'billing'],
-  [[403], 'billing', /exceeded_limit|account disabled/],
+  [[403], 'billing', /exceeded_limit/],
   [[412], 'registration'],
   [[423], 'account_locked'],
   [[429], 'rate_limited'],

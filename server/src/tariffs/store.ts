@@ -26,5 +26,6 @@ export async function saveTariff(
   const sealed = scope.vault.seal(tariffs, id, { code });
   await removeTariff(scope);
   await scope.db.insert(tariffs).values({ id, userId: scope.userId, since, refreshedAt: scope.now, sealed });
-  await replaceSupplierPeriods(scope, periods);
+  // From the first new period, not from `since`: prices that the supplier no longer lists must stay.
+  if (periods[0]) await replaceSupplierPeriods(scope, periods[0].validFrom, periods);
 }

@@ -71,7 +71,11 @@ describe('searching', () => {
     'Anna-Volt-Platz 3, 10115 Berlin': ['anna volt pl. 3'],
     'Professor Stekkerstraat 4, 2611 AB Delft': ['prof. stekkerstr 4 2611ab'],
     '15 Park Road, Cardiff CF10 1AA': ['Flat 2, 15 park rd, cf10', 'Park Road 15 CF101AA'],
-    "15 St Ohm's Park Road, Cardiff CF10 1AA": ['15 Saint Ohms Park Rd', 'St. Ohm’s Park Road 15'],
+    "15 St Ohm's Park Road, Cardiff CF10 1AA": [
+      'Flat 2, 15 St Ohms Pk Rd, Upper Dynamo Village, Cardiff, South Glamorgan CF10 1AA UK',
+      '15 Saint Ohms Park Rd',
+      'St. Ohm’s Park Road 15',
+    ],
     '1 Dynamo Street, Cardiff CF10 1AA': ['1 Dynamo St'],
     '90-26 914th Road, Hollis, NY 11423': ['90-26 914 Rd', '90 26 914th Road, Queens, NY 11423-1234'],
     '5 North Dynamo Avenue, Hollis, NY 11423': ['5 N. Dynamo Ave, New York'],
@@ -105,6 +109,7 @@ describe('searching', () => {
     ['the next numbered street', '90-28 914th Road'],
     ['only signs', "%_ '; \\ {}"],
     ['words that name JavaScript internals', 'constructor 1 __proto__'],
+    ['text with too many readings', `Zählerstraße 12 ${'abcdefxv ghijklxv mnopqrxv 1 '.repeat(5)}`],
     ['a very long number', `Zählerstraße ${'9'.repeat(150)}`],
   ])('finds nothing for %s', async (_name, text) => {
     expect(await search(text)).toEqual([]);

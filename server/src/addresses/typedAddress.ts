@@ -5,6 +5,8 @@ import { wordsOf } from './words';
 const MOST_WORDS = 20;
 const MOST_STREET_WORDS = 7;
 const MOST_NUMBER_WORDS = 3;
+/** Twice what a long real address gives. Text with more is no address, and would be slow to look up. */
+const MOST_SPELLINGS = 30_000;
 const NUMBER_SIGNS = new Set(['nr', 'no']);
 
 export interface NumberGuess {
@@ -45,12 +47,16 @@ export function guessStreets(text: string): StreetGuess[] {
     .slice(0, MOST_WORDS);
 
   const guesses: StreetGuess[] = [];
+  let spellingCount = 0;
   for (let start = 0; start < words.length; start++) {
     for (let end = start + 1; end <= Math.min(words.length, start + MOST_STREET_WORDS); end++) {
       const street = words.slice(start, end);
       const numbers = numbersBeside(words.slice(0, start), words.slice(end));
       if (numbers.length === 0) continue;
-      guesses.push({ spellings: spellingsOfWords(street), wordCount: street.length, numbers });
+      const spellings = spellingsOfWords(street);
+      spellingCount += spellings.loose.size;
+      if (spellingCount > MOST_SPELLINGS) return [];
+      guesses.push({ spellings, wordCount: street.length, numbers });
     }
   }
   return guesses;

@@ -13,7 +13,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { ownerColumn } from '../accounts/tables';
 import { instantColumn, sealedColumn } from '../storage/columns';
-import { vehicles } from '../vehicles/tables';
+import { vehicleColumn } from '../log/vehicleColumn';
 
 export const currencyEnum = pgEnum('currency', currencySchema.enum);
 export const priceSourceEnum = pgEnum('price_source', pricePeriodSchema.shape.source.enum);
@@ -28,9 +28,7 @@ export const chargeSessions = pgTable(
   {
     id: uuid().primaryKey(),
     userId: ownerColumn(),
-    vehicleId: uuid()
-      .notNull()
-      .references(() => vehicles.id, { onDelete: 'cascade' }),
+    vehicleId: vehicleColumn(),
     logDate: date().notNull(),
     startAt: instantColumn().notNull(),
     endAt: instantColumn().notNull(),

@@ -12,7 +12,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { ownerColumn } from '../accounts/tables';
 import { instantColumn, metresColumn, sealedColumn } from '../storage/columns';
-import { vehicles } from '../vehicles/tables';
+import { vehicleColumn } from './vehicleColumn';
 
 export const purposeEnum = pgEnum('purpose', purposeSchema.enum);
 export const purposeSourceEnum = pgEnum('purpose_source', purposeSourceSchema.enum);
@@ -33,9 +33,7 @@ export const trips = pgTable(
   {
     id: uuid().primaryKey(),
     userId: ownerColumn(),
-    vehicleId: uuid()
-      .notNull()
-      .references(() => vehicles.id, { onDelete: 'cascade' }),
+    vehicleId: vehicleColumn(),
     logDate: date().notNull(),
     startAt: instantColumn().notNull(),
     endAt: instantColumn().notNull(),
@@ -64,9 +62,7 @@ export const odometerReadings = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     userId: ownerColumn(),
-    vehicleId: uuid()
-      .notNull()
-      .references(() => vehicles.id, { onDelete: 'cascade' }),
+    vehicleId: vehicleColumn(),
     kind: readingKindEnum().notNull(),
     at: instantColumn().notNull(),
     logDate: date().notNull(),

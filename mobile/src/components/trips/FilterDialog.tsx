@@ -10,7 +10,7 @@ import type { Narrowing } from '../../hooks/trips/useTripList';
 import { useFormat } from '../../i18n';
 import { PURPOSE_LOOK } from '../../theme';
 import { useCarName } from '../cars/useCarName';
-import { ChoiceField, DateField, FormDialog } from '../ui';
+import { ChoiceField, DateField } from '../ui';
 import { FormDialog } from '../ui/FormDialog';
 import { CHOSEN_PURPOSES } from './purposes';
 

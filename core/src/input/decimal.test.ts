@@ -14,6 +14,7 @@ describe('parseDecimal', () => {
     ['kr. 2,50', '2.5'],
     ['3,- NOK', '3'],
     ['28.5p', '0.285'],
+    ['0.28 GBP', '0.28'],
     ['30 ct/kWh', '0.3'],
     ['0.725', '0.725'],
     ['10020', '10020'],
@@ -40,6 +41,10 @@ describe('parseDecimal', () => {
     expect(parseDecimal(text, between(10_000, 10_042))).toEqual({ value: '10020' });
     expect(parseDecimal(text, between(5, 42))).toEqual({ value: '10.02' });
     expect(parseDecimal(text, between(5, 20_000))).toEqual({ fault: 'number_ambiguous' });
+  });
+
+  it.each(['£0.28p', '0,30 ct'])('does not guess whether %s is in hundredths', (text) => {
+    expect(parseDecimal(text)).toEqual({ fault: 'number_ambiguous' });
   });
 
   it("drops the field's own unit, and no other", () => {

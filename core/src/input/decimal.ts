@@ -4,7 +4,7 @@ import { type Parsed, tidy } from './parsed';
 
 const CURRENCY = /[€£$]|euros?|eur|gbp|usd|sek|dkk|nok|kr\.?/g;
 const PER_UNIT = / ?(\/|per) ?kwh$/;
-const HUNDREDTHS = / ?(p|pence|c|ct|cents?|¢|øre|öre)$/;
+const HUNDREDTHS = /(\d) ?(p|pence|c|ct|cents?|¢|øre|öre)$/;
 const UNIT_WORDS: Record<Unit, RegExp> = { km: / ?(\/|per)? ?km$/, mi: / ?(\/|per)? ?(mi|miles?)$/ };
 
 const PLAIN = /^(\d*)[.,]?(\d*)$/;
@@ -35,15 +35,17 @@ export function parseDecimal(text: string, { fits = () => true, unit }: DecimalO
   if (typed === '') return { fault: 'required' };
 
   const amount = (unit ? typed.replace(UNIT_WORDS[unit], '') : typed).replace(PER_UNIT, '');
-  const scale = HUNDREDTHS.test(amount) ? '0.01' : '1';
+  const inHundredths = HUNDREDTHS.test(amount);
+  // People write `£0.28p` and `0,30 ct` for the whole unit, too.
+  if (inHundredths && !/^[1-9]/.test(amount)) return { fault: 'number_ambiguous' };
   const digits = amount
-    .replace(HUNDREDTHS, '')
+    .replace(HUNDREDTHS, '$1')
     .replace(CURRENCY, ' ')
     .replace(/ *([.,]) */g, '$1')
     .trim()
     .replace(/[,:]-$/, '');
 
-  const readings = readingsOf(digits).map((reading) => reading.times(scale).toFixed());
+  const readings = readingsOf(digits).map((reading) => reading.div(inHundredths ? 100 : 1).toFixed());
   const fitting = readings.filter(fits);
   if (fitting.length > 1) return { fault: 'number_ambiguous' };
   const value = fitting[0] ?? readings[0];

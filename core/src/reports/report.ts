@@ -14,6 +14,9 @@ import type {
 import { tierStartOf } from '../totals';
 import type { ReportWords } from './words';
 
+/** In the order in which a report lists them. */
+export const PURPOSES: readonly Purpose[] = ['business', 'commute', 'personal', 'unclassified'];
+
 export interface ReportRequest {
   subject: 'trips' | 'charging';
   range: DateRange;

@@ -1,9 +1,8 @@
-import { purposeSchema } from '../schemas';
 import { reconcile, totalsOf } from '../totals';
 import { carTitle } from './cover';
 import type { Column, Table } from './page';
 import { PRINTED_DECIMALS, reconciliationSteps, stepsToDecimal, totalSteps } from './printedDistance';
-import { type Report, chosenCars, chosenTrips, isCovered } from './report';
+import { PURPOSES, type Report, chosenCars, chosenTrips, isCovered } from './report';
 
 export const lengthText = (steps: number, { format }: Report): string =>
   format.number(stepsToDecimal(steps), PRINTED_DECIMALS);
@@ -29,14 +28,12 @@ export function purposeTable(report: Report): Table {
       { label: words.columns.tripCount, weight: 1, figure: true },
       lengthColumn(words.columns.distance, 1, report),
     ],
-    rows: purposeSchema.options
-      .filter((purpose) => request.purposes.includes(purpose))
-      .map((purpose) =>
-        row(
-          words.purposes[purpose],
-          trips.filter((trip) => trip.purpose === purpose),
-        ),
+    rows: PURPOSES.filter((purpose) => request.purposes.includes(purpose)).map((purpose) =>
+      row(
+        words.purposes[purpose],
+        trips.filter((trip) => trip.purpose === purpose),
       ),
+    ),
     totals: [row(words.columns.total, trips)],
   };
 }

@@ -1,10 +1,10 @@
-import { type Trip, type Vehicle, purposeSchema } from '../schemas';
+import type { Trip, Vehicle } from '../schemas';
 import { changesTable } from './changesTable';
 import { carTitle, coverOf, joinLines, joinParts, timesText } from './cover';
 import type { PrintedDocument } from './html';
 import type { Table } from './page';
 import { distanceSteps, odometerSteps, totalSteps } from './printedDistance';
-import { type Report, chosenCars, chosenTrips } from './report';
+import { PURPOSES, type Report, chosenCars, chosenTrips } from './report';
 import { claimTable, lengthColumn, lengthText, purposeTable, reconciliationTable } from './summaryTables';
 import { addressText, tripRemarks } from './tripText';
 
@@ -66,7 +66,7 @@ function carTables(car: Vehicle, report: Report): Table[] {
 export function tripsDocument(report: Report): PrintedDocument {
   const { words } = report;
   const { purposes } = report.request;
-  const isFiltered = purposeSchema.options.some((purpose) => !purposes.includes(purpose));
+  const isFiltered = PURPOSES.some((purpose) => !purposes.includes(purpose));
   const filter = isFiltered
     ? purposes.map((purpose) => words.purposes[purpose]).join(', ')
     : words.facts.allPurposes;

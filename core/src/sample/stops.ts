@@ -24,7 +24,7 @@ export function stopsIn(country: Country): Stops {
   let count = 0;
 
   function stop(northKm: number, eastKm: number, houseNumber: number): Stop {
-    const street = streets[count++ % streets.length];
+    const street = streets[count++];
     const town = towns[Math.hypot(northKm, eastKm) < NEXT_TOWN_KM ? 0 : 1];
     const numberFirst = country === 'GB' || country === 'US';
     return {

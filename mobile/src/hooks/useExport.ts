@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
+  PURPOSES,
   type Report,
   type Review,
   buildCsv,
@@ -9,13 +10,12 @@ import {
   reviewOf,
 } from '@mileage/core/reports';
 import type { DateRange } from '@mileage/core/schemas';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { type UseFormReturn, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCarName } from '../components/cars/useCarName';
 import {
   ALL_CARS,
-  PURPOSES,
   type ExportChoice,
   type ExportValues,
   exportSchema,
@@ -54,7 +54,7 @@ export function useExport(account: Report['account'], firstRange: DateRange): Ex
       from: format.date(firstRange.from),
       to: format.date(firstRange.to),
       car: ALL_CARS,
-      purposes: PURPOSES,
+      purposes: [...PURPOSES],
       fileFormat: 'pdf',
       dialect: defaultDialect(account.profile.country),
     },
@@ -62,6 +62,10 @@ export function useExport(account: Report['account'], firstRange: DateRange): Ex
 
   const values = useWatch({ control: form.control });
   const request = useMemo(() => schema.safeParse(values).data?.request, [schema, values]);
+  // Mending one date also mends the error that stands beside the other.
+  useEffect(() => {
+    if (request) form.clearErrors();
+  }, [form, request]);
   const records = useMonths(request ? rangeToLoad(request, account.profile) : null);
   const review = useMemo(
     () => (request && records.status === 'complete' ? reviewOf({ request, account, records }) : null),

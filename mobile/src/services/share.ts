@@ -29,6 +29,7 @@ export async function shareNewFile(
 export function shareFile(content: TextFile): Promise<void> {
   return shareNewFile(content, (file) => {
     file.create();
-    file.write(content.text);
+    // As bytes, so that no conversion on the way to native code drops a byte order mark.
+    file.write(new TextEncoder().encode(content.text));
   });
 }

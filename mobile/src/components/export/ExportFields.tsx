@@ -1,4 +1,4 @@
-import { CSV_DIALECTS, type Report } from '@mileage/core/reports';
+import { CSV_DIALECTS, PURPOSES, type Report } from '@mileage/core/reports';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,7 @@ import type { ExportForm } from '../../hooks/useExport';
 import { PURPOSE_LOOK } from '../../theme';
 import { useCarName } from '../cars/useCarName';
 import { ChoiceField, MultiChoiceField } from '../ui';
-import { ALL_CARS, FILE_FORMATS, PURPOSES, SUBJECTS } from './exportForm';
+import { ALL_CARS, FILE_FORMATS, SUBJECTS } from './exportForm';
 import { PeriodFields } from './PeriodFields';
 
 interface ExportFieldsProps {

@@ -5,7 +5,6 @@ import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
 export const ALL_CARS = 'all';
-export const PURPOSES: Purpose[] = ['business', 'commute', 'personal', 'unclassified'];
 export const SUBJECTS = ['trips', 'charging'] as const;
 export const FILE_FORMATS = ['pdf', 'csv'] as const;
 
@@ -34,7 +33,7 @@ export function exportSchema(language: Language, t: TFunction): z.ZodType<Export
       fileFormat: z.enum(FILE_FORMATS),
       dialect: z.enum(CSV_DIALECTS),
     })
-    .refine(({ from, to }) => !(from > to), { path: ['to'], error: t('export.endBeforeStart') })
+    .refine(({ from, to }) => from <= to, { path: ['to'], error: t('export.endBeforeStart') })
     .refine(({ subject, purposes }) => subject !== 'trips' || purposes.length > 0, {
       path: ['purposes'],
       error: t('export.noPurpose'),

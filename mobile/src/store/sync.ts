@@ -19,11 +19,11 @@ interface Run {
 async function pushQueue({ connection, context, getState, apply }: Run, accountId: string): Promise<void> {
   // Storage also holds the edits of other tabs, and those from before a 401.
   apply(changesQueued(await context.storedQueue.read(accountId)));
-  for await (const results of sendChanges(connection.call, unsentOf(getState().queue))) {
+  await sendChanges(connection.call, unsentOf(getState().queue), async (results) => {
     apply(changesAnswered(results));
     const refusedIds = results.filter(({ refused }) => refused).map(({ id }) => id);
     await context.storedQueue.remove(accountId, refusedIds);
-  }
+  });
 }
 
 async function keepOnDevice({ connection, context, apply }: Run, snapshot: Snapshot): Promise<void> {

@@ -77,21 +77,23 @@ export function ListHeader({ list, taxYear, vehicles }: ListHeaderProps): ReactE
           text={t('trips.driving', { car: carName(vehicle) })}
         />
       ))}
-      <Inline wrap spread style={styles.tight}>
-        <Choices
-          hideLabel
-          label={t('trips.year')}
-          options={offeredYears.map((value) => ({ value, label: labelOf(value) }))}
-          value={narrowing.dates ? undefined : year}
-          onChange={showYear}
-        />
-        <Pill
-          icon="options-outline"
-          label={t('trips.filter.title')}
-          selected={false}
-          onPress={() => setFiltering(true)}
-        />
-      </Inline>
+      {vehicles.length > 0 && (
+        <Inline wrap spread style={styles.tight}>
+          <Choices
+            hideLabel
+            label={t('trips.year')}
+            options={offeredYears.map((value) => ({ value, label: labelOf(value) }))}
+            value={narrowing.dates ? undefined : year}
+            onChange={showYear}
+          />
+          <Pill
+            icon="options-outline"
+            label={t('trips.filter.title')}
+            selected={false}
+            onPress={() => setFiltering(true)}
+          />
+        </Inline>
+      )}
       <MonthsNotice log={log} />
       {totals && totals.totalKm > 0 && (
         <TotalsCard

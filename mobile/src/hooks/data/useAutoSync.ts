@@ -14,7 +14,7 @@ export function useAutoSync(): void {
   useEffect(() => {
     if (!signedIn) return;
     const syncIfInFront = (): void => {
-      if (AppState.currentState === 'active') void dispatch(sync());
+      if (AppState.currentState !== 'background') void dispatch(sync());
     };
     const timer = setInterval(syncIfInFront, interval);
     const listeners = [

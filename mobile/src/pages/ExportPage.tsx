@@ -6,7 +6,7 @@ import { ExportFields } from '../components/export/ExportFields';
 import { ExportReview } from '../components/export/ExportReview';
 import { FreshnessNotice } from '../components/export/FreshnessNotice';
 import { MonthsNotice } from '../components/sync';
-import { Button, FormError, Page, Section, Text } from '../components/ui';
+import { Button, FormError, Page, Text } from '../components/ui';
 import { useOverview, useTaxYear } from '../hooks/data';
 import type { TaxYearChoice } from '../hooks/data/useTaxYear';
 import { useExport } from '../hooks/useExport';
@@ -25,13 +25,7 @@ function ExportFormPage({ account, taxYear }: ExportFormPageProps): ReactElement
     <>
       {log && <MonthsNotice log={log} />}
       <FormError control={form.control} />
-      {review && (
-        <Text tone="muted" aria-live="polite">
-          {review.recordCount > 0
-            ? t(`export.count.${subject}`, { count: review.recordCount })
-            : t('export.nothing')}
-        </Text>
-      )}
+      {review && <ExportReview subject={subject} review={review} />}
       <Button
         icon="share-outline"
         label={t(`export.submit.${fileFormat}`)}
@@ -46,11 +40,6 @@ function ExportFormPage({ account, taxYear }: ExportFormPageProps): ReactElement
       <FreshnessNotice />
       <CarBanners />
       <ExportFields form={form} account={account} taxYear={taxYear} />
-      {review && (
-        <Section title={t('export.review')}>
-          <ExportReview subject={subject} review={review} />
-        </Section>
-      )}
       <Text variant="bodySmall" tone="muted">
         {t('common.notTaxAdvice')}
       </Text>

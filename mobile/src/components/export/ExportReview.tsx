@@ -2,36 +2,35 @@ import type { ReportRequest, Review } from '@mileage/core/reports';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n';
-import { Card, Column, Icon, Inline, Text } from '../ui';
+import { Column, Inline, Text } from '../ui';
 
-const CHECKS = { trips: ['unclassified', 'withoutReason', 'withoutStreet'], charging: ['unpriced'] } as const;
+const CHECKS = ['unclassified', 'withoutReason', 'withoutStreet', 'unpriced'] as const;
 
 interface ExportReviewProps {
   subject: ReportRequest['subject'];
   review: Review;
 }
 
-/** What an accountant would ask about, counted before the file is made. */
+/** What the file will hold and what an accountant would ask about. It stands above the button, so it is seen first. */
 export function ExportReview({ subject, review }: ExportReviewProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const count = review.recordCount;
   return (
-    <Card>
-      {CHECKS[subject].map((check) => (
+    <Column gap="xs" aria-live="polite">
+      <Text>{count > 0 ? t(`export.count.${subject}`, { count }) : t('export.nothing')}</Text>
+      {CHECKS.filter((check) => review[check] > 0).map((check) => (
         <Inline key={check}>
-          {review[check] > 0 ? (
-            <Icon name="warning-outline" tone="warning" />
-          ) : (
-            <Icon name="checkmark-circle-outline" tone="success" />
-          )}
           <Column grow>
-            <Text>{t(`export.report.warnings.${check}`)}</Text>
+            <Text variant="bodySmall" tone="warning">
+              {t(`export.report.warnings.${check}`)}
+            </Text>
           </Column>
-          <Text variant="titleSmall" figures>
+          <Text variant="bodySmall" tone="warning" figures>
             {format.number(review[check])}
           </Text>
         </Inline>
       ))}
-    </Card>
+    </Column>
   );
 }

@@ -3,11 +3,10 @@ import type { Country, DateRange } from '@mileage/core/schemas';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { TaxYearChoice } from '../../hooks/data/useTaxYear';
 import type { ExportForm } from '../../hooks/useExport';
 import { useFormat } from '../../i18n';
-import { Choices, Column, DateField, Inline } from '../ui';
+import { Choices, Column, DateField } from '../ui';
 
 interface PeriodFieldsProps {
   form: ExportForm;
@@ -39,7 +38,7 @@ export function PeriodFields({ form, today, country, taxYear }: PeriodFieldsProp
 
   function choose(index: number): void {
     for (const end of ['from', 'to'] as const) form.setValue(end, presets[index]?.[end] ?? '');
-    void form.trigger(['from', 'to']);
+    form.clearErrors(['from', 'to']);
   }
 
   return (
@@ -50,15 +49,8 @@ export function PeriodFields({ form, today, country, taxYear }: PeriodFieldsProp
         value={presets.findIndex((range) => range.from === from && range.to === to)}
         onChange={choose}
       />
-      <Inline style={styles.dates}>
-        {(['from', 'to'] as const).map((name) => (
-          <Column key={name} grow>
-            <DateField control={control} name={name} label={t(`export.${name}`)} />
-          </Column>
-        ))}
-      </Inline>
+      <DateField control={control} name="from" label={t('export.from')} />
+      <DateField control={control} name="to" label={t('export.to')} />
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ dates: { alignItems: 'flex-start' } });

@@ -23,7 +23,6 @@ export const exportPage = {
     charging_one: '{{count}} home session to export',
     charging_other: '{{count}} home sessions to export',
   },
-  review: 'Before you export',
   nothing: 'Nothing matches. Choose another period, car or purpose.',
   stale: {
     title: 'Last synced over 24 hours ago',

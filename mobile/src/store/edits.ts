@@ -14,8 +14,9 @@ export type Edit = (Unstamped<TripChange> | Unstamped<ChargeChange>) & {
 export const queueEdits =
   (edits: Edit[]): Thunk<PendingChange[]> =>
   (dispatch, getState, context) => {
-    const { session, log, queue } = getState();
-    if (session.status !== 'signedIn' || !log.overview || edits.length === 0) return [];
+    const { log, queue } = getState();
+    const { connection } = context;
+    if (!connection?.token || !log.overview || edits.length === 0) return [];
 
     // The latest edit wins, so it must be later than what it replaces even if the device's clock is slow.
     const last = queue.changes.at(-1);
@@ -27,7 +28,6 @@ export const queueEdits =
     }));
     dispatch(changesQueued(changes));
 
-    const { connection } = context;
     void context.storedQueue
       .add(log.overview.accountId, changes)
       .catch(() => {

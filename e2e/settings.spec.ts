@@ -63,6 +63,17 @@ test('the profile is saved, and typed text is not lost without a question', asyn
   await app.button('Back').click();
   await app.button('Discard').click();
   await expect(app.button(/^Profile/)).toContainText('Anna de Vries');
+
+  await test.step("the browser's back button asks too", async () => {
+    await app.button(/^Profile/).click();
+    await app.field('Your name').pressSequentially('!');
+    const devTools = await page.context().newCDPSession(page);
+    const { entries, currentIndex } = await devTools.send('Page.getNavigationHistory');
+    // Not `page.goBack`, which would wait for the step that the app holds back.
+    await devTools.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1]!.id });
+    await app.button('Discard').click();
+    await expect(app.heading('Settings')).toBeVisible();
+  });
 });
 
 test('a car can be named and unlinked, and all data downloaded', async ({ page, app }) => {

@@ -1,5 +1,5 @@
 import type { ReplyOf } from '@mileage/core/api';
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useLocalSearchParams, useNavigation, useRouter } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../components/ui';
@@ -27,12 +27,16 @@ export function useCarLink(): CarLink {
   const { t } = useTranslation();
   const call = useCall();
   const router = useRouter();
+  const navigation = useNavigation<{ setParams(answer: Answer): void }>();
   const { code, state, error } = useLocalSearchParams<Answer>();
   const [offer, setOffer] = useState<CarOffer>();
   const [denied, setDenied] = useState(false);
   const { run, busy, error: failure } = useAction((step: () => Promise<void>) => step());
 
   const leave = (): void => router.dismissTo('/trips');
+  // A code works once, so a reload must not find it in the address.
+  const forgetAnswer = (): void =>
+    navigation.setParams({ code: undefined, state: undefined, error: undefined });
 
   async function start(): Promise<void> {
     setDenied(false);
@@ -40,15 +44,13 @@ export function useCarLink(): CarLink {
     const { url } = await call('startCarLink', { body: { app: APP_KIND } });
     const answer = await runBrowserFlow(url, 'link-car');
     if (answer === 'closed') setDenied(true);
-    else if (answer !== 'routed') router.setParams(answer);
+    else if (answer !== 'routed') navigation.setParams(answer);
   }
 
   async function finish(): Promise<void> {
-    // The code works once, so a reload must not find it in the address.
-    router.setParams({ code: undefined, state: undefined, error: undefined });
     setDenied(!code || !state);
-    if (!code || !state) return;
-    const offered = await call('finishCarLink', { body: { code, state } });
+    if (!code || !state) return forgetAnswer();
+    const offered = await call('finishCarLink', { body: { code, state } }).finally(forgetAnswer);
     const count = offered.cars.length;
     if (count === 0 || !offered.cars.every((car) => car.linked)) return setOffer(offered);
     showNotice(t('linkCar.connected', { count }));

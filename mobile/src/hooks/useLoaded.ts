@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-interface Loaded<Value> {
+export interface Loaded<Value> {
   value?: Value;
   error?: unknown;
   retry: () => void;

@@ -6,12 +6,12 @@ import { errorText } from '../i18n';
 import { failureOf } from '../services/apiFailure';
 import { type PlanOffer, createLocalBilling, isPaidUp } from '../services/billing';
 import { useCall } from './data';
-import { useLoaded } from './useLoaded';
+import { type Loaded, useLoaded } from './useLoaded';
 
 type Order = Plan | 'restore';
 
 interface Paywall {
-  offers: ReturnType<typeof useLoaded<PlanOffer[]>>;
+  offers: Loaded<PlanOffer[]>;
   place(order: Order): Promise<void>;
   /** The order that is under way. */
   pending?: Order;

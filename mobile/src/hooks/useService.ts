@@ -1,10 +1,11 @@
 import type { ServiceInfo } from '@mileage/core/schemas';
 import { useCallback } from 'react';
-import { useCall } from './data';
-import { useLoaded } from './useLoaded';
+import { useCall, useSession } from './data';
+import { type Loaded, useLoaded } from './useLoaded';
 
-/** How the server is set up. */
-export function useService(): ReturnType<typeof useLoaded<ServiceInfo>> {
+/** How the server is set up. The sample has no server, so its value is null. */
+export function useService(): Loaded<ServiceInfo | null> {
   const call = useCall();
-  return useLoaded(useCallback(() => call('getService'), [call]));
+  const inSample = useSession().status === 'sample';
+  return useLoaded(useCallback(async () => (inSample ? null : call('getService')), [call, inSample]));
 }

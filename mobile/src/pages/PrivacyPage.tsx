@@ -3,24 +3,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DataCredits } from '../components/privacy/DataCredits';
 import { Button, Card, Intro, Page, Row } from '../components/ui';
-import { useSession } from '../hooks/data';
 import { useService } from '../hooks/useService';
 import { errorText, useLanguage } from '../i18n';
 import { countryName } from '../utils/countryName';
 
-const TOPICS = [
-  ['stored', 'document-text-outline'],
-  ['encrypted', 'lock-closed-outline'],
-  ['clear', 'lock-open-outline'],
-  ['parties', 'people-outline'],
-  ['control', 'hand-left-outline'],
-] as const;
+const TOPICS = ['stored', 'encrypted', 'clear', 'parties', 'control'] as const;
 
 function useHostingText(): string {
   const { t } = useTranslation();
   const language = useLanguage();
   const { value: service, error } = useService();
-  if (useSession().status === 'sample') return t('privacy.hosting.sample');
+  if (service === null) return t('privacy.hosting.sample');
   if (!service) return error ? errorText(error) : t('common.loading');
   if (!service.hostingCountry) return t('privacy.hosting.undeclared');
   return t('privacy.hosting.country', { country: countryName(service.hostingCountry, language) });
@@ -33,11 +26,10 @@ export function PrivacyPage(): ReactElement {
     <Page title={t('privacy.title')} back="/">
       <Intro headline={t('privacy.headline')} text={t('privacy.intro')} />
       <Card flush>
-        <Row icon="server-outline" title={t('privacy.hosting.title')} detail={useHostingText()} />
-        {TOPICS.map(([topic, icon]) => (
+        <Row title={t('privacy.hosting.title')} detail={useHostingText()} />
+        {TOPICS.map((topic) => (
           <Row
             key={topic}
-            icon={icon}
             title={t(`privacy.topics.${topic}.title`)}
             detail={t(`privacy.topics.${topic}.text`)}
           />

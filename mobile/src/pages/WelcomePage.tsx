@@ -1,16 +1,20 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Logo } from '../components/frame/Logo';
 import { Button, Column, IconButton, Inline, Page, Pill, Text, useAction } from '../components/ui';
 import { DeletedNotice } from '../components/welcome/DeletedNotice';
 import { RouteDrawing } from '../components/welcome/RouteDrawing';
 import { useSessionActions } from '../hooks/data';
 
+/** On a shorter screen the drawing would push the buttons out of view. */
+const ROOM_FOR_DRAWING = 720;
+
 export function WelcomePage(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
+  const { height } = useWindowDimensions();
   const sample = useAction(useSessionActions().enterSample);
   return (
     <Page
@@ -27,7 +31,7 @@ export function WelcomePage(): ReactElement {
     >
       <DeletedNotice />
       <Column gap="lg" style={styles.pitch}>
-        <RouteDrawing />
+        {height >= ROOM_FOR_DRAWING && <RouteDrawing />}
         <Column>
           <Text role="heading" aria-level={2} variant="displaySmall">
             <Trans
@@ -45,10 +49,10 @@ export function WelcomePage(): ReactElement {
           <Text variant="bodyLarge" tone="muted">
             {t('welcome.promise')}
           </Text>
-          <Inline wrap>
-            <Pill icon="hardware-chip-outline" label={t('welcome.noHardware')} />
-            <Pill icon="eye-outline" label={t('welcome.readOnly')} />
-            <Pill icon="lock-closed-outline" label={t('welcome.encrypted')} />
+          <Inline wrap gap="xs">
+            <Pill small icon="hardware-chip-outline" label={t('welcome.noHardware')} />
+            <Pill small icon="eye-outline" label={t('welcome.readOnly')} />
+            <Pill small icon="lock-closed-outline" label={t('welcome.encrypted')} />
           </Inline>
         </Column>
         <Column gap="sm">

@@ -16,6 +16,8 @@ const NEAREST_ICONS: Record<string, IconName> = {
   'chevron-right': 'chevron-forward',
   'chevron-up': 'chevron-up',
   'chevron-down': 'chevron-down',
+  'menu-up': 'chevron-up',
+  'menu-down': 'chevron-down',
   'pencil-outline': 'pencil-outline',
 };
 

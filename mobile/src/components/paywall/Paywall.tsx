@@ -45,6 +45,12 @@ export function Paywall({ back, onPaid }: { back?: Href; onPaid?: () => void }):
   return (
     <Page title={t('paywall.title')} back={back} footer={footer}>
       <Intro headline={t('paywall.headline')} text={t('paywall.intro')} />
+      {offers.value && (
+        <PlanPicker offers={offers.value} withTrial={withTrial} value={plan} onChange={setPlan} />
+      )}
+      {!offers.value &&
+        (offers.error ? <ErrorState error={offers.error} onRetry={offers.retry} /> : <Loading />)}
+      {takesNoMoney && <Banner tone="warning" icon="flask-outline" text={t('paywall.local')} />}
       <Column gap="sm">
         {BENEFITS.map((benefit) => (
           <Inline key={benefit}>
@@ -55,12 +61,6 @@ export function Paywall({ back, onPaid }: { back?: Href; onPaid?: () => void }):
           </Inline>
         ))}
       </Column>
-      {offers.value && (
-        <PlanPicker offers={offers.value} withTrial={withTrial} value={plan} onChange={setPlan} />
-      )}
-      {!offers.value &&
-        (offers.error ? <ErrorState error={offers.error} onRetry={offers.retry} /> : <Loading />)}
-      {takesNoMoney && <Banner tone="warning" icon="flask-outline" text={t('paywall.local')} />}
     </Page>
   );
 }

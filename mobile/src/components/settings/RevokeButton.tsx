@@ -15,7 +15,8 @@ export function RevokeButton(): ReactElement {
       kind="secondary"
       icon="open-outline"
       label={t('settings.revoke.open')}
-      busy={!service}
+      busy={service === undefined}
+      disabled={!service}
       onPress={() => service && openOutside(service.revokeAccessUrl).catch(showError)}
     />
   );

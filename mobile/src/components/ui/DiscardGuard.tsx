@@ -1,5 +1,5 @@
-import { useNavigation } from 'expo-router';
-import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
+import { useIsFocused, useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -9,26 +9,37 @@ import { ConfirmDialog } from './Dialog';
 export function DiscardGuard({ when }: { when: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [leaving, setLeaving] = useState<NavigationAction>();
-  usePreventRemove(when, ({ data }) => setLeaving(data.action));
+  const focused = useIsFocused();
+  const [held, setHeld] = useState<{ leave: () => unknown }>();
+  usePreventRemove(when, ({ data }) => setHeld({ leave: () => navigation.dispatch(data.action) }));
 
   useEffect(() => {
     if (!when || Platform.OS !== 'web') return;
-    const ask = (event: BeforeUnloadEvent): void => event.preventDefault();
-    window.addEventListener('beforeunload', ask);
-    return () => window.removeEventListener('beforeunload', ask);
-  }, [when]);
+    const listening = new AbortController();
+    const { signal } = listening;
+    window.addEventListener('beforeunload', (event) => event.preventDefault(), { signal });
+
+    // The browser's own back button resets the router without asking it. Older browsers lack this event.
+    function holdHistoryStep(event: NavigateEvent): void {
+      if (event.navigationType !== 'traverse' || !event.userInitiated || !event.cancelable) return;
+      event.preventDefault();
+      const { key } = event.destination;
+      setHeld({ leave: () => window.navigation.traverseTo(key) });
+    }
+    if (focused) window.navigation?.addEventListener('navigate', holdHistoryStep, { signal });
+    return () => listening.abort();
+  }, [when, focused]);
 
   return (
     <ConfirmDialog
-      visible={!!leaving}
+      visible={!!held}
       title={t('common.discard.title')}
       text={t('common.discard.text')}
       confirmLabel={t('common.discard.confirm')}
       cancelLabel={t('common.discard.keep')}
       danger
-      onConfirm={() => leaving && navigation.dispatch(leaving)}
-      onClose={() => setLeaving(undefined)}
+      onConfirm={() => held?.leave()}
+      onClose={() => setHeld(undefined)}
     />
   );
 }

@@ -9,7 +9,7 @@ interface ColumnProps extends ViewProps {
 }
 
 export function Column({ gap = 'md', grow, style, ...rest }: ColumnProps): ReactElement {
-  return <View style={[{ gap: space[gap] }, grow && styles.grow, style]} {...rest} />;
+  return <View style={[gaps[gap], grow && styles.grow, style]} {...rest} />;
 }
 
 interface InlineProps extends ColumnProps {
@@ -26,6 +26,11 @@ export function Inline({ gap = 'sm', wrap, spread, style, ...rest }: InlineProps
     />
   );
 }
+
+// In a style sheet, since on the web an inline gap would beat a caller's `rowGap`.
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, size]) => [name, { rowGap: size, columnGap: size }])),
+);
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },

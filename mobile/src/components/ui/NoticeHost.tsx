@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ThemeProvider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastManager, { type ToastView } from 'toastify-react-native';
 import type { Notice } from '../../services/notices';
-import { centredColumn, radius, space, useAppTheme } from '../../theme';
+import { THEMES, centredColumn, radius, space, useAppTheme } from '../../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -19,10 +20,7 @@ function NoticeCard({ notice, hide }: { notice: Notice; hide: () => void }): Rea
   };
   return (
     <View style={styles.column}>
-      <View
-        role="alert"
-        style={[styles.card, { backgroundColor: colors.surfaceVariant, borderColor: colors.outline }]}
-      >
+      <View role="alert" style={[styles.card, { backgroundColor: colors.surfaceVariant }]}>
         {failed && <Icon name="alert-circle-outline" tone="error" />}
         <Text style={styles.text}>{text}</Text>
         {action && <Button kind="quiet" label={action.label} onPress={act} />}
@@ -31,8 +29,17 @@ function NoticeCard({ notice, hide }: { notice: Notice; hide: () => void }): Rea
   );
 }
 
+/** A notice takes the opposite theme, to stand out from the page that it covers. */
+function Inverted({ children }: { children: ReactNode }): ReactElement {
+  return <ThemeProvider theme={useAppTheme().dark ? THEMES.light : THEMES.dark}>{children}</ThemeProvider>;
+}
+
 const VIEWS: Record<string, ToastView<Notice>> = {
-  default: ({ props, hide }) => <NoticeCard notice={props} hide={hide} />,
+  default: ({ props, hide }) => (
+    <Inverted>
+      <NoticeCard notice={props} hide={hide} />
+    </Inverted>
+  ),
 };
 
 export function NoticeHost(): ReactElement {
@@ -57,7 +64,6 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingLeft: space.md,
     paddingRight: space.xs,
-    borderWidth: 1,
     borderRadius: radius.card,
   },
   text: { flex: 1, paddingVertical: space.sm + space.xs },

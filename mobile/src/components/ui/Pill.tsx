@@ -14,9 +14,17 @@ interface BadgeProps {
 interface PillProps extends BadgeProps, Omit<TouchableProps, 'children' | 'style'> {
   /** False draws it grey, as a choice that is not taken. */
   selected?: boolean;
+  small?: boolean;
 }
 
-export function Pill({ label, icon, tone = 'accent', selected = true, ...touch }: PillProps): ReactElement {
+export function Pill({
+  label,
+  icon,
+  tone = 'accent',
+  selected = true,
+  small,
+  ...touch
+}: PillProps): ReactElement {
   const { colors } = useAppTheme();
   const { color, fill } = useTone(tone);
   const shownTone = selected ? tone : 'muted';
@@ -24,9 +32,9 @@ export function Pill({ label, icon, tone = 'accent', selected = true, ...touch }
     ? { borderColor: color, backgroundColor: fill }
     : { borderColor: colors.outlineVariant, backgroundColor: colors.surfaceBar };
   const face = (
-    <View style={[styles.shape, styles.pill, look]}>
-      {icon && <Icon name={icon} tone={shownTone} size={16} />}
-      <Text variant="labelLarge" tone={shownTone} style={styles.label}>
+    <View style={[styles.shape, styles.pill, small && styles.small, look]}>
+      {icon && <Icon name={icon} tone={shownTone} size={small ? 14 : 16} />}
+      <Text variant={small ? 'labelMedium' : 'labelLarge'} tone={shownTone} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -62,6 +70,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   pill: { borderWidth: 1, paddingHorizontal: space.sm + space.xs, paddingVertical: 6 },
+  small: { paddingHorizontal: space.sm },
   badge: { paddingHorizontal: space.sm, paddingVertical: 2 },
   label: { flexShrink: 1 },
 });

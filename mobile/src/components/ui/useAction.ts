@@ -8,15 +8,18 @@ interface RunningAction<Args extends unknown[]> {
 }
 
 export function useAction<Args extends unknown[]>(action: (...args: Args) => unknown): RunningAction<Args> {
-  const [state, setState] = useState<{ busy: boolean; error?: unknown }>({ busy: false });
+  const [running, setRunning] = useState(0);
+  const [error, setError] = useState<unknown>();
   async function run(...args: Args): Promise<void> {
-    setState({ busy: true });
+    setError(undefined);
+    setRunning((count) => count + 1);
     try {
       await action(...args);
-      setState({ busy: false });
-    } catch (error) {
-      setState({ busy: false, error });
+    } catch (failure) {
+      setError(failure);
+    } finally {
+      setRunning((count) => count - 1);
     }
   }
-  return { run, busy: state.busy, error: state.error };
+  return { run, busy: running > 0, error };
 }

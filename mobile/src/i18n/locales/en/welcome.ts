@@ -1,7 +1,6 @@
 export const welcome = {
   headline: 'Your mileage log <accent>writes itself</accent>',
-  promise:
-    'Link your Tesla once. Every trip and home charge is recorded, adds up to the odometer, and is ready for your accountant.',
+  promise: 'Link your Tesla once. Every trip and home charge is logged, ready for your accountant.',
   noHardware: 'No hardware',
   readOnly: 'Read-only',
   encrypted: 'Encrypted',

@@ -1,8 +1,8 @@
-import Constants from 'expo-constants';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { version } from '../../package.json';
 import { CarsSection } from '../components/settings/CarsSection';
 import { DataSection } from '../components/settings/DataSection';
 import { DisplaySection } from '../components/settings/DisplaySection';
@@ -60,7 +60,7 @@ export function SettingsPage(): ReactElement | null {
       <Text variant="bodySmall" tone="muted" style={styles.smallPrint}>
         {t('common.notTaxAdvice')}
         {'\n'}
-        {t('settings.version', { version: Constants.expoConfig?.version })}
+        {t('settings.version', { version })}
       </Text>
     </Page>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController, useFormState } from 'react-hook-form';
 import { faultText } from '../../i18n';
 import { Banner } from './Banner';
-import { Choices, MultiChoices, type Option, Toggle } from './Choices';
+import { Choices, MultiChoices, type Option } from './Choices';
 import { Input, type InputProps } from './Input';
 import type { LabelProps } from './Labelled';
 
@@ -63,15 +63,6 @@ export function MultiChoiceField<Values extends FieldValues, Parsed>({
       {...rest}
     />
   );
-}
-
-export function ToggleField<Values extends FieldValues, Parsed>({
-  control,
-  name,
-  ...labels
-}: FieldProps<Values, Parsed>): ReactElement {
-  const { field } = useController({ control, name });
-  return <Toggle value={field.value} onChange={field.onChange} {...labels} />;
 }
 
 /** Why the last save failed, where no field is to blame. */

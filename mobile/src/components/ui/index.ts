@@ -1,12 +1,12 @@
 export { Banner } from './Banner';
-export { type Action, Button, IconButton } from './Button';
+export { Button, IconButton } from './Button';
 export { Card, Section } from './Card';
 export { ChoiceCard } from './ChoiceCard';
-export { Choices, MultiChoices, type Option, Toggle } from './Choices';
+export { Choices, type Option, Toggle } from './Choices';
 export { DateField } from './DateField';
 export { ConfirmDialog, Dialog } from './Dialog';
 export { DiscardGuard } from './DiscardGuard';
-export { ChoiceField, FormError, MultiChoiceField, TextField, ToggleField } from './fields';
+export { ChoiceField, FormError, MultiChoiceField, TextField } from './fields';
 export { Icon } from './Icon';
 export { Input } from './Input';
 export { Intro } from './Intro';

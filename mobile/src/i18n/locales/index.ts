@@ -3,4 +3,7 @@ import type { Dictionary, Overrides } from '../dictionary';
 import { en } from './en';
 import { enUS } from './enUS';
 
-export const DICTIONARIES: Partial<Record<Language, Dictionary | Overrides>> = { 'en-GB': en, 'en-US': enUS };
+export const DICTIONARIES: { [L in Language]?: L extends 'en-US' ? Overrides : Dictionary } = {
+  'en-GB': en,
+  'en-US': enUS,
+};

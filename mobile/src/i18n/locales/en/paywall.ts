@@ -11,7 +11,7 @@ export const paywall = {
   plan: 'Plan',
   plans: {
     weekly: { name: 'Weekly', price: '{{price}} a week', period: 'One week at a time' },
-    yearly: { name: 'Yearly', price: '{{price}} a year', period: 'A whole tax year' },
+    yearly: { name: 'Yearly', price: '{{price}} a year', period: 'One year at a time' },
   },
   trial_one: '{{count}} day free',
   trial_other: '{{count}} days free',

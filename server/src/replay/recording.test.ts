@@ -9,7 +9,7 @@ const ASLEEP = {
   status: 200,
   body: { response: { state: 'asleep' } },
 };
-const BROKEN = { at: '2026-03-09T09:15:00+01:00', call: 'data', status: 502, body: '<html>' };
+const BROKEN = { at: '2026-03-09 09:15:00+01:00', call: 'data', status: 502, body: '<html>' };
 const [first, second] = [ASLEEP, BROKEN].map((call) => JSON.stringify(call));
 
 describe('a recording', () => {
@@ -39,6 +39,10 @@ describe('a recording', () => {
   ])('is refused with the file, the line and the cause: $cause', async ({ line, cause }) => {
     const file = saveRecording(`${first}\n\n${line}\n${second}`);
     await expect(readRecording(file)).rejects.toThrow(`${file}, line 3: ${cause}`);
+  });
+
+  it('that is empty is refused', async () => {
+    await expect(readRecording(saveRecording('\n'))).rejects.toThrow('holds no calls');
   });
 
   it('that cannot be read is named', async () => {

@@ -6,12 +6,19 @@ import { z } from 'zod';
 import { OperatorError } from '../operatorError';
 import { toObservation } from '../tesla/observation';
 
+const TIME_FAULT = '"at" must be a time with its zone, such as 2026-03-09T08:00:00Z';
+
+const timeSchema = z.iso
+  .datetime({ offset: true, error: TIME_FAULT })
+  .refine((at) => isInRange(at.slice(0, 10), ALL_DAYS), '"at" must lie in the years 2000 to 2199');
+
 const callSchema = z
   .object(
     {
-      at: z.iso
-        .datetime({ offset: true, error: '"at" must be a time with its zone, such as 2026-03-09T08:00:00Z' })
-        .refine((at) => isInRange(at.slice(0, 10), ALL_DAYS), '"at" must lie in the years 2000 to 2199'),
+      at: z
+        .string(TIME_FAULT)
+        .transform((at) => at.replace(' ', 'T'))
+        .pipe(timeSchema),
       call: z.enum(['state', 'data'], '"call" must be "state" or "data"'),
       status: z.int('"status" must be an HTTP status, such as 200'),
       body: z.unknown().optional(),
@@ -49,5 +56,6 @@ export async function readRecording(file: string): Promise<Observation[]> {
       throw new OperatorError(`Cannot read ${file}: ${error.message}.`);
     throw error;
   }
+  if (observations.length === 0) throw new OperatorError(`${file} holds no calls.`);
   return observations;
 }

@@ -35,8 +35,12 @@ it("replays each file as a new car, and leaves the operator's database and key a
     DATA_DIR: dataDir,
     MASTER_KEY_FILE: join(dataDir, 'key'),
   };
+  const neverAwake = dataLine(createCar(), '2026-03-09T08:00:00Z');
   const logs = [];
-  for await (const { log } of replayFiles([acrossNewYear(), withGlitch(), ''].map(saveRecording), operator))
+  for await (const { log } of replayFiles(
+    [acrossNewYear(), withGlitch(), neverAwake].map(saveRecording),
+    operator,
+  ))
     logs.push(log);
   const [years, glitch, empty] = logs;
 

@@ -1,0 +1,43 @@
+import type { Dictionary } from '../../dictionary';
+
+export const common: Dictionary['common'] = {
+  appName: 'Tesla Mileage Log',
+  notTaxAdvice: 'Et værktøj til dokumentation, ikke skatterådgivning. Ikke tilknyttet Tesla.',
+  back: 'Tilbage',
+  cancel: 'Annuller',
+  close: 'Luk',
+  save: 'Gem',
+  saved: 'Gemt',
+  delete: 'Slet',
+  continue: 'Fortsæt',
+  retry: 'Prøv igen',
+  loading: 'Indlæser',
+  loadFailed: 'Dette kunne ikke indlæses',
+  pickDate: 'Kalender: {{field}}',
+  unknownAddress: 'Ukendt',
+  discard: {
+    title: 'Kassér dine ændringer?',
+    text: 'Det, du har skrevet, er ikke gemt.',
+    confirm: 'Kassér',
+    keep: 'Rediger videre',
+  },
+  tabs: {
+    trips: 'Ture',
+    charging: 'Opladning',
+    odometer: 'Km-stand',
+    export: 'Eksport',
+    settings: 'Indstillinger',
+  },
+  purposes: { business: 'Erhverv', commute: 'Pendling', personal: 'Privat', unclassified: 'Uden kategori' },
+  units: { km: 'Kilometer (km)', mi: 'Engelske miles (mi)' },
+  countries: {
+    NL: 'Nederlandene',
+    GB: 'Storbritannien',
+    US: 'USA',
+    DE: 'Tyskland',
+    SE: 'Sverige',
+    DK: 'Danmark',
+    NO: 'Norge',
+  },
+  sample: { banner: 'Demodata. Intet gemmes.', leave: 'Afslut demo' },
+};

@@ -1,0 +1,28 @@
+import type { Dictionary } from '../../dictionary';
+
+export const odometer: Dictionary['odometer'] = {
+  taxYear: 'Indkomstår',
+  car: 'Bil',
+  noCar: 'Ingen bil er forbundet endnu',
+  linkCar: 'Forbind din bil',
+  empty: 'Ingen aflæsninger dette år',
+  emptyText: 'En nyforbundet bil aflæses første gang, når den vågner.',
+  graph: 'Graf over kilometerstanden fra {{from}} til {{to}}',
+  marker: 'Hul den {{date}}: {{distance}}',
+  reconciliation: 'Afstemning',
+  lines: {
+    startOdoKm: 'Stand ved årets start',
+    endOdoKm: 'Slutstand',
+    differenceKm: 'Forskel',
+    tripsKm: 'Sum af ture',
+    pendingKm: 'Endnu ikke i en tur',
+    mismatchKm: 'Afvigelse',
+  },
+  reconciles: 'Turene stemmer med kilometerstanden.',
+  mismatch: 'Turene stemmer ikke med kilometerstanden. Meld fejlen, før du indberetter.',
+  gaps_one: '{{count}} hul',
+  gaps_other: '{{count}} huller',
+  gapsText:
+    'Bilen kørte, mens vi ikke kunne aflæse den, så disse ture er rekonstrueret ud fra kilometerstanden.',
+  moreGaps: 'Vis tidligere huller',
+};

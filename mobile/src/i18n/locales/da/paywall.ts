@@ -1,0 +1,34 @@
+import type { Dictionary } from '../../dictionary';
+
+export const paywall: Dictionary['paywall'] = {
+  title: 'Abonnement',
+  headline: 'Lås din kørebog op',
+  intro:
+    'Tegn et abonnement for at se og eksportere dine ture. Imens registreres din kørsel stadig, i op til 30 dage.',
+  benefits: {
+    trips: 'Hver tur, sorteret efter dine regler',
+    totals: 'Totaler, der stemmer med kilometerstanden',
+    charging: 'Hjemmeopladning til din egen elpris',
+    export: 'CSV og PDF til din revisor',
+  },
+  plan: 'Periode',
+  plans: {
+    weekly: { name: 'Ugentligt', price: '{{price}} om ugen', period: 'En uge ad gangen' },
+    yearly: { name: 'Årligt', price: '{{price}} om året', period: 'Et år ad gangen' },
+  },
+  trial_one: '{{count}} dag gratis',
+  trial_other: '{{count}} dage gratis',
+  startTrial: 'Prøv gratis',
+  subscribe: 'Abonner',
+  restore: 'Gendan køb',
+  nothingToRestore: 'Der er intet køb at gendanne på denne konto.',
+  local: 'Testbetaling: Der trækkes ingen penge.',
+  states: {
+    none: 'Intet abonnement',
+    trial: 'Gratis prøveperiode til {{date}}',
+    active: 'Aktivt til {{date}}',
+    grace: 'Betaling mangler, åbent til {{date}}',
+    expired: 'Udløb {{date}}',
+    free: 'Gratis på denne server',
+  },
+};

@@ -1,0 +1,35 @@
+import type { Dictionary } from '../../dictionary';
+
+export const places: Dictionary['places'] = {
+  title: 'Steder',
+  roles: { home: 'Hjem', work: 'Arbejde' },
+  notSet: 'Ikke angivet',
+  others: 'Andre steder',
+  othersEmpty: 'Tilføj en kunde eller et arbejdssted, så kan regler sortere turene dertil.',
+  add: 'Tilføj et sted',
+  edit: 'Rediger sted',
+  name: 'Navn',
+  find: 'Find adressen',
+  address: 'Adresse',
+  addressHint:
+    'Ture, der starter eller slutter her, viser denne tekst. Stedet flyttes ikke, hvis du ændrer den.',
+  move: 'Flyt til et andet sted',
+  useCar: 'Brug stedet, hvor {{car}} holder',
+  fromTripHint: 'Du kan også åbne en tur og gemme dens start eller slut som et sted.',
+  positionNeeded: 'Vælg et resultat, eller brug stedet, hvor bilen holder.',
+  radius: 'Radius',
+  radiusHint: 'Bilen regnes for at være her, når den parkeres inden for denne afstand.',
+  pastStays: 'Ture, der allerede er registreret, ændres ikke.',
+  delete: 'Slet sted',
+  deleteText: 'Ture, der allerede er registreret, beholder deres adresser.',
+  inUse_one: 'Stedet kan ikke slettes, så længe en regel bruger det: {{rules}}.',
+  inUse_other: 'Stedet kan ikke slettes, så længe regler bruger det: {{rules}}.',
+  search: {
+    hint: 'Vej, husnummer og by.',
+    searching: 'Søger…',
+    found: 'Fundet.',
+    nothing: 'Adressen blev ikke fundet',
+    otherWays: 'Tjek husnummeret, eller angiv stedet ud fra en tur eller der, hvor bilen holder.',
+    credit: 'Adresser © OpenStreetMap-bidragydere',
+  },
+};

@@ -1,0 +1,41 @@
+import type { Dictionary } from '../../dictionary';
+
+export const privacy: Dictionary['privacy'] = {
+  title: 'Privatliv',
+  headline: 'Vi sælger ingen data',
+  intro: 'Der er ingen reklamer og ingen analyseværktøjer, og appen beder aldrig om din telefons placering.',
+  hosting: {
+    title: 'Her opbevares data',
+    country: 'På en server i EU. Serverens land: {{country}}.',
+    undeclared: 'Denne server er ikke i produktion og har ikke angivet noget land.',
+    sample: 'Demoen laves på denne enhed og sendes ingen steder hen.',
+  },
+  topics: {
+    stored: {
+      title: 'Det gemmer vi',
+      text: 'Din e-mailadresse, dine indstillinger, steder og regler, start og slut for hver tur, opladninger og én kilometerstand om dagen. Vi gemmer hverken din rute eller din Tesla-adgangskode.',
+    },
+    encrypted: {
+      title: 'Det er krypteret',
+      text: 'Navne, e-mailadresse, stelnummer, registreringsnummer, adresser, positioner, formål, kunder og adgangsnøglerne til din bil. Hver konto har sin egen nøgle.',
+    },
+    clear: {
+      title: 'Det er ikke krypteret',
+      text: 'Tidspunkter, kilometerstande, energi og kategorier. Den, der får fat i databasen, kan se, hvornår og hvor langt en konto har kørt, men ikke hvem eller hvor. Den kørende server kan læse alt, og denne enhed har en kopi af de seneste ture, indtil du logger ud.',
+    },
+    parties: {
+      title: 'Hvem der ellers ser noget',
+      text: 'Tesla ser, at vi aflæser din bil. Mailserveren ser din adresse, når du beder om et link. Google ser dit login, hvis du vælger det, og på en telefon området på en turs kort. Octopus Energy ser en aftalekode, hvis du importerer en, men ikke hvis den er.',
+    },
+    control: {
+      title: 'Det kan du gøre',
+      text: 'Under Indstillinger kan du hente alle dine data, frakoble en bil eller slette din konto, med eller uden abonnement. Sletningen sker med det samme, og sikkerhedskopier udløber inden for 30 dage.',
+    },
+  },
+  credits: {
+    title: 'Adressedata',
+    streets: 'Veje: © OpenStreetMap-bidragydere, ODbL 1.0',
+    towns: 'Byer: GeoNames, CC BY 4.0',
+  },
+  licences: { title: 'Tredjepartslicenser', software: 'Software og skrifttyper' },
+};

@@ -1,0 +1,27 @@
+import type { Dictionary } from '../../dictionary';
+
+export const rates: Dictionary['rates'] = {
+  title: 'Kørselsgodtgørelse',
+  today: 'Sats i dag',
+  rate: 'Kilometersats',
+  perUnit: '{{price}} pr. {{unit}}',
+  sources: {
+    official: 'Den officielle sats for egen bil. Hver tur får satsen for sin dato.',
+    provisional: 'Den senest kendte sats for egen bil. Den er endnu ikke bekræftet for i år.',
+    typed: 'En sats, du har indtastet.',
+  },
+  tier: 'Over {{limit}} erhvervskørsel i et indkomstår: {{rate}}.',
+  companyCar: 'Indtast 0 for en firmabil.',
+  own: 'Dine egne satser',
+  ownText: 'Din egen sats erstatter den officielle fra den dag, du vælger.',
+  add: 'Tilføj din egen sats',
+  validFrom: 'Gælder fra',
+  from: 'Fra {{date}}',
+  delete: 'Slet satsen fra {{date}}',
+  deleteText: 'Turene får din forrige sats eller den officielle, så godtgørelsen kan ændre sig.',
+  prior: {
+    title: 'Kørt før bilen blev forbundet',
+    text: 'Erhvervskørsel fra tidligere i indkomståret tæller med i grænsen for den høje sats. Den lægges ikke til godtgørelsen.',
+    distance: 'Erhvervskørsel',
+  },
+};

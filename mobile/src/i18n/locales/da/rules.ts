@@ -1,0 +1,56 @@
+import type { Dictionary } from '../../dictionary';
+
+export const rules: Dictionary['rules'] = {
+  title: 'Regler',
+  order:
+    'Den første regel, der passer til en ny tur, bestemmer kategorien. Det, du selv vælger, gælder altid.',
+  empty: 'Ingen regler endnu',
+  emptyText: 'En regel sorterer de ture, du kører igen og igen, så du slipper for det.',
+  add: 'Tilføj en regel',
+  edit: 'Rediger regel',
+  name: 'Navn',
+  purpose: 'Kategori',
+  where: 'Hvor',
+  from: 'Fra',
+  to: 'Til',
+  anywhere: 'Hvor som helst',
+  when: 'Hvornår',
+  weekdays: 'Ugedage',
+  weekdaysHint: 'Vælg ingen for alle dage.',
+  timeFrom: 'Starter tidligst',
+  timeTo: 'Starter før',
+  timeHint: 'Lad begge stå tomme for alle tidspunkter. Tidsrummet må gå hen over midnat.',
+  fills: 'Udfyld også (valgfrit)',
+  note: 'Turens formål',
+  client: 'Kunde eller projekt',
+  moveUp: 'Flyt op: {{name}}',
+  moveDown: 'Flyt ned: {{name}}',
+  switch: 'Brug regel: {{name}}',
+  delete: 'Slet regel',
+  deleteText: 'Ture, som reglen har sorteret, beholder deres kategori.',
+  commute: {
+    offer: 'Regn hjem ↔ arbejde som pendling',
+    toWork: 'Fra hjem til arbejde',
+    toHome: 'Fra arbejde til hjem',
+  },
+  unset: {
+    home: {
+      text: 'Dit hjem er ikke angivet, så regler, der bruger det, passer ikke til noget.',
+      action: 'Angiv hjem',
+    },
+    work: {
+      text: 'Dit arbejde er ikke angivet, så regler, der bruger det, passer ikke til noget.',
+      action: 'Angiv arbejde',
+    },
+  },
+  apply: {
+    title: 'Anvend på tidligere ture uden kategori',
+    nothing: 'Ingen tur uden kategori passer til en regel.',
+    preview_one: '{{count}} tur bliver ændret',
+    preview_other: '{{count}} ture bliver ændret',
+    text: 'Ture, der allerede har en kategori, ændres ikke. Det gør rekonstruerede ture på over en time heller ikke.',
+    confirm: 'Anvend',
+    done_one: '{{count}} tur ændret',
+    done_other: '{{count}} ture ændret',
+  },
+};

@@ -1,0 +1,28 @@
+import type { Dictionary } from '../../dictionary';
+
+export const setup: Dictionary['setup'] = {
+  title: 'Dit land',
+  intro: 'Vælg, hvor du betaler skat. Det bestemmer enhed, valuta og kilometersats.',
+  country: 'Land',
+  unit: 'Afstand',
+  currency: 'Valuta',
+  currencyHint: 'Til de satser og elpriser, du indtaster.',
+  placesTitle: 'Hjem og arbejde',
+  placesIntro:
+    'Med dem sorteres pendling af sig selv, og udgiften til hjemmeopladning beregnes. Du kan angive dem senere.',
+  addresses: { home: 'Hjemmeadresse', work: 'Arbejdsadresse' },
+  setLater:
+    'Tjek husnummeret, eller spring over, og angiv stedet senere ud fra en tur eller der, hvor bilen holder.',
+  pickOrClear: 'Vælg et resultat, eller ryd feltet for at angive stedet senere.',
+  commuteHint: 'Det tilføjer to regler, som du kan ændre.',
+  skip: 'Spring over',
+  change: {
+    title: 'Land og valuta',
+    reason: 'Hvorfor skifter du?',
+    moved: 'Jeg er flyttet',
+    corrected: 'Jeg valgte forkert',
+    movedOn: 'Første dag i det nye land',
+    movedHint: 'Tidligere ture beholder det gamle lands satser og valuta.',
+    correctedHint: 'Alle ture får det nye lands satser. Priser, du har indtastet, beholder deres valuta.',
+  },
+};

@@ -1,0 +1,48 @@
+import type { Dictionary } from '../../dictionary';
+
+export const common: Dictionary['common'] = {
+  appName: 'Tesla Mileage Log',
+  notTaxAdvice: 'Ein Werkzeug für Ihre Aufzeichnungen, keine Steuerberatung. Unabhängig von Tesla.',
+  back: 'Zurück',
+  cancel: 'Abbrechen',
+  close: 'Schließen',
+  save: 'Speichern',
+  saved: 'Gespeichert',
+  delete: 'Löschen',
+  continue: 'Weiter',
+  retry: 'Erneut versuchen',
+  loading: 'Wird geladen',
+  loadFailed: 'Das Laden ist fehlgeschlagen',
+  pickDate: 'Kalender: {{field}}',
+  unknownAddress: 'Unbekannt',
+  discard: {
+    title: 'Änderungen verwerfen?',
+    text: 'Ihre Eingaben sind nicht gespeichert.',
+    confirm: 'Verwerfen',
+    keep: 'Weiter bearbeiten',
+  },
+  tabs: {
+    trips: 'Fahrten',
+    charging: 'Laden',
+    odometer: 'km-Stand',
+    export: 'Export',
+    settings: 'Einstellungen',
+  },
+  purposes: {
+    business: 'Dienstfahrt',
+    commute: 'Arbeitsweg',
+    personal: 'Privat',
+    unclassified: 'Nicht zugeordnet',
+  },
+  units: { km: 'Kilometer (km)', mi: 'Meilen (mi)' },
+  countries: {
+    NL: 'Niederlande',
+    GB: 'Vereinigtes Königreich',
+    US: 'USA',
+    DE: 'Deutschland',
+    SE: 'Schweden',
+    DK: 'Dänemark',
+    NO: 'Norwegen',
+  },
+  sample: { banner: 'Demodaten. Nichts wird gespeichert.', leave: 'Demo beenden' },
+};

@@ -1,0 +1,34 @@
+import type { Dictionary } from '../../dictionary';
+
+export const paywall: Dictionary['paywall'] = {
+  title: 'Abo',
+  headline: 'Fahrtenbuch freischalten',
+  intro:
+    'Mit einem Abo sehen und exportieren Sie Ihre Fahrten. Bis dahin zeichnen wir weiter auf, höchstens 30 Tage lang.',
+  benefits: {
+    trips: 'Jede Fahrt, nach Ihren Regeln zugeordnet',
+    totals: 'Summen, die zum Kilometerstand passen',
+    charging: 'Laden zu Hause, zu Ihrem Strompreis',
+    export: 'CSV und PDF für die Steuerberatung',
+  },
+  plan: 'Laufzeit',
+  plans: {
+    weekly: { name: 'Wöchentlich', price: '{{price}} pro Woche', period: 'Jeweils eine Woche' },
+    yearly: { name: 'Jährlich', price: '{{price}} pro Jahr', period: 'Jeweils ein Jahr' },
+  },
+  trial_one: '{{count}} Tag gratis',
+  trial_other: '{{count}} Tage gratis',
+  startTrial: 'Gratis testen',
+  subscribe: 'Abonnieren',
+  restore: 'Kauf wiederherstellen',
+  nothingToRestore: 'In diesem Konto gibt es keinen Kauf zum Wiederherstellen.',
+  local: 'Testabrechnung: Es wird nichts abgebucht.',
+  states: {
+    none: 'Kein Abo',
+    trial: 'Gratis testen bis {{date}}',
+    active: 'Aktiv bis {{date}}',
+    grace: 'Zahlung überfällig, nutzbar bis {{date}}',
+    expired: 'Beendet am {{date}}',
+    free: 'Auf diesem Server kostenlos',
+  },
+};

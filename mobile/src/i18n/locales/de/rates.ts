@@ -1,0 +1,29 @@
+import type { Dictionary } from '../../dictionary';
+
+export const rates: Dictionary['rates'] = {
+  title: 'Kilometerpauschale',
+  today: 'Heutiger Satz',
+  rate: 'Kilometerpauschale',
+  perUnit: '{{price}} pro {{unit}}',
+  sources: {
+    official: 'Der amtliche Satz für Ihr eigenes Fahrzeug. Jede Fahrt erhält den Satz ihres Datums.',
+    provisional:
+      'Der zuletzt bekannte Satz für Ihr eigenes Fahrzeug. Für dieses Jahr ist er noch nicht bestätigt.',
+    typed: 'Ein Satz, den Sie eingegeben haben.',
+  },
+  tier: 'Über {{limit}} Dienstfahrten im Steuerjahr: {{rate}}.',
+  companyCar: 'Geben Sie für einen Firmenwagen 0 ein.',
+  own: 'Ihre eigenen Sätze',
+  ownText: 'Ihr eigener Satz ersetzt den amtlichen ab dem Tag, den Sie wählen.',
+  add: 'Eigenen Satz hinzufügen',
+  validFrom: 'Gültig ab',
+  from: 'Ab {{date}}',
+  delete: 'Satz ab {{date}} löschen',
+  deleteText:
+    'Die betroffenen Fahrten erhalten Ihren vorherigen oder den amtlichen Satz. Der Betrag kann sich daher ändern.',
+  prior: {
+    title: 'Vor dem Verbinden gefahren',
+    text: 'Frühere Dienstfahrten des Steuerjahrs zählen zur Grenze des höheren Satzes. Zum Betrag werden sie nicht addiert.',
+    distance: 'Dienstliche Strecke',
+  },
+};

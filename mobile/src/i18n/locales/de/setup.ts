@@ -1,0 +1,30 @@
+import type { Dictionary } from '../../dictionary';
+
+export const setup: Dictionary['setup'] = {
+  title: 'Ihr Land',
+  intro:
+    'Wählen Sie, wo Sie Ihre Steuern erklären. Daraus ergeben sich Einheit, Währung und Kilometerpauschale.',
+  country: 'Land',
+  unit: 'Längeneinheit',
+  currency: 'Währung',
+  currencyHint: 'Für die Sätze und Strompreise, die Sie eingeben.',
+  placesTitle: 'Zuhause und Arbeit',
+  placesIntro:
+    'Damit werden Arbeitswege von selbst zugeordnet und die Kosten fürs Laden zu Hause berechnet. Sie können beides später festlegen.',
+  addresses: { home: 'Wohnadresse', work: 'Adresse der Arbeitsstätte' },
+  setLater:
+    'Prüfen Sie die Hausnummer, oder legen Sie den Ort später anhand einer Fahrt oder des Parkorts fest.',
+  pickOrClear: 'Wählen Sie einen Treffer, oder leeren Sie das Feld, um den Ort später festzulegen.',
+  commuteHint: 'Das legt zwei Regeln an, die Sie ändern können.',
+  skip: 'Vorerst überspringen',
+  change: {
+    title: 'Land und Währung',
+    reason: 'Warum die Änderung?',
+    moved: 'Ich bin umgezogen',
+    corrected: 'Ich habe falsch gewählt',
+    movedOn: 'Erster Tag im neuen Land',
+    movedHint: 'Frühere Fahrten behalten Sätze und Währung des alten Landes.',
+    correctedHint:
+      'Alle Fahrten erhalten die Sätze des neuen Landes. Ihre eingegebenen Preise behalten ihre Währung.',
+  },
+};

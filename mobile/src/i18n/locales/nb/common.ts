@@ -1,0 +1,48 @@
+import type { Dictionary } from '../../dictionary';
+
+export const common: Dictionary['common'] = {
+  appName: 'Tesla Mileage Log',
+  notTaxAdvice: 'Et verktøy for dokumentasjon, ikke skatterådgivning. Ikke tilknyttet Tesla.',
+  back: 'Tilbake',
+  cancel: 'Avbryt',
+  close: 'Lukk',
+  save: 'Lagre',
+  saved: 'Lagret',
+  delete: 'Slett',
+  continue: 'Fortsett',
+  retry: 'Prøv igjen',
+  loading: 'Laster inn',
+  loadFailed: 'Dette kunne ikke lastes inn',
+  pickDate: 'Kalender: {{field}}',
+  unknownAddress: 'Ukjent',
+  discard: {
+    title: 'Forkaste endringene?',
+    text: 'Det du har skrevet, er ikke lagret.',
+    confirm: 'Forkast',
+    keep: 'Fortsett å redigere',
+  },
+  tabs: {
+    trips: 'Turer',
+    charging: 'Lading',
+    odometer: 'Km-stand',
+    export: 'Eksport',
+    settings: 'Innstillinger',
+  },
+  purposes: {
+    business: 'Yrkeskjøring',
+    commute: 'Arbeidsreise',
+    personal: 'Privat',
+    unclassified: 'Uklassifisert',
+  },
+  units: { km: 'Kilometer (km)', mi: 'Engelske miles (mi)' },
+  countries: {
+    NL: 'Nederland',
+    GB: 'Storbritannia',
+    US: 'USA',
+    DE: 'Tyskland',
+    SE: 'Sverige',
+    DK: 'Danmark',
+    NO: 'Norge',
+  },
+  sample: { banner: 'Demodata. Ingenting lagres.', leave: 'Avslutt demo' },
+};

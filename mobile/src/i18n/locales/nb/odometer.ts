@@ -1,0 +1,28 @@
+import type { Dictionary } from '../../dictionary';
+
+export const odometer: Dictionary['odometer'] = {
+  taxYear: 'Inntektsår',
+  car: 'Bil',
+  noCar: 'Ingen bil er tilkoblet ennå',
+  linkCar: 'Koble til bilen',
+  empty: 'Ingen avlesninger dette året',
+  emptyText: 'En nylig tilkoblet bil leses av første gang når den våkner.',
+  graph: 'Graf over kilometerstanden, fra {{from}} til {{to}}',
+  marker: 'Hull {{date}}: {{distance}}',
+  reconciliation: 'Avstemming',
+  lines: {
+    startOdoKm: 'Stand ved årets start',
+    endOdoKm: 'Sluttstand',
+    differenceKm: 'Differanse',
+    tripsKm: 'Sum av turer',
+    pendingKm: 'Ennå ikke i en tur',
+    mismatchKm: 'Avvik',
+  },
+  reconciles: 'Turene stemmer med kilometerstanden.',
+  mismatch: 'Turene stemmer ikke med kilometerstanden. Meld fra om dette før du leverer.',
+  gaps_one: '{{count}} hull',
+  gaps_other: '{{count}} hull',
+  gapsText:
+    'Bilen kjørte mens vi ikke kunne lese den av, så disse turene er rekonstruert fra kilometerstanden.',
+  moreGaps: 'Vis tidligere hull',
+};

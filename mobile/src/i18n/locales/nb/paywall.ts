@@ -1,0 +1,34 @@
+import type { Dictionary } from '../../dictionary';
+
+export const paywall: Dictionary['paywall'] = {
+  title: 'Abonnement',
+  headline: 'Lås opp kjøreboken',
+  intro:
+    'Abonner for å se og eksportere turene dine. Imens registreres kjøringen fortsatt, i opptil 30 dager.',
+  benefits: {
+    trips: 'Hver tur, sortert etter dine regler',
+    totals: 'Summer som stemmer med kilometerstanden',
+    charging: 'Hjemmelading til din egen strømpris',
+    export: 'CSV og PDF til regnskapsføreren',
+  },
+  plan: 'Periode',
+  plans: {
+    weekly: { name: 'Ukentlig', price: '{{price}} i uken', period: 'Én uke om gangen' },
+    yearly: { name: 'Årlig', price: '{{price}} i året', period: 'Ett år om gangen' },
+  },
+  trial_one: '{{count}} dag gratis',
+  trial_other: '{{count}} dager gratis',
+  startTrial: 'Prøv gratis',
+  subscribe: 'Abonner',
+  restore: 'Gjenopprett kjøp',
+  nothingToRestore: 'Det finnes ingen kjøp å gjenopprette på denne kontoen.',
+  local: 'Testbetaling: Ingen penger trekkes.',
+  states: {
+    none: 'Ikke noe abonnement',
+    trial: 'Gratis prøveperiode til {{date}}',
+    active: 'Aktivt til {{date}}',
+    grace: 'Betaling mangler, åpent til {{date}}',
+    expired: 'Utløp {{date}}',
+    free: 'Gratis på denne serveren',
+  },
+};

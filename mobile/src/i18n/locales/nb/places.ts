@@ -1,0 +1,35 @@
+import type { Dictionary } from '../../dictionary';
+
+export const places: Dictionary['places'] = {
+  title: 'Steder',
+  roles: { home: 'Hjem', work: 'Jobb' },
+  notSet: 'Ikke angitt',
+  others: 'Andre steder',
+  othersEmpty: 'Legg til en kunde eller et oppdragssted, så kan regler sortere turene dit.',
+  add: 'Legg til et sted',
+  edit: 'Endre sted',
+  name: 'Navn',
+  find: 'Finn adressen',
+  address: 'Adresse',
+  addressHint:
+    'Turer som starter eller slutter her, viser denne teksten. Stedet flyttes ikke om du endrer den.',
+  move: 'Flytt til et annet sted',
+  useCar: 'Bruk stedet der {{car}} står',
+  fromTripHint: 'Du kan også åpne en tur og lagre starten eller slutten som et sted.',
+  positionNeeded: 'Velg et treff, eller bruk stedet der bilen står.',
+  radius: 'Radius',
+  radiusHint: 'Bilen regnes for å være her når den parkeres innenfor denne avstanden.',
+  pastStays: 'Turer som allerede er registrert, endres ikke.',
+  delete: 'Slett sted',
+  deleteText: 'Turer som allerede er registrert, beholder adressene sine.',
+  inUse_one: 'Stedet kan ikke slettes så lenge en regel bruker det: {{rules}}.',
+  inUse_other: 'Stedet kan ikke slettes så lenge regler bruker det: {{rules}}.',
+  search: {
+    hint: 'Gate, husnummer og sted.',
+    searching: 'Søker…',
+    found: 'Funnet.',
+    nothing: 'Fant ikke adressen',
+    otherWays: 'Sjekk husnummeret, eller angi stedet ut fra en tur eller der bilen står.',
+    credit: 'Adresser © OpenStreetMap-bidragsytere',
+  },
+};

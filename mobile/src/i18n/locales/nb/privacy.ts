@@ -1,0 +1,41 @@
+import type { Dictionary } from '../../dictionary';
+
+export const privacy: Dictionary['privacy'] = {
+  title: 'Personvern',
+  headline: 'Vi selger ingen data',
+  intro: 'Her er ingen reklame og ingen analyseverktøy, og appen ber aldri om telefonens posisjon.',
+  hosting: {
+    title: 'Hvor dataene lagres',
+    country: 'På en server i EU. Serverens land: {{country}}.',
+    undeclared: 'Denne serveren er ikke i produksjon og har ikke oppgitt noe land.',
+    sample: 'Demoen lages på denne enheten og sendes ingen steder.',
+  },
+  topics: {
+    stored: {
+      title: 'Dette lagrer vi',
+      text: 'E-postadressen din, innstillinger, steder og regler, start og slutt for hver tur, ladeøkter og én kilometerstand om dagen. Vi lagrer verken ruten din eller Tesla-passordet ditt.',
+    },
+    encrypted: {
+      title: 'Dette er kryptert',
+      text: 'Navn, e-postadresse, understellsnummer, registreringsnummer, adresser, posisjoner, formål, kunder og tilgangsnøklene til bilen din. Hver konto har sin egen nøkkel.',
+    },
+    clear: {
+      title: 'Dette er ikke kryptert',
+      text: 'Tidspunkter, kilometerstander, energi og turtyper. Den som får tak i databasen, kan se når og hvor langt en konto har kjørt, men ikke hvem eller hvor. Serveren kan lese alt mens den kjører, og denne enheten har en kopi av de siste turene til du logger ut.',
+    },
+    parties: {
+      title: 'Hvem andre som ser noe',
+      text: 'Tesla ser at vi leser av bilen din. E-postserveren ser adressen din når du ber om en lenke. Google ser innloggingen din hvis du velger den, og på en telefon området på kartet over en tur. Octopus Energy ser en avtalekode hvis du importerer en, men ikke hvem den tilhører.',
+    },
+    control: {
+      title: 'Dette kan du gjøre',
+      text: 'Under Innstillinger kan du laste ned alle dataene dine, koble fra en bil eller slette kontoen, med eller uten abonnement. Slettingen skjer med en gang, og sikkerhetskopier utløper innen 30 dager.',
+    },
+  },
+  credits: {
+    title: 'Adressedata',
+    streets: 'Gater: © OpenStreetMap-bidragsytere, ODbL 1.0',
+    towns: 'Steder: GeoNames, CC BY 4.0',
+  },
+  licences: { title: 'Tredjepartslisenser', software: 'Programvare og skrifter' },
+};

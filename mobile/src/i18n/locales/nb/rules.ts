@@ -1,0 +1,56 @@
+import type { Dictionary } from '../../dictionary';
+
+export const rules: Dictionary['rules'] = {
+  title: 'Regler',
+  order:
+    'Den første regelen som passer til en ny tur, bestemmer turtypen. Det du velger selv, gjelder alltid.',
+  empty: 'Ingen regler ennå',
+  emptyText: 'En regel sorterer turene du kjører om og om igjen, så du slipper.',
+  add: 'Legg til en regel',
+  edit: 'Endre regel',
+  name: 'Navn',
+  purpose: 'Turtype',
+  where: 'Hvor',
+  from: 'Fra',
+  to: 'Til',
+  anywhere: 'Hvor som helst',
+  when: 'Når',
+  weekdays: 'Ukedager',
+  weekdaysHint: 'Velg ingen for alle dager.',
+  timeFrom: 'Starter tidligst',
+  timeTo: 'Starter før',
+  timeHint: 'La begge stå tomme for alle tidspunkter. Tidsrommet kan gå over midnatt.',
+  fills: 'Fyll også ut (valgfritt)',
+  note: 'Formålet med turen',
+  client: 'Kunde eller prosjekt',
+  moveUp: 'Flytt opp: {{name}}',
+  moveDown: 'Flytt ned: {{name}}',
+  switch: 'Bruk regel: {{name}}',
+  delete: 'Slett regel',
+  deleteText: 'Turer som regelen har sortert, beholder turtypen sin.',
+  commute: {
+    offer: 'Regn hjem ↔ jobb som arbeidsreise',
+    toWork: 'Hjemmefra til jobb',
+    toHome: 'Hjem fra jobb',
+  },
+  unset: {
+    home: {
+      text: 'Hjemmet ditt er ikke angitt, så regler som bruker det, treffer ingenting.',
+      action: 'Angi hjem',
+    },
+    work: {
+      text: 'Jobben din er ikke angitt, så regler som bruker den, treffer ingenting.',
+      action: 'Angi jobb',
+    },
+  },
+  apply: {
+    title: 'Bruk på tidligere uklassifiserte turer',
+    nothing: 'Ingen uklassifisert tur passer til en regel.',
+    preview_one: '{{count}} tur blir endret',
+    preview_other: '{{count}} turer blir endret',
+    text: 'Turer som allerede har en turtype, endres ikke. Det gjør heller ikke rekonstruerte turer på over en time.',
+    confirm: 'Bruk',
+    done_one: '{{count}} tur endret',
+    done_other: '{{count}} turer endret',
+  },
+};

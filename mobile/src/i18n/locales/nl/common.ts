@@ -1,0 +1,43 @@
+import type { Dictionary } from '../../dictionary';
+
+export const common: Dictionary['common'] = {
+  appName: 'Tesla Mileage Log',
+  notTaxAdvice: 'Een hulpmiddel voor je administratie, geen belastingadvies. Niet verbonden aan Tesla.',
+  back: 'Terug',
+  cancel: 'Annuleren',
+  close: 'Sluiten',
+  save: 'Opslaan',
+  saved: 'Opgeslagen',
+  delete: 'Verwijderen',
+  continue: 'Doorgaan',
+  retry: 'Opnieuw proberen',
+  loading: 'Bezig met laden',
+  loadFailed: 'Dit kon niet worden geladen',
+  pickDate: 'Kalender: {{field}}',
+  unknownAddress: 'Onbekend',
+  discard: {
+    title: 'Wijzigingen weggooien?',
+    text: 'Wat je hebt getypt, is niet opgeslagen.',
+    confirm: 'Weggooien',
+    keep: 'Verder bewerken',
+  },
+  tabs: {
+    trips: 'Ritten',
+    charging: 'Laden',
+    odometer: 'Km-stand',
+    export: 'Export',
+    settings: 'Instellingen',
+  },
+  purposes: { business: 'Zakelijk', commute: 'Woon-werk', personal: 'Privé', unclassified: 'Niet ingedeeld' },
+  units: { km: 'Kilometers (km)', mi: 'Mijlen (mi)' },
+  countries: {
+    NL: 'Nederland',
+    GB: 'Verenigd Koninkrijk',
+    US: 'Verenigde Staten',
+    DE: 'Duitsland',
+    SE: 'Zweden',
+    DK: 'Denemarken',
+    NO: 'Noorwegen',
+  },
+  sample: { banner: 'Demogegevens. Niets wordt bewaard.', leave: 'Demo sluiten' },
+};

@@ -1,0 +1,28 @@
+import type { Dictionary } from '../../dictionary';
+
+export const odometer: Dictionary['odometer'] = {
+  taxYear: 'Belastingjaar',
+  car: 'Auto',
+  noCar: 'Nog geen auto gekoppeld',
+  linkCar: 'Koppel je auto',
+  empty: 'Geen standen in dit jaar',
+  emptyText: 'Een pas gekoppelde auto geeft zijn eerste stand door zodra hij wakker wordt.',
+  graph: 'Grafiek van de kilometerstand, van {{from}} tot {{to}}',
+  marker: 'Gat op {{date}}: {{distance}}',
+  reconciliation: 'Aansluiting',
+  lines: {
+    startOdoKm: 'Beginstand van het jaar',
+    endOdoKm: 'Eindstand',
+    differenceKm: 'Verschil',
+    tripsKm: 'Som van de ritten',
+    pendingKm: 'Nog niet in een rit',
+    mismatchKm: 'Afwijking',
+  },
+  reconciles: 'De ritten sluiten aan op de kilometerstand.',
+  mismatch: 'De ritten sluiten niet aan op de kilometerstand. Meld dit voordat je aangifte doet.',
+  gaps_one: '{{count}} gat',
+  gaps_other: '{{count}} gaten',
+  gapsText:
+    'De auto reed terwijl we hem niet konden uitlezen. Deze ritten zijn uit de kilometerstand gereconstrueerd.',
+  moreGaps: 'Eerdere gaten tonen',
+};

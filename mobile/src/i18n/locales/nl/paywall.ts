@@ -1,0 +1,34 @@
+import type { Dictionary } from '../../dictionary';
+
+export const paywall: Dictionary['paywall'] = {
+  title: 'Abonnement',
+  headline: 'Ontgrendel je ritten',
+  intro:
+    'Neem een abonnement om je ritten te bekijken en te exporteren. Intussen loopt de registratie nog hoogstens 30 dagen door.',
+  benefits: {
+    trips: 'Elke rit, ingedeeld volgens jouw regels',
+    totals: 'Totalen die kloppen met de kilometerstand',
+    charging: 'Thuisladen tegen je eigen prijs',
+    export: 'CSV en pdf voor je boekhouder',
+  },
+  plan: 'Looptijd',
+  plans: {
+    weekly: { name: 'Per week', price: '{{price}} per week', period: 'Telkens één week' },
+    yearly: { name: 'Per jaar', price: '{{price}} per jaar', period: 'Telkens één jaar' },
+  },
+  trial_one: '{{count}} dag gratis',
+  trial_other: '{{count}} dagen gratis',
+  startTrial: 'Gratis proberen',
+  subscribe: 'Abonneren',
+  restore: 'Aankoop herstellen',
+  nothingToRestore: 'Dit account heeft geen aankoop om te herstellen.',
+  local: 'Testbetaling: er wordt niets afgeschreven.',
+  states: {
+    none: 'Geen abonnement',
+    trial: 'Gratis proefperiode tot {{date}}',
+    active: 'Actief tot {{date}}',
+    grace: 'Betaling te laat, toegang tot {{date}}',
+    expired: 'Geëindigd op {{date}}',
+    free: 'Gratis op deze server',
+  },
+};

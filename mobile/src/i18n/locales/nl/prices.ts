@@ -1,0 +1,31 @@
+import type { Dictionary } from '../../dictionary';
+
+export const prices: Dictionary['prices'] = {
+  title: 'Stroomprijzen',
+  empty: 'Nog geen prijzen',
+  emptyText: 'Vul in wat je per kWh betaalt, dan berekenen we wat thuisladen kost, ook voor eerdere sessies.',
+  rule: 'Een hele sessie krijgt de prijs die geldt bij de start.',
+  add: 'Prijs toevoegen',
+  validFrom: 'Geldig vanaf',
+  price: 'Prijs per kWh',
+  offPeakPrice: 'Daltarief (optioneel)',
+  offPeakFrom: 'Daluren van',
+  offPeakTo: 'Daluren tot',
+  offPeakHint: 'De uren mogen na middernacht doorlopen.',
+  perKwh: '{{price}} per kWh',
+  offPeak: 'Daltarief {{price}}, {{from}}–{{to}}',
+  from: { manual: 'Vanaf {{date}}', supplier: 'Vanaf {{date}}, van je leverancier' },
+  delete: 'Prijs vanaf {{date}} verwijderen',
+  deleteText:
+    'De sessies krijgen de vorige prijs, of geen. Een prijs die je bij een sessie hebt ingevuld, blijft staan.',
+  tariff: {
+    import: 'Octopus-tarief importeren',
+    code: 'Tariefcode',
+    codeHint: 'Zoals E-1R-GO-VAR-22-10-14-A. Enkeltarieven en Go kun je importeren.',
+    since: 'Dit tarief geldt sinds',
+    confirm: 'Importeren',
+    byHand: 'Zelf een prijs invullen',
+    followed: 'De prijzen worden bijgehouden. Laatst gecontroleerd op {{time}}.',
+    stop: 'Niet meer bijwerken',
+  },
+};

@@ -1,0 +1,41 @@
+import type { Dictionary } from '../../dictionary';
+
+export const privacy: Dictionary['privacy'] = {
+  title: 'Privacy',
+  headline: 'We verkopen geen gegevens',
+  intro: 'Er zijn geen advertenties en geen analytics, en de app vraagt nooit om de locatie van je telefoon.',
+  hosting: {
+    title: 'Waar het wordt bewaard',
+    country: 'Op een server in de EU. Land van de server: {{country}}.',
+    undeclared: 'Deze server is niet in productie en heeft geen land opgegeven.',
+    sample: 'De demo wordt op dit apparaat gemaakt en nergens heen gestuurd.',
+  },
+  topics: {
+    stored: {
+      title: 'Wat we bewaren',
+      text: 'Je e-mailadres, instellingen, locaties en regels; het begin en einde van elke rit; laadsessies; en één kilometerstand per dag. We bewaren je route en je Tesla-wachtwoord niet.',
+    },
+    encrypted: {
+      title: 'Wat versleuteld is',
+      text: 'Namen, e-mailadres, VIN, kenteken, adressen, posities, het doel van ritten, klanten en de tokens voor je auto. Elk account heeft een eigen sleutel.',
+    },
+    clear: {
+      title: 'Wat niet versleuteld is',
+      text: 'Tijden, kilometerstanden, energie en rittypen. Wie de database in handen krijgt, ziet wanneer en hoe ver een account reed, maar niet wie of waar. De draaiende server kan alles lezen, en dit apparaat bewaart een kopie van recente ritten tot je uitlogt.',
+    },
+    parties: {
+      title: 'Wie nog meer iets ziet',
+      text: 'Tesla ziet dat we je auto uitlezen. De mailserver ziet je adres als je een link aanvraagt. Google ziet dat je inlogt als je daarvoor kiest, en op een telefoon het gebied op de kaart van een rit. Octopus Energy ziet een tariefcode als je er een importeert, maar niet van wie die is.',
+    },
+    control: {
+      title: 'Wat je kunt doen',
+      text: 'Bij Instellingen kun je al je gegevens downloaden, een auto ontkoppelen of je account verwijderen, met of zonder abonnement. Verwijderen gebeurt meteen, en back-ups vervallen binnen 30 dagen.',
+    },
+  },
+  credits: {
+    title: 'Adresgegevens',
+    streets: 'Straten: © OpenStreetMap-bijdragers, ODbL 1.0',
+    towns: 'Plaatsen: GeoNames, CC BY 4.0',
+  },
+  licences: { title: 'Licenties van derden', software: 'Software en lettertypen' },
+};

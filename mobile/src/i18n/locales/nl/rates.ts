@@ -1,0 +1,27 @@
+import type { Dictionary } from '../../dictionary';
+
+export const rates: Dictionary['rates'] = {
+  title: 'Kilometervergoeding',
+  today: 'Tarief van vandaag',
+  rate: 'Kilometervergoeding',
+  perUnit: '{{price}} per {{unit}}',
+  sources: {
+    official: 'Het officiële tarief voor je eigen auto. Elke rit krijgt het tarief van die datum.',
+    provisional: 'Het laatst bekende tarief voor je eigen auto. Het is voor dit jaar nog niet bevestigd.',
+    typed: 'Een tarief dat je zelf hebt ingevuld.',
+  },
+  tier: 'Boven {{limit}} aan zakelijke ritten in een belastingjaar: {{rate}}.',
+  companyCar: 'Vul 0 in voor een auto van de zaak.',
+  own: 'Je eigen tarieven',
+  ownText: 'Je eigen tarief vervangt het officiële vanaf de dag die je kiest.',
+  add: 'Eigen tarief toevoegen',
+  validFrom: 'Geldt vanaf',
+  from: 'Vanaf {{date}}',
+  delete: 'Tarief vanaf {{date}} verwijderen',
+  deleteText: 'De ritten krijgen je vorige tarief of het officiële, dus de vergoeding kan veranderen.',
+  prior: {
+    title: 'Gereden vóór het koppelen',
+    text: 'Zakelijke afstand van eerder in het belastingjaar telt mee voor de grens van het hoge tarief. Die komt niet bij de vergoeding.',
+    distance: 'Zakelijke afstand',
+  },
+};

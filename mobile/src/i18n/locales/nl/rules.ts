@@ -1,0 +1,56 @@
+import type { Dictionary } from '../../dictionary';
+
+export const rules: Dictionary['rules'] = {
+  title: 'Regels',
+  order:
+    'De eerste regel die bij een nieuwe rit past, bepaalt het rittype. Wat je zelf instelt, blijft altijd staan.',
+  empty: 'Nog geen regels',
+  emptyText: 'Een regel deelt terugkerende ritten voor je in.',
+  add: 'Regel toevoegen',
+  edit: 'Regel bewerken',
+  name: 'Naam',
+  purpose: 'Rittype',
+  where: 'Waar',
+  from: 'Van',
+  to: 'Naar',
+  anywhere: 'Overal',
+  when: 'Wanneer',
+  weekdays: 'Dagen',
+  weekdaysHint: 'Kies niets voor elke dag.',
+  timeFrom: 'Vertrek vanaf',
+  timeTo: 'Vertrek vóór',
+  timeHint: 'Laat beide leeg voor elk tijdstip. Het tijdvak mag na middernacht doorlopen.',
+  fills: 'Ook invullen (optioneel)',
+  note: 'Doel van de rit',
+  client: 'Klant of project',
+  moveUp: 'Omhoog: {{name}}',
+  moveDown: 'Omlaag: {{name}}',
+  switch: 'Regel gebruiken: {{name}}',
+  delete: 'Regel verwijderen',
+  deleteText: 'Ritten die deze regel heeft ingedeeld, houden hun rittype.',
+  commute: {
+    offer: 'Tel thuis ↔ werk als woon-werk',
+    toWork: 'Van huis naar werk',
+    toHome: 'Van werk naar huis',
+  },
+  unset: {
+    home: {
+      text: 'Je woonadres is niet ingesteld, dus regels die het gebruiken, doen niets.',
+      action: 'Thuis instellen',
+    },
+    work: {
+      text: 'Je werkadres is niet ingesteld, dus regels die het gebruiken, doen niets.',
+      action: 'Werk instellen',
+    },
+  },
+  apply: {
+    title: 'Toepassen op niet-ingedeelde ritten',
+    nothing: 'Geen enkele niet-ingedeelde rit past bij een regel.',
+    preview_one: '{{count}} rit wordt gewijzigd',
+    preview_other: '{{count}} ritten worden gewijzigd',
+    text: 'Ritten die al zijn ingedeeld, blijven zoals ze zijn, net als gereconstrueerde ritten van meer dan een uur.',
+    confirm: 'Toepassen',
+    done_one: '{{count}} rit gewijzigd',
+    done_other: '{{count}} ritten gewijzigd',
+  },
+};

@@ -1,0 +1,48 @@
+import type { Dictionary } from '../../dictionary';
+
+export const common: Dictionary['common'] = {
+  appName: 'Tesla Mileage Log',
+  notTaxAdvice: 'Ett verktyg för dina underlag, inte skatterådgivning. Fristående från Tesla.',
+  back: 'Tillbaka',
+  cancel: 'Avbryt',
+  close: 'Stäng',
+  save: 'Spara',
+  saved: 'Sparat',
+  delete: 'Radera',
+  continue: 'Fortsätt',
+  retry: 'Försök igen',
+  loading: 'Läser in',
+  loadFailed: 'Det gick inte att läsa in',
+  pickDate: 'Kalender: {{field}}',
+  unknownAddress: 'Okänd',
+  discard: {
+    title: 'Slänga ändringarna?',
+    text: 'Det du har skrivit är inte sparat.',
+    confirm: 'Släng',
+    keep: 'Fortsätt redigera',
+  },
+  tabs: {
+    trips: 'Resor',
+    charging: 'Laddning',
+    odometer: 'Mätare',
+    export: 'Export',
+    settings: 'Inställningar',
+  },
+  purposes: {
+    business: 'Tjänsteresa',
+    commute: 'Arbetsresa',
+    personal: 'Privat',
+    unclassified: 'Oklassificerad',
+  },
+  units: { km: 'Kilometer (km)', mi: 'Engelska miles (mi)' },
+  countries: {
+    NL: 'Nederländerna',
+    GB: 'Storbritannien',
+    US: 'USA',
+    DE: 'Tyskland',
+    SE: 'Sverige',
+    DK: 'Danmark',
+    NO: 'Norge',
+  },
+  sample: { banner: 'Demodata. Inget sparas.', leave: 'Avsluta demo' },
+};

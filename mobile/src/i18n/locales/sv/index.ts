@@ -1,0 +1,45 @@
+import type { Dictionary } from '../../dictionary';
+import { cars } from './cars';
+import { charging } from './charging';
+import { common } from './common';
+import { errors } from './errors';
+import { linkCar } from './linkCar';
+import { odometer } from './odometer';
+import { paywall } from './paywall';
+import { places } from './places';
+import { prices } from './prices';
+import { privacy } from './privacy';
+import { rates } from './rates';
+import { rules } from './rules';
+import { settings } from './settings';
+import { setup } from './setup';
+import { signIn } from './signIn';
+import { sync } from './sync';
+import { trip } from './trip';
+import { trips } from './trips';
+import { welcome } from './welcome';
+import { exportPage } from './export';
+
+/** Model-translated from English. */
+export const sv: Dictionary = {
+  common,
+  errors,
+  welcome,
+  signIn,
+  linkCar,
+  cars,
+  paywall,
+  settings,
+  privacy,
+  trips,
+  trip,
+  sync,
+  setup,
+  rules,
+  places,
+  odometer,
+  charging,
+  prices,
+  rates,
+  export: exportPage,
+};

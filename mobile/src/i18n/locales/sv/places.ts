@@ -1,0 +1,35 @@
+import type { Dictionary } from '../../dictionary';
+
+export const places: Dictionary['places'] = {
+  title: 'Platser',
+  roles: { home: 'Hem', work: 'Arbete' },
+  notSet: 'Inte angett',
+  others: 'Andra platser',
+  othersEmpty: 'Lägg till en kund eller ett arbetsställe, så kan regler sortera resorna dit.',
+  add: 'Lägg till en plats',
+  edit: 'Ändra plats',
+  name: 'Namn',
+  find: 'Sök adressen',
+  address: 'Adress',
+  addressHint:
+    'Resor som börjar eller slutar här visar den här texten. Platsen flyttas inte om du ändrar den.',
+  move: 'Flytta till ett annat ställe',
+  useCar: 'Använd platsen där {{car}} står',
+  fromTripHint: 'Du kan också öppna en resa och spara dess start eller slut som en plats.',
+  positionNeeded: 'Välj en träff, eller använd platsen där bilen står.',
+  radius: 'Radie',
+  radiusHint: 'Bilen räknas som här när den parkeras inom det här avståndet.',
+  pastStays: 'Resor som redan är loggade ändras inte.',
+  delete: 'Radera plats',
+  deleteText: 'Resor som redan är loggade behåller sina adresser.',
+  inUse_one: 'Platsen kan inte raderas så länge en regel använder den: {{rules}}.',
+  inUse_other: 'Platsen kan inte raderas så länge regler använder den: {{rules}}.',
+  search: {
+    hint: 'Gata, nummer och ort.',
+    searching: 'Söker…',
+    found: 'Hittad.',
+    nothing: 'Adressen hittades inte',
+    otherWays: 'Kontrollera gatunumret, eller ange platsen utifrån en resa eller där bilen står.',
+    credit: 'Adresser © OpenStreetMaps bidragsgivare',
+  },
+};

@@ -1,0 +1,27 @@
+import type { Dictionary } from '../../dictionary';
+
+export const rates: Dictionary['rates'] = {
+  title: 'Milersättning',
+  today: 'Ersättning i dag',
+  rate: 'Ersättning',
+  perUnit: '{{price}} per {{unit}}',
+  sources: {
+    official: 'Det officiella beloppet för egen bil. Varje resa får beloppet som gällde den dagen.',
+    provisional: 'Det senast kända beloppet för egen bil. Det är inte bekräftat för i år än.',
+    typed: 'Ett belopp som du har angett.',
+  },
+  tier: 'Över {{limit}} tjänsteresor under ett inkomstår: {{rate}}.',
+  companyCar: 'Ange 0 för en förmånsbil.',
+  own: 'Dina egna belopp',
+  ownText: 'Ditt eget belopp ersätter det officiella från den dag du väljer.',
+  add: 'Lägg till eget belopp',
+  validFrom: 'Gäller från',
+  from: 'Från {{date}}',
+  delete: 'Radera beloppet från {{date}}',
+  deleteText: 'Resorna får ditt föregående belopp eller det officiella, så ersättningen kan ändras.',
+  prior: {
+    title: 'Kört före anslutningen',
+    text: 'Tjänsteresor från tidigare under inkomståret räknas mot gränsen för det högre beloppet. De läggs inte till ersättningen.',
+    distance: 'Sträcka i tjänsten',
+  },
+};

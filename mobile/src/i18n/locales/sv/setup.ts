@@ -1,0 +1,28 @@
+import type { Dictionary } from '../../dictionary';
+
+export const setup: Dictionary['setup'] = {
+  title: 'Ditt land',
+  intro: 'Välj var du deklarerar. Det avgör enhet, valuta och milersättning.',
+  country: 'Land',
+  unit: 'Sträcka',
+  currency: 'Valuta',
+  currencyHint: 'För de ersättningar och elpriser som du anger.',
+  placesTitle: 'Hem och arbete',
+  placesIntro:
+    'Med dem sorteras resor till och från arbetet av sig själva, och hemmaladdningen får sin kostnad. Du kan ange dem senare.',
+  addresses: { home: 'Hemadress', work: 'Arbetsplatsens adress' },
+  setLater:
+    'Kontrollera gatunumret, eller hoppa över och ange platsen senare utifrån en resa eller där bilen står.',
+  pickOrClear: 'Välj en träff, eller töm fältet för att ange platsen senare.',
+  commuteHint: 'Det lägger till två regler, som du kan ändra.',
+  skip: 'Hoppa över',
+  change: {
+    title: 'Land och valuta',
+    reason: 'Varför ändrar du?',
+    moved: 'Jag har flyttat',
+    corrected: 'Jag valde fel',
+    movedOn: 'Första dagen i det nya landet',
+    movedHint: 'Tidigare resor behåller det gamla landets ersättning och valuta.',
+    correctedHint: 'Alla resor får det nya landets ersättning. Priser som du har angett behåller sin valuta.',
+  },
+};

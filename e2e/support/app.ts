@@ -1,4 +1,4 @@
-import type { ProfilePatch } from '@mileage/core/schemas';
+import type { Language, ProfilePatch } from '@mileage/core/schemas';
 import { subscribe } from '@mileage/server/testing/subscribe';
 import type { TestUser } from '@mileage/server/testing/testServer';
 import type { LinkOptions, World } from '@mileage/server/testing/world';
@@ -8,6 +8,12 @@ import type { Page } from '@playwright/test';
 const MINUTE = 60_000;
 /** The longest that an open app waits between syncs. */
 const SYNC_INTERVAL = MINUTE;
+
+/** As if chosen in Settings. What is left out follows the browser. */
+export interface Look {
+  language?: Language;
+  theme?: 'light' | 'dark';
+}
 
 /** Short cuts to the states that tests start from, and one clock for server, cars and browser. */
 export function createApp(page: Page, world: World) {
@@ -41,10 +47,12 @@ export function createApp(page: Page, world: World) {
       return { user, ...(await world.linkCar(user, car)) };
     },
 
-    /** Opens a page, signed in as `user`. */
-    async open(user: Pick<TestUser, 'token'>, path = '/trips') {
+    /** Opens a page, signed in as `user`, or as a visitor. */
+    async open(user: Pick<TestUser, 'token'> | null, path = '/trips', look?: Look) {
       await page.goto('/health');
-      await page.evaluate((token) => localStorage.setItem('mileage.token', token), user.token);
+      await page.localStorage.removeItem('mileage.token');
+      if (user) await page.localStorage.setItem('mileage.token', user.token);
+      if (look) await page.localStorage.setItem('mileage.preferences', JSON.stringify(look));
       await page.clock.setSystemTime(world.clock.now());
       await page.goto(path);
     },

@@ -1,5 +1,5 @@
 export { expect } from '@playwright/test';
-export { expectAccessible } from './accessibility';
-export type { App } from './app';
+export { expectAccessible, screenFaults } from './accessibility';
+export type { App, Look } from './app';
 export { test } from './fixtures';
 export * from './steps';

@@ -7,17 +7,29 @@ interface TextProps extends PaperTextProps<never> {
   tone?: Tone;
   /** Tabular numerals, for figures in columns. */
   figures?: boolean;
+  /** Shortens a user's own words to this many lines, where a tap shows them whole. */
+  excerpt?: number;
 }
 
 export function Text({
   tone = 'plain',
   figures,
+  excerpt,
   variant = 'bodyMedium',
   style,
   ...rest
 }: TextProps): ReactElement {
   const { color } = useTone(tone);
-  return <PaperText variant={variant} style={[{ color }, figures && styles.figures, style]} {...rest} />;
+  // The mark tells the browser tests that this cut is meant.
+  const shortened = excerpt ? { numberOfLines: excerpt, dataSet: { excerpt } } : {};
+  return (
+    <PaperText
+      variant={variant}
+      style={[{ color }, figures && styles.figures, style]}
+      {...shortened}
+      {...rest}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ figures: { fontVariant: ['tabular-nums'] } });

@@ -15,13 +15,14 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
 
 const NEAREST: Record<string, Language> = { en: 'en-GB', no: 'nb', nn: 'nb' };
 
+/** A tag may carry more than language and region: Android sends `en-US-u-mu-celsius`. */
+function spokenFor(tag: string): Language | undefined {
+  const [base = '', ...subtags] = tag.toLowerCase().split('-');
+  if (base === 'en' && subtags.includes('us')) return 'en-US';
+  return NEAREST[base] ?? languageSchema.safeParse(base).data;
+}
+
 /** The first of the device's languages that the app speaks. */
 export function languageFor(tags: readonly string[]): Language {
-  const spoken = tags
-    .flatMap((tag) => {
-      const [base = ''] = tag.split('-');
-      return [tag, NEAREST[base] ?? base];
-    })
-    .map((candidate) => languageSchema.safeParse(candidate).data);
-  return spoken.find(Boolean) ?? FALLBACK_LANGUAGE;
+  return tags.map(spokenFor).find(Boolean) ?? FALLBACK_LANGUAGE;
 }

@@ -3,11 +3,12 @@ import type { Language } from '@mileage/core/schemas';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../hooks/data/useOverview';
 
-export function useLanguage(): Language {
+export function useAppLanguage(): Language {
   return useTranslation().i18n.language as Language;
 }
 
 /** Numbers, dates and money in the app's language, and distances in the profile's unit. */
 export function useFormat(): Format {
-  return createFormat(useLanguage(), useProfile()?.unit ?? 'km');
+  return createFormat(useAppLanguage(), useProfile()?.unit ?? 'km');
 }
+export { useAppLanguage as useLanguage };

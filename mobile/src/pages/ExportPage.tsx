@@ -10,7 +10,7 @@ import { Button, FormError, Page, Text } from '../components/ui';
 import { useOverview, useTaxYear } from '../hooks/data';
 import type { TaxYearChoice } from '../hooks/data/useTaxYear';
 import { useExport } from '../hooks/useExport';
-import { useLanguage } from '../i18n';
+import { useAppLanguage } from '../i18n';
 
 interface ExportFormPageProps {
   account: Report['account'];
@@ -50,7 +50,7 @@ function ExportFormPage({ account, taxYear }: ExportFormPageProps): ReactElement
 export function ExportPage(): ReactElement | null {
   const overview = useOverview();
   const taxYear = useTaxYear();
-  const language = useLanguage();
+  const language = useAppLanguage();
   const account = useMemo(() => overview?.profile && { ...overview, profile: overview.profile }, [overview]);
   if (!account || !taxYear) return null;
   // Typed dates mean another day in another language, and the defaults follow the country.

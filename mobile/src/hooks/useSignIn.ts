@@ -1,6 +1,6 @@
 import { Refusal } from '@mileage/core/schemas';
 import { useRouter } from 'expo-router';
-import { useLanguage } from '../i18n';
+import { useAppLanguage } from '../i18n';
 import { APP_KIND, runBrowserFlow } from '../services/browserFlow';
 import { ensureProof, forgetProof, readProof } from '../services/signInProof';
 import { useCall, useSession, useSessionActions } from './data';
@@ -16,7 +16,7 @@ interface SignIn {
 export function useSignIn(): SignIn {
   const call = useCall();
   const router = useRouter();
-  const language = useLanguage();
+  const language = useAppLanguage();
   const { status } = useSession();
   const { signIn, signOut } = useSessionActions();
 

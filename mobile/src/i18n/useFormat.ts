@@ -11,4 +11,3 @@ export function useAppLanguage(): Language {
 export function useFormat(): Format {
   return createFormat(useAppLanguage(), useProfile()?.unit ?? 'km');
 }
-export { useAppLanguage as useLanguage };

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePreferences } from '../../contexts/PreferencesContext';
 import { useCall, useSession } from '../../hooks/data';
-import { useLanguage } from '../../i18n';
+import { useAppLanguage } from '../../i18n';
 import { LANGUAGE_NAMES } from '../../i18n/languages';
 import { showError } from '../../services/notices';
 import { themeChoiceSchema } from '../../services/preferences';
@@ -40,7 +40,7 @@ export function DisplaySection(): ReactElement {
         <Choices
           label={t('settings.display.language')}
           options={LANGUAGES}
-          value={useLanguage()}
+          value={useAppLanguage()}
           onChange={chooseLanguage}
         />
       </Card>

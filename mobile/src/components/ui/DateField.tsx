@@ -17,7 +17,7 @@ import {
   registerTranslation,
   sv,
 } from 'react-native-paper-dates';
-import { useFormat, useLanguage } from '../../i18n';
+import { useFormat, useAppLanguage } from '../../i18n';
 import { IconButton } from './Button';
 import { type FieldProps, TextField } from './fields';
 
@@ -37,7 +37,7 @@ export function DateField<Values extends FieldValues, Parsed>(
   props: FieldProps<Values, Parsed>,
 ): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const language = useAppLanguage();
   const format = useFormat();
   const { field } = useController({ control: props.control, name: props.name });
   const [picking, setPicking] = useState(false);

@@ -9,7 +9,6 @@ import { findScope, ownedBy } from '../storage/scope';
 import { apiClient } from './apiClient';
 import { manualClock } from './manualClock';
 import { subscribe } from './subscribe';
-import type { TestServerOptions } from './testServer';
 import { startWorld } from './world';
 
 const HOUR = 3_600_000;
@@ -33,7 +32,10 @@ export async function dumpTables(db: Db, leftOut: string[] = []) {
 }
 
 /** A world with every stand-in, and a way to take a user through every feature. */
-export async function startFullWorld({ clock = manualClock(), ...options }: TestServerOptions = {}) {
+export async function startFullWorld({
+  clock = manualClock(),
+  ...options
+}: Parameters<typeof startWorld>[0] = {}) {
   const [mail, octopus] = await Promise.all([startMailSimulator(), startOctopusSimulator({ clock })]);
   const world = await startWorld({ ...options, clock, env: { ...mail.env, ...octopus.env, ...options.env } });
 

@@ -1,7 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import type { TeslaSimulator } from '@mileage/simulator/tesla';
 import { isNotNull } from 'drizzle-orm';
-import { type Poller, createPoller } from '../polling/poller';
+import { NO_JITTER, type Poller, createPoller } from '../polling/poller';
 import type { Services } from '../services';
 import { vehicles } from '../vehicles/tables';
 import { pollPastOfNewCars } from './pastPolls';
@@ -10,7 +10,7 @@ const TICK_MS = 500;
 
 /** The real poller, which first gives each new car a past. The two take turns, so no car is on two clocks. */
 export function createLocalPoller(services: Services, tesla: TeslaSimulator): Poller {
-  const live = createPoller(services, { only: isNotNull(vehicles.lastPollAt) });
+  const live = createPoller(services, { only: isNotNull(vehicles.lastPollAt), random: NO_JITTER });
   let running: { stopping: AbortController; done: Promise<void> } | null = null;
 
   async function pollDue(signal?: AbortSignal): Promise<void> {

@@ -1,7 +1,7 @@
 import type { TeslaSimulator } from '@mileage/simulator/tesla';
 import { millisecondsInDay, millisecondsInSecond } from 'date-fns/constants';
 import { type SQL, and, eq, inArray, isNotNull, isNull, lte } from 'drizzle-orm';
-import { createPoller } from '../polling/poller';
+import { NO_JITTER, createPoller } from '../polling/poller';
 import type { Services } from '../services';
 import { createFleetApi } from '../tesla/fleetApi';
 import { vehicles } from '../vehicles/tables';
@@ -53,7 +53,7 @@ export async function pollPastOfNewCars(
   const hosts = await tesla.openHostsAt(clock);
   try {
     const api = createFleetApi({ ...services.config, ...hosts.env });
-    const poller = createPoller({ ...services, clock, tesla: api }, { only });
+    const poller = createPoller({ ...services, clock, tesla: api }, { only, random: NO_JITTER });
     while (time <= services.clock.now() && !signal?.aborted) {
       await poller.pollDue();
       time = Math.max(await nextPollOf(services, only), time + millisecondsInSecond);

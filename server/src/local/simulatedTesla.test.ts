@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { toMetres } from '@mileage/core/units';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
-import { afterAll, expect, it, vi } from 'vitest';
+import { afterAll, expect, it } from 'vitest';
 import { readConfig } from '../config/config';
 import { freePort } from '../testing/freePort';
 import { manualClock } from '../testing/manualClock';
@@ -11,9 +11,6 @@ import { createTestDatabase } from '../testing/postgres';
 import { startTestServer } from '../testing/testServer';
 import { PAST_MS } from './pastPolls';
 import { createLocalCar, startSimulatedTesla } from './simulatedTesla';
-
-// With random jitter, a first poll sometimes lands on a short halt and cuts that trip in two.
-vi.spyOn(Math, 'random').mockReturnValue(0.5);
 
 const clock = manualClock('2026-03-12T03:00:00Z');
 const postgres = process.env.TEST_DATABASE_URL ? await createTestDatabase() : undefined;

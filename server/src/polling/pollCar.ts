@@ -37,6 +37,7 @@ function callFor(
 export function createCarPoll(
   services: Services,
   metrics: PollMetrics,
+  random: () => number,
 ): (car: ClaimedCar) => Promise<number> {
   const { clock, db, log } = services;
   const settings = pollSettingsOf(services.config);
@@ -72,7 +73,7 @@ export function createCarPoll(
       return response.nextPollAt;
     }
     const { state, records } = detect(secrets.detector, response.observation, settings);
-    const plan = planNextPoll(secrets.schedule, { ...response, billed }, state, settings, Math.random());
+    const plan = planNextPoll(secrets.schedule, { ...response, billed }, state, settings, random());
     const row = {
       ...unchanged,
       pollState: plan.pollState,

@@ -20,17 +20,22 @@ export interface Poller {
 export interface PollerOptions {
   /** A condition on `vehicles`: other cars are left alone. */
   only?: SQL;
+  /** From 0 to 1, for the jitter that spreads a fleet's polls. */
+  random?: () => number;
 }
+
+/** Keeps every interval exact, so that a run can be repeated. */
+export const NO_JITTER = (): number => 0.5;
 
 const TICK_MS = 250;
 const RETRY_MS = 2 * millisecondsInSecond;
 const CARS_PER_CLAIM = 200;
 const SWEEP_INTERVAL_MS = 10 * millisecondsInMinute;
 
-export function createPoller(services: Services, { only }: PollerOptions = {}): Poller {
+export function createPoller(services: Services, { only, random = Math.random }: PollerOptions = {}): Poller {
   const { clock, config, log } = services;
   const metrics = createPollMetrics(services);
-  const pollCar = createCarPoll(services, metrics);
+  const pollCar = createCarPoll(services, metrics, random);
   const inFlight = new Set<Promise<void>>();
   let running: { stopping: AbortController; done: Promise<unknown> } | null = null;
   let moreMayBeDue = false;

@@ -1,7 +1,7 @@
 import { type Car, type CarOptions, createCar } from '@mileage/simulator/cars';
 import { type Account, startTeslaSimulator } from '@mileage/simulator/tesla';
 import { sql } from 'drizzle-orm';
-import { createPoller } from '../polling/poller';
+import { NO_JITTER, createPoller } from '../polling/poller';
 import { rowsOf } from '../storage/database';
 import { CALLBACK_PATH } from '../tesla/fleetApi';
 import { manualClock } from './manualClock';
@@ -20,7 +20,7 @@ export async function startWorld({ clock = manualClock(), ...options }: TestServ
   const tesla = await startTeslaSimulator({ clock });
   const server = await startTestServer({ ...options, clock, env: { ...tesla.env, ...options.env } });
   tesla.application.redirectUris.push(server.services.config.PUBLIC_URL + CALLBACK_PATH);
-  const poller = createPoller(server.services);
+  const poller = createPoller(server.services, { random: NO_JITTER });
   let carsMade = 0;
 
   /** A car with a VIN of its own. It is awake now, unless `asleep` or it has a life of its own. */

@@ -46,5 +46,17 @@ export interface Retraction {
   odometerM: number;
 }
 
+/**
+ * The car's odometer was set to another value for good, as by a new computer. The log's odometer never goes down:
+ * from here on it is the car's, plus the difference between these two. No retraction takes this record back.
+ */
+export interface OdometerReset {
+  kind: 'reset';
+  at: number;
+  odometerM: number;
+  /** What the car showed at that point. */
+  shownM: number;
+}
+
 /** To be stored in order, in the transaction that stores the detector's state. */
-export type DetectorRecord = DetectedTrip | DetectedCharge | KeptReading | Retraction;
+export type DetectorRecord = DetectedTrip | DetectedCharge | KeptReading | Retraction | OdometerReset;

@@ -4,6 +4,7 @@ import {
   type DetectedTrip,
   type KeptReading,
   type Observation,
+  type OdometerReset,
   detect,
   initialDetectorState,
 } from '..';
@@ -15,6 +16,7 @@ export class Logbook {
   voided: DetectedTrip[] = [];
   charges: DetectedCharge[] = [];
   readings: KeptReading[] = [];
+  resets: OdometerReset[] = [];
 
   constructor(private readonly settings?: PollSettings) {}
 
@@ -26,6 +28,7 @@ export class Logbook {
         if (record.kind === 'trip') this.trips.push(record);
         else if (record.kind === 'charge') this.charges.push(record);
         else if (record.kind === 'reading') this.readings.push(record);
+        else if (record.kind === 'reset') this.resets.push(record);
         else this.retract(record.odometerM);
       }
     }

@@ -15,11 +15,12 @@ export interface ChargeContext {
   id: string;
   vehicleId: string;
   utcOffsetMin: number;
+  endUtcOffsetMin?: number;
   home: Home;
 }
 
 export function chargeFromDetected(charge: DetectedCharge, context: ChargeContext): ChargeSession {
-  const { id, vehicleId, utcOffsetMin, home } = context;
+  const { id, vehicleId, utcOffsetMin, endUtcOffsetMin, home } = context;
   return {
     id,
     vehicleId,
@@ -27,6 +28,7 @@ export function chargeFromDetected(charge: DetectedCharge, context: ChargeContex
     endAt: toInstant(charge.endAt),
     timesEstimated: charge.timesEstimated,
     utcOffsetMin,
+    endUtcOffsetMin,
     logDate: localDate(charge.startAt, utcOffsetMin),
     energyKwh: new Big(charge.energyWh).div(1000).toFixed(),
     atHome: isAtHome(charge, home),

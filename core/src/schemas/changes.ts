@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { chargePatchSchema } from './charging';
 import { errorCodeSchema } from './errors';
-import { idSchema, instantSchema } from './primitives';
+import { idSchema, instantSchema, kmSchema } from './primitives';
 import { tripPatchSchema } from './trips';
 
 const changeFieldsSchema = z.object({ id: idSchema, entityId: idSchema, createdAt: instantSchema });
@@ -9,6 +9,9 @@ const changeFieldsSchema = z.object({ id: idSchema, entityId: idSchema, createdA
 export const tripChangeSchema = changeFieldsSchema.extend({
   entity: z.literal('trip'),
   patch: tripPatchSchema,
+  endOdoKm: kmSchema
+    .optional()
+    .describe('Where the trip ended when it was edited, so that the edit reaches parts split off since'),
   undoes: idSchema
     .optional()
     .describe("The change that this one takes back, which restores the purpose's source"),

@@ -3,14 +3,15 @@ import { currencySchema } from './countries';
 import {
   LIMITS,
   checkWindow,
+  damagedSchema,
   dateSchema,
   decimalSchema,
   fault,
   idSchema,
   instantSchema,
+  logRecordSchema,
   requiredTextSchema,
   timeOfDaySchema,
-  utcOffsetSchema,
 } from './primitives';
 
 export const pricePerKwhSchema = decimalSchema.refine(
@@ -23,18 +24,11 @@ const ownPriceSchema = z.object({ pricePerKwh: pricePerKwhSchema, currency: curr
 export const chargePatchSchema = z.object({ ownPrice: ownPriceSchema.nullable() });
 export type ChargePatch = z.infer<typeof chargePatchSchema>;
 
-export const chargeSessionSchema = z.object({
-  id: idSchema,
-  vehicleId: idSchema,
-  startAt: instantSchema,
-  endAt: instantSchema,
+export const chargeSessionSchema = logRecordSchema.extend({
   timesEstimated: z.boolean(),
-  utcOffsetMin: utcOffsetSchema,
-  logDate: dateSchema,
   energyKwh: decimalSchema.describe('Added to the battery'),
   atHome: z.boolean(),
   ownPrice: ownPriceSchema.nullable(),
-  updatedAt: instantSchema,
 });
 export type ChargeSession = z.infer<typeof chargeSessionSchema>;
 
@@ -73,5 +67,5 @@ export type PricePeriod = z.infer<typeof pricePeriodSchema>;
 export const tariffInputSchema = z.object({ code: requiredTextSchema(80), since: dateSchema });
 export type TariffInput = z.infer<typeof tariffInputSchema>;
 
-export const tariffSchema = tariffInputSchema.extend({ refreshedAt: instantSchema });
+export const tariffSchema = tariffInputSchema.extend({ refreshedAt: instantSchema, damaged: damagedSchema });
 export type Tariff = z.infer<typeof tariffSchema>;

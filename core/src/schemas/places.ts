@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { LIMITS, fault, idSchema, positionSchema, requiredTextSchema } from './primitives';
+import { LIMITS, damagedSchema, fault, idSchema, positionSchema, requiredTextSchema } from './primitives';
 
 export const addressSchema = requiredTextSchema(LIMITS.addressLength);
 
@@ -14,7 +14,7 @@ export const placeInputSchema = positionSchema.extend({
 });
 export type PlaceInput = z.infer<typeof placeInputSchema>;
 
-export const placeSchema = placeInputSchema.extend({ id: idSchema });
+export const placeSchema = placeInputSchema.extend({ id: idSchema, damaged: damagedSchema });
 export type Place = z.infer<typeof placeSchema>;
 
 /** Where an address came from: a correction, one of the user's places, or the geocoder. */

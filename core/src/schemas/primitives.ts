@@ -65,7 +65,29 @@ export const decimalSchema = z
 /** Decimal kilometres, exact to the metre. */
 export const kmSchema = z.number(fault('number_invalid')).min(0).max(10_000_000);
 
-export const utcOffsetSchema = z.int().describe('Minutes east of UTC when the record began');
+/** What a trip and a charge session share. Show its times with `utcOffsetOf`. */
+export const logRecordSchema = z.object({
+  id: idSchema,
+  vehicleId: idSchema,
+  startAt: instantSchema,
+  endAt: instantSchema,
+  utcOffsetMin: z.int().describe('Minutes east of UTC at the start'),
+  endUtcOffsetMin: z.int().optional().describe('Minutes east of UTC at the end; older records lack it'),
+  logDate: dateSchema.describe(
+    "The local day of the start; a trip's is never before that of the previous trip",
+  ),
+  updatedAt: instantSchema,
+});
+export type LogRecord = z.infer<typeof logRecordSchema>;
+
+/** On a place, rule or tariff that failed its integrity check. It is listed so that it can be mended. */
+export const damagedSchema = z
+  .literal(true)
+  .optional()
+  .describe('Its content is lost and the other fields are blanks: replace it or delete it');
+
+/** What a damaged record has for a name. */
+export const LOST_TEXT = '?';
 
 export const positionSchema = z.object({
   lat: z.number().min(-90).max(90),

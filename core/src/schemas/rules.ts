@@ -1,5 +1,13 @@
 import { z } from 'zod';
-import { LIMITS, checkWindow, fault, idSchema, requiredTextSchema, timeOfDaySchema } from './primitives';
+import {
+  LIMITS,
+  checkWindow,
+  damagedSchema,
+  fault,
+  idSchema,
+  requiredTextSchema,
+  timeOfDaySchema,
+} from './primitives';
 import { clientSchema, noteSchema } from './trips';
 
 export const rulePlaceSchema = z.union([z.enum(['any', 'home', 'work']), idSchema]);
@@ -23,5 +31,5 @@ export const ruleInputSchema = ruleFieldsSchema.superRefine((rule, context) => {
 });
 export type RuleInput = z.infer<typeof ruleInputSchema>;
 
-export const ruleSchema = ruleFieldsSchema.extend({ id: idSchema, order: z.int() });
+export const ruleSchema = ruleFieldsSchema.extend({ id: idSchema, order: z.int(), damaged: damagedSchema });
 export type Rule = z.infer<typeof ruleSchema>;

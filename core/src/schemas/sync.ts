@@ -17,6 +17,10 @@ export const overviewSchema = z.object({
   email: z.string(),
   today: dateSchema.describe("In the profile's time zone"),
   profile: profileSchema.nullable(),
+  profileDamaged: z
+    .literal(true)
+    .optional()
+    .describe('The profile failed its integrity check, so it is null until a country is chosen again'),
   entitlement: entitlementSchema,
   vehicles: z.array(vehicleSchema),
   places: z.array(placeSchema),
@@ -36,7 +40,7 @@ export const logMonthSchema = monthVersionSchema.extend({
   readings: z
     .array(odometerReadingSchema)
     .describe(
-      "Each car's last of a kind on each day, after its last first or trip-end reading before the month",
+      "Each car's last of a kind on each day, after its last first or trip-end reading and its last reset before the month",
     ),
   damagedIds: z.array(idSchema).describe('Records that failed their integrity check and are left out'),
 });

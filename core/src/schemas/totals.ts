@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { currencySchema, unitSchema } from './countries';
-import { decimalSchema, kmSchema } from './primitives';
+import { dateSchema, decimalSchema, kmSchema } from './primitives';
 import { purposeSchema } from './trips';
 
 export const moneySchema = z.object({ amount: decimalSchema, currency: currencySchema });
@@ -31,5 +31,8 @@ export const reconciliationSchema = z.object({
   tripsKm: kmSchema,
   pendingKm: kmSchema,
   mismatchKm: z.number(),
+  resets: z
+    .array(z.object({ logDate: dateSchema, odometerKm: kmSchema, shownKm: kmSchema }))
+    .describe("Where the car's odometer parted from the log's: in the period, or before it and still apart"),
 });
 export type Reconciliation = z.infer<typeof reconciliationSchema>;

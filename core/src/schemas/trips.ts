@@ -6,9 +6,9 @@ import {
   idSchema,
   instantSchema,
   kmSchema,
+  logRecordSchema,
   positionSchema,
   textSchema,
-  utcOffsetSchema,
 } from './primitives';
 
 export const purposeSchema = z.enum(['unclassified', 'business', 'commute', 'personal']);
@@ -40,21 +40,16 @@ export const historyEntrySchema = z.object({
   new: z.string().nullable(),
   by: z.enum(['user', 'rule', 'system']),
   at: instantSchema,
+  utcOffsetMin: z.int().optional().describe('Minutes east of UTC at `at`; older entries lack it'),
   ruleName: z.string().optional(),
   changeId: idSchema.optional(),
   oldSource: purposeSourceSchema.optional().describe('Who had set the old purpose, which an undo restores'),
 });
 export type HistoryEntry = z.infer<typeof historyEntrySchema>;
 
-export const tripSchema = z.object({
-  id: idSchema,
-  vehicleId: idSchema,
-  startAt: instantSchema,
-  endAt: instantSchema,
+export const tripSchema = logRecordSchema.extend({
   startEstimated: z.boolean(),
   endEstimated: z.boolean(),
-  utcOffsetMin: utcOffsetSchema,
-  logDate: dateSchema.describe('The local day of the start, never before that of the previous trip'),
   startOdoKm: kmSchema,
   endOdoKm: kmSchema,
   distanceKm: kmSchema,
@@ -74,7 +69,6 @@ export const tripSchema = z.object({
   client: z.string().nullable(),
   reconstructed: z.boolean(),
   history: z.array(historyEntrySchema),
-  updatedAt: instantSchema,
 });
 export type Trip = z.infer<typeof tripSchema>;
 

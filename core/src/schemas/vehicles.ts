@@ -64,8 +64,9 @@ export type OfferedCar = z.infer<typeof offeredCarSchema>;
 
 export const odometerReadingSchema = z.object({
   vehicleId: idSchema,
-  kind: z.enum(['first', 'trip_end', 'daily']),
+  kind: z.enum(['first', 'trip_end', 'daily', 'reset']),
   logDate: dateSchema.describe("For a trip's end, the trip's own day"),
-  odometerKm: kmSchema,
+  odometerKm: kmSchema.describe('As the log counts, which never goes down'),
+  shownKm: kmSchema.optional().describe('Only for a reset: what the car showed instead'),
 });
 export type OdometerReading = z.infer<typeof odometerReadingSchema>;

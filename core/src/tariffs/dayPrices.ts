@@ -1,10 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { localDate, shiftDate, startOfLocalDay, toInstant } from '../calendar';
+import { type OffsetAt, localDate, shiftDate, startOfDayIn, toInstant } from '../calendar';
 import type { DateRange } from '../schemas';
 import type { UnitRate } from './unitRates';
-
-/** Minutes east of UTC in the tariff's own zone, which only the server knows. */
-export type OffsetAt = (instant: number) => number;
 
 /** A price from a local time of day until the next step. */
 export interface PriceStep {
@@ -17,15 +14,10 @@ export interface DayPrices {
   steps: PriceStep[];
 }
 
-/** British clocks change at 01:00 UTC, so the offset at UTC's midnight is the one at local midnight. */
-export function startOfTariffDay(date: string, offsetAt: OffsetAt): number {
-  return startOfLocalDay(date, offsetAt(Date.parse(date)));
-}
-
 /** `rates` are in order of their start, and the latest start wins. Null if part of the day has no price. */
 function stepsOn(date: string, rates: UnitRate[], offsetAt: OffsetAt): PriceStep[] | null {
-  const start = startOfTariffDay(date, offsetAt);
-  const end = startOfTariffDay(shiftDate(date, 1), offsetAt);
+  const start = startOfDayIn(date, offsetAt);
+  const end = startOfDayIn(shiftDate(date, 1), offsetAt);
   const changes = rates.flatMap(({ from, to }) => [from, to]).filter((at) => at > start && at < end);
 
   const steps: PriceStep[] = [];
@@ -43,8 +35,8 @@ function stepsOn(date: string, rates: UnitRate[], offsetAt: OffsetAt): PriceStep
 
 /** The local days in the range that have a price throughout, oldest first. */
 export function dayPrices(rates: readonly UnitRate[], range: DateRange, offsetAt: OffsetAt): DayPrices[] {
-  const start = startOfTariffDay(range.from, offsetAt);
-  const end = startOfTariffDay(shiftDate(range.to, 1), offsetAt);
+  const start = startOfDayIn(range.from, offsetAt);
+  const end = startOfDayIn(shiftDate(range.to, 1), offsetAt);
   const dateAt = (at: number): string => localDate(at, offsetAt(at));
 
   const ratesByDate = new Map<string, UnitRate[]>();

@@ -1,4 +1,3 @@
-export { startOfTariffDay } from './dayPrices';
 export * from './periods';
 export * from './tariffCode';
 export * from './unitRates';

@@ -1,5 +1,6 @@
+import type { OffsetAt } from '../calendar';
 import { type DateRange, type PricePeriodInput, Refusal, pricePerKwhSchema } from '../schemas';
-import { type OffsetAt, type PriceStep, dayPrices } from './dayPrices';
+import { type PriceStep, dayPrices } from './dayPrices';
 import type { UnitRate } from './unitRates';
 
 /** Flat tariffs and Go change a few times a year. Far more changes mean a price for each day. */

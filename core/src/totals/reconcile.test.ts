@@ -46,6 +46,7 @@ test('the running year closes at the latest reading, with what is not yet a trip
     tripsKm: 5,
     pendingKm: 1.2,
     mismatchKm: 0,
+    resets: [],
   });
 });
 

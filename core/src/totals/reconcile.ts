@@ -8,7 +8,7 @@ export interface ReconcileInput {
   range: DateRange;
   today: string;
   vehicle: Pick<Vehicle, 'id' | 'lastOdometerKm' | 'pendingKm'>;
-  /** At least those in the range, and the last first or trip-end reading before it. */
+  /** At least those in the range, the last first or trip-end reading before it, and the last reset. */
   readings: readonly OdometerReading[];
   trips: readonly Pick<Trip, 'vehicleId' | 'logDate' | 'purpose' | 'distanceKm'>[];
 }
@@ -18,12 +18,25 @@ const highestM = (readings: OdometerReading[]): number | undefined =>
     ? undefined
     : toMetres(readings.reduce((km, { odometerKm }) => Math.max(km, odometerKm), 0));
 
+function resetsFor(range: DateRange, readings: OdometerReading[]): Reconciliation['resets'] {
+  const all = readings.flatMap(({ logDate, odometerKm, shownKm }) =>
+    shownKm === undefined ? [] : { logDate, odometerKm, shownKm },
+  );
+  const resets = [...new Map(all.map((reset) => [JSON.stringify(reset), reset])).values()].sort(
+    (a, b) => a.logDate.localeCompare(b.logDate) || a.odometerKm - b.odometerKm,
+  );
+  const carried = resets.findLast(({ logDate }) => logDate < range.from);
+  const during = resets.filter(({ logDate }) => isInRange(logDate, range));
+  return carried && carried.shownKm !== carried.odometerKm ? [carried, ...during] : during;
+}
+
 /**
  * Holds the trips against the odometer. Both ends come from readings, never from trips, so that a
  * missing first or last trip shows too. Null if the car had not been read by the end of the range.
  */
 export function reconcile({ range, today, vehicle, readings, trips }: ReconcileInput): Reconciliation | null {
-  const closing = readings.filter(({ vehicleId, kind }) => vehicleId === vehicle.id && kind !== 'daily');
+  const ofCar = readings.filter(({ vehicleId }) => vehicleId === vehicle.id);
+  const closing = ofCar.filter(({ kind }) => kind === 'first' || kind === 'trip_end');
   const during = closing.filter(({ logDate }) => isInRange(logDate, range));
   const startM =
     highestM(closing.filter(({ logDate }) => logDate < range.from)) ??
@@ -48,5 +61,6 @@ export function reconcile({ range, today, vehicle, readings, trips }: ReconcileI
     tripsKm: toKm(tripsM),
     pendingKm: toKm(pendingM),
     mismatchKm: toKm(endM - startM - tripsM - pendingM),
+    resets: resetsFor(range, ofCar),
   };
 }

@@ -7,6 +7,7 @@ export interface TripContext {
   id: string;
   vehicleId: string;
   utcOffsetMin: number;
+  endUtcOffsetMin?: number;
   /** The day of the car's previous trip, which a change of time zone must not undercut. */
   notBefore?: string;
   startName: NamedPosition;
@@ -16,7 +17,7 @@ export interface TripContext {
 
 /** The unclassified log entry for a drive that the detector found. */
 export function newTrip({ start, end, reconstructed }: DetectedTrip, context: TripContext): Trip {
-  const { id, vehicleId, utcOffsetMin, notBefore = '', startName, endName } = context;
+  const { id, vehicleId, utcOffsetMin, endUtcOffsetMin, notBefore = '', startName, endName } = context;
   return {
     id,
     vehicleId,
@@ -25,6 +26,7 @@ export function newTrip({ start, end, reconstructed }: DetectedTrip, context: Tr
     startEstimated: start.timeEstimated,
     endEstimated: end.timeEstimated,
     utcOffsetMin,
+    endUtcOffsetMin,
     logDate: laterDate(localDate(start.at, utcOffsetMin), notBefore),
     startOdoKm: toKm(start.odometerM),
     endOdoKm: toKm(end.odometerM),

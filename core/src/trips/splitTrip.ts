@@ -1,5 +1,15 @@
-import { millisecondsInDay } from 'date-fns/constants';
-import { type Instant, isInRange, laterDate, localDate, startOfLocalDay, toInstant } from '../calendar';
+import {
+  type Instant,
+  type OffsetAt,
+  isInRange,
+  laterDate,
+  localDate,
+  shiftDate,
+  startOfDayIn,
+  toInstant,
+  utcOffsetOf,
+  zoneOf,
+} from '../calendar';
 import { type DateRange, type NamedPosition, Refusal, type SplitInput, type Trip } from '../schemas';
 import { toKm, toMetres } from '../units';
 import { UNKNOWN_END } from './ends';
@@ -10,6 +20,8 @@ export interface SplitContext {
   now: Instant;
   /** The name of the input's position. A typed address wins over it. */
   stopName?: NamedPosition;
+  /** The driver's time zone; the device's if absent. */
+  zone?: OffsetAt;
 }
 
 const clamp = (value: number, low: number, high: number): number => Math.min(Math.max(value, low), high);
@@ -17,15 +29,14 @@ const clamp = (value: number, low: number, high: number): number => Math.min(Mat
 /** The days on which the second part can have begun. */
 export const splitDays = (trip: Trip): DateRange => ({
   from: trip.logDate,
-  to: laterDate(localDate(trip.endAt, trip.utcOffsetMin), trip.logDate),
+  to: laterDate(localDate(trip.endAt, utcOffsetOf(trip, 'end')), trip.logDate),
 });
 
 /** Nobody saw the stop: share the time as the distance is shared, but keep to the chosen day. */
-function estimateStop(trip: Trip, share: number, date: string): string {
+function estimateStop(trip: Trip, share: number, date: string, zone: OffsetAt): number {
   const [start, end] = [Date.parse(trip.startAt), Date.parse(trip.endAt)];
-  const midnight = startOfLocalDay(date, trip.utcOffsetMin);
-  const onTheDay = clamp(start + (end - start) * share, midnight, midnight + millisecondsInDay - 1);
-  return toInstant(clamp(onTheDay, start, end));
+  const [midnight, nextMidnight] = [startOfDayIn(date, zone), startOfDayIn(shiftDate(date, 1), zone)];
+  return clamp(clamp(start + (end - start) * share, midnight, nextMidnight - 1), start, end);
 }
 
 /** Two trips that meet at the given reading. Both keep the purpose, note, client and history. */
@@ -40,7 +51,8 @@ export function splitTrip(trip: Trip, input: SplitInput, context: SplitContext):
   if (stopM <= startM || stopM >= endM) throw new Refusal('split_out_of_range');
   if (!isInRange(date, splitDays(trip))) throw new Refusal('split_date_out_of_range');
 
-  const stopAt = estimateStop(trip, (stopM - startM) / (endM - startM), date);
+  const zone = zoneOf(trip, context.zone);
+  const stopAt = estimateStop(trip, (stopM - startM) / (endM - startM), date, zone);
   const stop: NamedPosition = address ? { address, source: 'user' } : (context.stopName ?? UNKNOWN_END);
   const part = (values: Partial<Trip>): Trip =>
     amend(trip, values, {
@@ -53,7 +65,8 @@ export function splitTrip(trip: Trip, input: SplitInput, context: SplitContext):
 
   return [
     part({
-      endAt: stopAt,
+      endAt: toInstant(stopAt),
+      endUtcOffsetMin: zone(stopAt),
       endEstimated: true,
       endOdoKm: toKm(stopM),
       distanceKm: toKm(stopM - startM),
@@ -65,7 +78,8 @@ export function splitTrip(trip: Trip, input: SplitInput, context: SplitContext):
     part({
       id: context.secondId,
       logDate: date,
-      startAt: stopAt,
+      startAt: toInstant(stopAt),
+      utcOffsetMin: zone(stopAt),
       startEstimated: true,
       startOdoKm: toKm(stopM),
       distanceKm: toKm(endM - stopM),

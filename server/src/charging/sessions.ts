@@ -1,4 +1,3 @@
-import { toInstant } from '@mileage/core/calendar';
 import { isAtHome } from '@mileage/core/charging';
 import type { DetectedCharge } from '@mileage/core/detector';
 import type { ChargeSession, DateRange, Place } from '@mileage/core/schemas';
@@ -6,19 +5,15 @@ import { type SQL, eq, inArray, sql } from 'drizzle-orm';
 import { loggedIn } from '../log/conditions';
 import { bumpMonths } from '../log/monthVersions';
 import { type Opened, openRows } from '../log/openRows';
+import { toLogRecord, toRecordRow } from '../log/recordColumns';
 import { type Scope, found, ownedBy } from '../storage/scope';
 import { type ChargeSecrets, chargeSessions } from './tables';
 
 type ChargeRow = typeof chargeSessions.$inferSelect;
 
 function toSession(row: ChargeRow, { ownPrice }: ChargeSecrets): ChargeSession {
-  const { id, vehicleId, logDate, timesEstimated, utcOffsetMin, energyKwh, atHome } = row;
-  const times = {
-    startAt: toInstant(row.startAt),
-    endAt: toInstant(row.endAt),
-    updatedAt: toInstant(row.updatedAt),
-  };
-  return { id, vehicleId, logDate, timesEstimated, utcOffsetMin, energyKwh, atHome, ownPrice, ...times };
+  const { timesEstimated, energyKwh, atHome } = row;
+  return { ...toLogRecord(row), timesEstimated, energyKwh, atHome, ownPrice };
 }
 
 function selectRows(scope: Scope, condition?: SQL): Promise<ChargeRow[]> {
@@ -44,10 +39,7 @@ export async function insertCharges(
 ): Promise<void> {
   const rows = added.map(({ session: { ownPrice, ...session }, detected }) => ({
     ...session,
-    userId: scope.userId,
-    startAt: detected.startAt,
-    endAt: detected.endAt,
-    updatedAt: Date.parse(session.updatedAt),
+    ...toRecordRow(scope, session),
     counterBaselineWh: detected.counterWh.baseline,
     counterHighestWh: detected.counterWh.highest,
     fastCharger: detected.fastCharger,

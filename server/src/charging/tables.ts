@@ -1,19 +1,8 @@
 import { type ChargeSession, type Position, currencySchema, pricePeriodSchema } from '@mileage/core/schemas';
-import {
-  boolean,
-  date,
-  index,
-  numeric,
-  pgEnum,
-  pgTable,
-  smallint,
-  time,
-  uniqueIndex,
-  uuid,
-} from 'drizzle-orm/pg-core';
+import { boolean, date, index, numeric, pgEnum, pgTable, time, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { ownerColumn } from '../accounts/tables';
-import { instantColumn, sealedColumn } from '../storage/columns';
-import { vehicleColumn } from '../log/vehicleColumn';
+import { recordColumns } from '../log/recordColumns';
+import { sealedColumn } from '../storage/columns';
 
 export const currencyEnum = pgEnum('currency', currencySchema.enum);
 export const priceSourceEnum = pgEnum('price_source', pricePeriodSchema.shape.source.enum);
@@ -26,20 +15,13 @@ export interface ChargeSecrets extends Pick<ChargeSession, 'ownPrice'> {
 export const chargeSessions = pgTable(
   'charge_sessions',
   {
-    id: uuid().primaryKey(),
-    userId: ownerColumn(),
-    vehicleId: vehicleColumn(),
-    logDate: date().notNull(),
-    startAt: instantColumn().notNull(),
-    endAt: instantColumn().notNull(),
+    ...recordColumns(),
     timesEstimated: boolean().notNull(),
-    utcOffsetMin: smallint().notNull(),
     energyKwh: numeric().notNull(),
     counterBaselineWh: numeric({ mode: 'number' }).notNull(),
     counterHighestWh: numeric({ mode: 'number' }).notNull(),
     fastCharger: boolean().notNull(),
     atHome: boolean().notNull(),
-    updatedAt: instantColumn().notNull(),
     sealed: sealedColumn<ChargeSecrets>(),
   },
   (table) => [

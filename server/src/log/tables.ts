@@ -1,18 +1,9 @@
 import { type Trip, odometerReadingSchema, purposeSchema, purposeSourceSchema } from '@mileage/core/schemas';
-import {
-  boolean,
-  date,
-  index,
-  integer,
-  pgEnum,
-  pgTable,
-  primaryKey,
-  smallint,
-  uuid,
-} from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { boolean, date, index, integer, pgEnum, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
 import { ownerColumn } from '../accounts/tables';
 import { instantColumn, metresColumn, sealedColumn } from '../storage/columns';
-import { vehicleColumn } from './vehicleColumn';
+import { recordColumns, vehicleColumn } from './recordColumns';
 
 export const purposeEnum = pgEnum('purpose', purposeSchema.enum);
 export const purposeSourceEnum = pgEnum('purpose_source', purposeSourceSchema.enum);
@@ -31,15 +22,9 @@ export type TripSecrets = Pick<
 export const trips = pgTable(
   'trips',
   {
-    id: uuid().primaryKey(),
-    userId: ownerColumn(),
-    vehicleId: vehicleColumn(),
-    logDate: date().notNull(),
-    startAt: instantColumn().notNull(),
-    endAt: instantColumn().notNull(),
+    ...recordColumns(),
     startEstimated: boolean().notNull(),
     endEstimated: boolean().notNull(),
-    utcOffsetMin: smallint().notNull(),
     startOdoM: metresColumn().notNull(),
     endOdoM: metresColumn().notNull(),
     purpose: purposeEnum().notNull(),
@@ -47,12 +32,14 @@ export const trips = pgTable(
     reconstructed: boolean().notNull(),
     /** Made by an odometer glitch: kept as evidence, and counted nowhere. */
     voided: boolean().notNull().default(false),
-    updatedAt: instantColumn().notNull(),
     sealed: sealedColumn<TripSecrets>(),
   },
   (table) => [
     index('trips_user').on(table.userId, table.logDate, table.startAt, table.startOdoM, table.id),
     index('trips_vehicle').on(table.vehicleId),
+    index('trips_voided')
+      .on(table.vehicleId, table.endAt)
+      .where(sql`${table.voided}`),
   ],
 );
 
@@ -67,10 +54,15 @@ export const odometerReadings = pgTable(
     at: instantColumn().notNull(),
     logDate: date().notNull(),
     odometerM: metresColumn().notNull(),
+    /** Only for a reset: what the car showed instead. */
+    shownM: metresColumn(),
   },
   (table) => [
     index('odometer_readings_user').on(table.userId, table.logDate),
     index('odometer_readings_vehicle').on(table.vehicleId, table.logDate, table.odometerM),
+    index('odometer_readings_resets')
+      .on(table.userId)
+      .where(sql`${table.shownM} is not null`),
   ],
 );
 

@@ -1,8 +1,8 @@
-import { toInstant } from '@mileage/core/calendar';
 import type { Trip } from '@mileage/core/schemas';
 import { toKm, toMetres } from '@mileage/core/units';
 import type { Scope } from '../storage/scope';
 import { type Opened, openRows } from './openRows';
+import { toLogRecord, toRecordRow } from './recordColumns';
 import { type TripSecrets, trips } from './tables';
 
 export type TripRow = typeof trips.$inferSelect;
@@ -27,42 +27,29 @@ export function sealTrip(scope: Scope, trip: Trip): TripRow['sealed'] {
 
 export function toTripRow(scope: Scope, trip: Trip): typeof trips.$inferInsert {
   return {
-    id: trip.id,
-    userId: scope.userId,
-    vehicleId: trip.vehicleId,
-    logDate: trip.logDate,
-    startAt: Date.parse(trip.startAt),
-    endAt: Date.parse(trip.endAt),
+    ...toRecordRow(scope, trip),
     startEstimated: trip.startEstimated,
     endEstimated: trip.endEstimated,
-    utcOffsetMin: trip.utcOffsetMin,
     startOdoM: toMetres(trip.startOdoKm),
     endOdoM: toMetres(trip.endOdoKm),
     purpose: trip.purpose,
     purposeSource: trip.purposeSource,
     reconstructed: trip.reconstructed,
-    updatedAt: Date.parse(trip.updatedAt),
     sealed: sealTrip(scope, trip),
   };
 }
 
 export function toTrip(row: TripRow, secrets: TripSecrets): Trip {
   return {
-    id: row.id,
-    vehicleId: row.vehicleId,
-    logDate: row.logDate,
-    startAt: toInstant(row.startAt),
-    endAt: toInstant(row.endAt),
+    ...toLogRecord(row),
     startEstimated: row.startEstimated,
     endEstimated: row.endEstimated,
-    utcOffsetMin: row.utcOffsetMin,
     startOdoKm: toKm(row.startOdoM),
     endOdoKm: toKm(row.endOdoM),
     distanceKm: toKm(row.endOdoM - row.startOdoM),
     purpose: row.purpose,
     purposeSource: row.purposeSource,
     reconstructed: row.reconstructed,
-    updatedAt: toInstant(row.updatedAt),
     ...secrets,
   };
 }

@@ -1,12 +1,11 @@
 import { tzOffset } from '@date-fns/tz';
-import { laterDate, localDate, shiftDate, toInstant } from '@mileage/core/calendar';
+import { laterDate, localDate, shiftDate, startOfDayIn, toInstant } from '@mileage/core/calendar';
 import { type PricePeriodInput, Refusal } from '@mileage/core/schemas';
 import {
   type TariffCode,
   type UnitRate,
   type UnitRatePage,
   periodsFromRates,
-  startOfTariffDay,
   unitRatePageSchema,
 } from '@mileage/core/tariffs';
 import { Agent, request } from 'undici';
@@ -39,7 +38,7 @@ async function fetchPage(url: URL, signal: AbortSignal): Promise<UnitRatePage> {
 export async function fetchUnitRates(config: Config, tariff: TariffCode, since: string): Promise<UnitRate[]> {
   const path = `/v1/products/${tariff.product}/electricity-tariffs/${tariff.code}/standard-unit-rates/`;
   const url = new URL(config.OCTOPUS_URL + path);
-  url.searchParams.set('period_from', toInstant(startOfTariffDay(since, londonOffsetAt)).replace('.000', ''));
+  url.searchParams.set('period_from', toInstant(startOfDayIn(since, londonOffsetAt)).replace('.000', ''));
   url.searchParams.set('page_size', String(PAGE_SIZE));
 
   const signal = AbortSignal.timeout(TIMEOUT_MS);

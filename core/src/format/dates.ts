@@ -1,5 +1,5 @@
 import { millisecondsInMinute, minutesInHour } from 'date-fns/constants';
-import { type Instant, localDate, localMinutes } from '../calendar';
+import { type Instant, deviceOffsetAt, localDate, localMinutes } from '../calendar';
 import type { Language } from '../schemas';
 import { remember } from './remember';
 
@@ -54,7 +54,7 @@ export function dateFormat(language: Language): DateFormat {
     timeOfDay: (timeOfDay) => clock(`${MONTH_FROM_MONDAY}-01T${timeOfDay}:00Z`),
     time,
     dateTime,
-    deviceDateTime: (at) => dateTime(at, -new Date(at).getTimezoneOffset()),
+    deviceDateTime: (at) => dateTime(at, deviceOffsetAt(millisecondsOf(at))),
     duration(startAt, endAt) {
       const minutes = Math.round((millisecondsOf(endAt) - millisecondsOf(startAt)) / millisecondsInMinute);
       return `${Math.floor(minutes / minutesInHour)}:${String(minutes % minutesInHour).padStart(2, '0')}`;

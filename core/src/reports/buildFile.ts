@@ -3,7 +3,8 @@ import { chargesDocument } from './chargesDocument';
 import type { CsvDialect } from './csv';
 import { writeHtml } from './html';
 import { type Paper, paperOf } from './page';
-import { type Report, chosenCars } from './report';
+import { type Report, isInvented } from './report';
+import { isIncomplete } from './review';
 import { tripsCsv } from './tripsCsv';
 import { tripsDocument } from './tripsDocument';
 
@@ -28,8 +29,8 @@ function baseName(report: Report): string {
     fileName[subject],
     range.from,
     range.to,
-    chosenCars(report).some((car) => car.simulated) && fileName.invented,
-    report.records.damagedIds.length > 0 && fileName.incomplete,
+    isInvented(report) && fileName.invented,
+    isIncomplete(report) && fileName.incomplete,
   ]
     .filter(Boolean)
     .join('_');

@@ -1,6 +1,7 @@
+import { utcOffsetOfEntry } from '../calendar';
 import { type HistoryEntry, type Trip, purposeSchema } from '../schemas';
 import { joinParts } from './cover';
-import type { Table } from './page';
+import { type Table, textColumn } from './page';
 import { odometerSteps } from './printedDistance';
 import type { Report } from './report';
 import { lengthText } from './summaryTables';
@@ -33,7 +34,7 @@ export function changesTable(trips: readonly Trip[], heading: string, report: Re
   const rows = trips.flatMap((trip) =>
     laterChanges(trip).map((entry) => [
       format.dateTime(trip.startAt, trip.utcOffsetMin),
-      format.dateTime(entry.at, trip.utcOffsetMin),
+      format.dateTime(entry.at, utcOffsetOfEntry(trip, entry)),
       joinParts(words.authors[entry.by], entry.ruleName),
       fields[entry.field],
       valueText(entry.field, entry.old, report),
@@ -44,12 +45,12 @@ export function changesTable(trips: readonly Trip[], heading: string, report: Re
     heading,
     note: rows.length > 0 ? words.notes.changes : words.notes.noChanges,
     columns: [
-      { label: changes.trip, weight: 13 },
-      { label: changes.when, weight: 13 },
-      { label: changes.who, weight: 12 },
-      { label: changes.what, weight: 12 },
-      { label: changes.before, weight: 25 },
-      { label: changes.after, weight: 25 },
+      textColumn(changes.trip, 13),
+      textColumn(changes.when, 13),
+      textColumn(changes.who, 12),
+      textColumn(changes.what, 12),
+      textColumn(changes.before, 25),
+      textColumn(changes.after, 25),
     ],
     rows,
   };

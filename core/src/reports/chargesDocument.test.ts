@@ -30,7 +30,7 @@ describe('the home charging report', () => {
       ['March 2026', '2', '30.500', '€5.15'],
       ['Total', '3', '35.625', '€5.15'],
     ]);
-    expect(printedRows(html, 'Sessions')[0]?.[1]).toBe('~23:00\n~28/02/2026 01:00');
+    expect(printedRows(html, 'Sessions')[0]?.[1]).toBe('≈23:00 – ≈28/02/2026 01:00');
     expect(html).toContain('Sessions without a price, left out of the cost: 1');
     expect(html).toContain('31.00\u00a0kWh');
   });

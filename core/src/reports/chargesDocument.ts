@@ -1,9 +1,9 @@
 import Big from 'big.js';
 import { type ChargeTotals, chargeTotals, chargesByMonth } from '../charging';
 import type { PricedCharge } from '../schemas';
-import { carTitle, coverOf, joinLines, timesText } from './cover';
+import { carTitle, coverOf, joinLines, timeTexts } from './cover';
 import type { PrintedDocument } from './html';
-import type { Table } from './page';
+import { type Table, figureColumn, textColumn } from './page';
 import { type Report, chosenCars, coveredCharges } from './report';
 
 /** To the watt-hour, as it is costed. */
@@ -14,6 +14,7 @@ const costsText = ({ costs }: ChargeTotals, { format }: Report): string =>
 
 function monthTable(charges: readonly PricedCharge[], report: Report): Table {
   const { words, format } = report;
+  const { columns } = words;
   const row = (label: string, totals: ChargeTotals): string[] => [
     label,
     format.number(totals.sessionCount),
@@ -24,13 +25,11 @@ function monthTable(charges: readonly PricedCharge[], report: Report): Table {
     heading: words.sections.months,
     note: words.notes.charging,
     columns: [
-      { label: words.columns.month, weight: 2 },
-      { label: words.columns.sessionCount, weight: 1, figure: true },
-      { label: words.columns.energy, weight: 1, figure: true },
-      { label: words.columns.cost, weight: 1, figure: true },
+      textColumn(columns.month, 2),
+      ...[columns.sessionCount, columns.energy, columns.cost].map((label) => figureColumn(label, 1)),
     ],
     rows: chargesByMonth(charges).map(({ month, totals }) => row(format.month(month), totals)),
-    totals: [row(words.columns.total, chargeTotals(charges))],
+    totals: [row(columns.total, chargeTotals(charges))],
   };
 }
 
@@ -42,20 +41,22 @@ function sessionTable(charges: readonly PricedCharge[], report: Report): Table {
   return {
     heading: words.sections.sessions,
     columns: [
-      { label: columns.date, weight: 8 },
-      { label: columns.time, weight: 13 },
-      { label: columns.car, weight: 20 },
-      { label: columns.energy, weight: 16, figure: true },
-      { label: columns.price, weight: 11, figure: true },
-      { label: columns.cost, weight: 11, figure: true },
-      { label: columns.priceKind, weight: 11 },
-      { label: columns.remarks, weight: 12 },
+      textColumn(columns.date, 8),
+      textColumn(columns.time, 20),
+      textColumn(columns.car, 17),
+      figureColumn(columns.energy, 16),
+      figureColumn(columns.price, 11),
+      figureColumn(columns.cost, 11),
+      textColumn(columns.priceKind, 14),
+      textColumn(columns.remarks, 12),
     ],
     rows: charges.map((charge) => {
       const { timesEstimated, pricePerKwh, cost, currency } = charge;
       return [
         format.date(charge.logDate),
-        timesText({ ...charge, startEstimated: timesEstimated, endEstimated: timesEstimated }, format),
+        timeTexts({ ...charge, startEstimated: timesEstimated, endEstimated: timesEstimated }, format).join(
+          ' – ',
+        ),
         cars.get(charge.vehicleId) ?? '',
         energyText(charge.energyKwh, report),
         pricePerKwh && currency ? format.price(pricePerKwh, currency) : '',
@@ -79,10 +80,9 @@ export function chargesDocument(report: Report): PrintedDocument {
     new Big(0),
   );
   return {
-    ...coverOf(report, {
-      label: report.words.facts.energyAway,
-      value: report.format.energy(awayKwh.toFixed()),
-    }),
+    ...coverOf(report, [
+      { label: report.words.facts.energyAway, value: report.format.energy(awayKwh.toFixed()) },
+    ]),
     tables: [monthTable(atHome, report), sessionTable(atHome, report)],
   };
 }

@@ -1,8 +1,10 @@
-import { localDate } from '../calendar';
+import { localDate, utcOffsetOf } from '../calendar';
 import type { Format } from '../format';
-import type { Trip, Vehicle } from '../schemas';
+import type { LogRecord, Trip, Vehicle } from '../schemas';
+import { TRIP_SIDES } from '../trips';
+import { coverageNotes } from './coverage';
 import type { Fact, PrintedDocument } from './html';
-import { type Report, chosenCars } from './report';
+import { type Report, chosenCars, isInvented } from './report';
 import { reviewOf } from './review';
 
 export const joinLines = (...lines: (string | null | undefined)[]): string =>
@@ -13,33 +15,51 @@ export const joinParts = (...parts: (string | null | undefined)[]): string =>
 
 export const carTitle = (car: Vehicle, { carName }: Report): string => joinParts(carName(car), car.plate);
 
-type Timed = Pick<Trip, 'logDate' | 'startAt' | 'endAt' | 'utcOffsetMin' | 'startEstimated' | 'endEstimated'>;
+/** Start and end. An estimate is marked, and a time on another day has its date. */
+export function timeTexts(
+  record: LogRecord & Pick<Trip, 'startEstimated' | 'endEstimated'>,
+  format: Format,
+): string[] {
+  return TRIP_SIDES.map((side) => {
+    const [at, offset] = [record[`${side}At`], utcOffsetOf(record, side)];
+    const spell = localDate(at, offset) === record.logDate ? format.time : format.dateTime;
+    return (record[`${side}Estimated`] ? '≈' : '') + spell(at, offset);
+  });
+}
 
-/** Start above end. An estimate has a tilde, and a time on another day has its date. */
-export function timesText(record: Timed, format: Format): string {
-  const { logDate, utcOffsetMin } = record;
-  const clock = (at: string, estimated: boolean): string => {
-    const spell = localDate(at, utcOffsetMin) === logDate ? format.time : format.dateTime;
-    return (estimated ? '~' : '') + spell(at, utcOffsetMin);
-  };
-  return joinLines(clock(record.startAt, record.startEstimated), clock(record.endAt, record.endEstimated));
+const MODELS: Record<string, string> = {
+  S: 'Model S',
+  3: 'Model 3',
+  X: 'Model X',
+  Y: 'Model Y',
+  C: 'Cybertruck',
+};
+
+/** A log names make and type, which a car's own name need not. The fourth character of a VIN is the model. */
+function carInFull(car: Vehicle, report: Report): string {
+  const type = `Tesla ${MODELS[car.vin.charAt(3)] ?? ''}`.trim();
+  const name = report.carName(car);
+  return joinParts(type, type.includes(name) ? null : name, car.plate, car.vin);
 }
 
 function warningsOf(report: Report): string[] {
   const { words, format, records, unsentCount } = report;
-  const { unclassified, withoutReason, withoutStreet, unpriced } = reviewOf(report);
-  const damaged = records.damagedIds.length;
-  const counts = { damaged, unsent: unsentCount, unclassified, withoutReason, withoutStreet, unpriced };
+  const counts = [
+    { kind: 'damaged', count: records.damagedIds.length } as const,
+    { kind: 'unsent', count: unsentCount } as const,
+    ...reviewOf(report).shortfalls,
+  ];
   return [
-    ...(chosenCars(report).some((car) => car.simulated) ? [words.warnings.invented] : []),
-    ...(Object.keys(counts) as (keyof typeof counts)[])
-      .filter((kind) => counts[kind] > 0)
-      .map((kind) => `${words.warnings[kind]}: ${format.number(counts[kind])}`),
+    ...(isInvented(report) ? [words.warnings.invented] : []),
+    ...counts
+      .filter(({ count }) => count > 0)
+      .map(({ kind, count }) => `${words.warnings[kind]}: ${format.number(count)}`),
+    ...coverageNotes(report),
   ];
 }
 
 /** The top of the first page: whose log it is, what it covers, and what it lacks. */
-export function coverOf(report: Report, subjectFact: Fact): Omit<PrintedDocument, 'tables'> {
+export function coverOf(report: Report, subjectFacts: Fact[]): Omit<PrintedDocument, 'tables'> {
   const { words, format, request, syncedAt } = report;
   const { name, email } = report.account.profile;
   return {
@@ -49,14 +69,14 @@ export function coverOf(report: Report, subjectFact: Fact): Omit<PrintedDocument
       { label: words.facts.driver, value: name || email },
       ...chosenCars(report).map((car) => ({
         label: words.columns.car,
-        value: joinParts(carTitle(car, report), car.vin),
+        value: carInFull(car, report),
       })),
       {
         label: words.facts.period,
         value: `${format.date(request.range.from)} – ${format.date(request.range.to)}`,
       },
-      subjectFact,
       ...(syncedAt === null ? [] : [{ label: words.facts.asOf, value: format.deviceDateTime(syncedAt) }]),
+      ...subjectFacts,
     ],
     warnings: warningsOf(report),
     notice: words.notes.notTaxAdvice,

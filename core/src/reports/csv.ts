@@ -1,8 +1,9 @@
 import Papa from 'papaparse';
-import { localDate } from '../calendar';
+import { localDate, utcOffsetOf } from '../calendar';
 import { createFormat } from '../format';
-import { COUNTRIES, type Country, type Trip } from '../schemas';
+import { COUNTRIES, type Country, type LogRecord } from '../schemas';
 import type { Report } from './report';
+import { keptAsText } from './spreadsheetText';
 
 /** Named by the separator. Semicolons go with a decimal comma. */
 export const CSV_DIALECTS = ['comma', 'semicolon'] as const;
@@ -19,25 +20,20 @@ export interface CsvColumn<Row> {
   value: (row: Row) => string | null | undefined;
 }
 
-type Timed = Pick<Trip, 'logDate' | 'startAt' | 'endAt' | 'utcOffsetMin' | 'vehicleId'>;
-
 /** The columns with which trips and charge sessions both begin. */
-export function timeAndCarColumns({ account, words, carName }: Report): CsvColumn<Timed>[] {
+export function timeAndCarColumns({ account, words, carName }: Report): CsvColumn<LogRecord>[] {
   const { columns } = words;
   const { time } = createFormat('en-GB', 'km');
   const cars = new Map(account.vehicles.map((car) => [car.id, { name: carName(car), plate: car.plate }]));
   return [
     { label: columns.date, kind: 'date', value: (row) => row.logDate },
     { label: columns.startTime, kind: 'time', value: (row) => time(row.startAt, row.utcOffsetMin) },
-    { label: columns.endDate, kind: 'date', value: (row) => localDate(row.endAt, row.utcOffsetMin) },
-    { label: columns.endTime, kind: 'time', value: (row) => time(row.endAt, row.utcOffsetMin) },
+    { label: columns.endDate, kind: 'date', value: (row) => localDate(row.endAt, utcOffsetOf(row, 'end')) },
+    { label: columns.endTime, kind: 'time', value: (row) => time(row.endAt, utcOffsetOf(row, 'end')) },
     { label: columns.car, kind: 'text', value: (row) => cars.get(row.vehicleId)?.name },
     { label: columns.plate, kind: 'text', value: (row) => cars.get(row.vehicleId)?.plate },
   ];
 }
-
-/** Papa's own pattern lets a formula through if it holds a line break. */
-const FORMULA = /^\s*[=+\-@]|^[\t\r]/;
 
 export function writeCsv<Row>(
   rows: readonly Row[],
@@ -48,7 +44,7 @@ export function writeCsv<Row>(
   const { language, unit } = COUNTRIES[country];
   const asIs = (text: string): string => text;
   const spell = {
-    text: asIs,
+    text: keptAsText,
     time: asIs,
     decimal: dialect === 'semicolon' ? (decimal: string) => decimal.replace('.', ',') : asIs,
     // The other dialect is for a reader abroad, whose order of day and month is not known.
@@ -58,7 +54,6 @@ export function writeCsv<Row>(
   const table = Papa.unparse([columns.map(({ label }) => label), ...cells], {
     delimiter: dialect === 'semicolon' ? ';' : ',',
     quotes: columns.map(({ kind }) => kind === 'text'),
-    escapeFormulae: FORMULA,
   });
   // Without the mark, Excel reads UTF-8 as the computer's own code page.
   return `${Papa.BYTE_ORDER_MARK}${table}\r\n`;

@@ -4,6 +4,7 @@ import { CELL, type Paper, type Table, pagesOf, sharesOf } from './page';
 
 export interface Fact {
   label: string;
+  /** Empty for a line to write on. */
   value: string;
 }
 
@@ -27,9 +28,10 @@ html { -webkit-text-size-adjust: none; }
 body { margin: 0; color: #1a1b2e; font: ${CELL.fontSize}pt/${CELL.lineHeight}pt Helvetica, Arial, sans-serif; overflow-wrap: anywhere; }
 h1 { margin: 0 0 8pt; font-size: 18pt; line-height: 22pt; }
 h2 { margin: 0 0 2pt; font-size: 10pt; line-height: 13pt; }
-p { margin: 3pt 0 0; color: #4b5563; }
+p { margin: 3pt 0 0; color: #4b5563; white-space: pre-line; }
 dl { display: grid; grid-template-columns: max-content 1fr; gap: 0 12pt; margin: 0 0 6pt; font-size: 9pt; line-height: 12pt; }
-dt { color: #4b5563; } dd { margin: 0; }
+dt { color: #4b5563; align-self: end; } dd { margin: 0; }
+dd:empty { width: 260pt; height: 22pt; border-bottom: 0.5pt solid #4b5563; }
 ul { margin: 6pt 0; padding: 4pt 6pt 4pt 16pt; border: 0.75pt solid #b45309; font-size: 8.5pt; line-height: 11pt; }
 section { padding-top: 10pt; page-break-inside: avoid; }
 table { width: 100%; table-layout: fixed; border-collapse: collapse; }

@@ -2,6 +2,7 @@ export * from './buildFile';
 export { CSV_DIALECTS, type CsvDialect, defaultDialect } from './csv';
 export type { Paper } from './page';
 export * from './report';
-export * from './review';
+export { coverageNotes } from './coverage';
+export { type Review, isStale, reviewOf } from './review';
 export type * from './words';
 export { PRINTED_DECIMALS, reconciliationSteps, stepsToDecimal } from './printedDistance';

@@ -24,6 +24,9 @@ export interface Column {
   figure?: boolean;
 }
 
+export const textColumn = (label: string, weight: number): Column => ({ label, weight });
+export const figureColumn = (label: string, weight: number): Column => ({ label, weight, figure: true });
+
 export interface Table {
   heading: string;
   /** Explains the table, below its last row. */

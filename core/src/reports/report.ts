@@ -29,7 +29,9 @@ export type ReportRecords = Omit<LogMonth, 'month' | 'version'>;
 
 export interface Report {
   request: ReportRequest;
-  account: Pick<Overview, 'today' | 'vehicles' | 'pricePeriods' | 'officialRates'> & { profile: Profile };
+  account: Pick<Overview, 'today' | 'vehicles' | 'places' | 'pricePeriods' | 'officialRates'> & {
+    profile: Profile;
+  };
   /** Every month that `rangeToLoad` touches, whole and oldest first. */
   records: ReportRecords;
   /** When the records last agreed with the server, in Unix milliseconds. */
@@ -69,3 +71,6 @@ export const homeCharges = (selection: Selection): PricedCharge[] =>
 
 export const chosenCars = ({ request, account }: Selection): Vehicle[] =>
   account.vehicles.filter(({ id }) => id === (request.vehicleId ?? id));
+
+export const isInvented = (selection: Selection): boolean =>
+  chosenCars(selection).some((car) => car.simulated);

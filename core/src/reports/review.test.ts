@@ -14,11 +14,21 @@ it('counts what an accountant would send back', () => {
   ]);
   expect(reviewOf(aReport('DE', { trips }, { purposes: ['business', 'personal'] }))).toEqual({
     recordCount: 5,
-    unclassified: 1,
-    withoutReason: 2,
-    withoutStreet: 2,
-    unpriced: 0,
+    shortfalls: [
+      { kind: 'unclassified', count: 1 },
+      { kind: 'withoutReason', count: 2 },
+      { kind: 'withoutStreet', count: 2 },
+    ],
   });
+});
+
+it.each([
+  ['DE', [{ kind: 'withoutPlate', count: 1 }]],
+  ['US', []],
+] as const)('misses the plate only where a log needs it: %s', (country, shortfalls) => {
+  const report = aReport(country, { trips: tripChain([{ km: 1, note: 'Meeting' }]) });
+  report.account.vehicles[0]!.plate = '';
+  expect(reviewOf(report).shortfalls).toEqual(shortfalls);
 });
 
 it('calls records stale after 24 hours', () => {

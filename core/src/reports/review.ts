@@ -1,38 +1,55 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { isVague } from '../trips';
-import { type Selection, chosenTrips, homeCharges, isCovered } from './report';
+import { isAskedIn } from './countryNeeds';
+import { reconciledCars } from './coverage';
+import { type Selection, chosenCars, chosenTrips, homeCharges, isCovered } from './report';
 
-/** What an accountant would send back. The counts of the other subject are 0. */
+type Shortfall =
+  'unreconciled' | 'unclassified' | 'withoutReason' | 'withoutStreet' | 'withoutPlate' | 'unpriced';
+
 export interface Review {
   recordCount: number;
-  /** Whatever purposes were chosen, since any of these may be business. */
-  unclassified: number;
-  withoutReason: number;
-  withoutStreet: number;
-  unpriced: number;
+  /** What an accountant would send back, worst first. No count is 0. */
+  shortfalls: { kind: Shortfall; count: number }[];
 }
 
-const NOTHING: Review = { recordCount: 0, unclassified: 0, withoutReason: 0, withoutStreet: 0, unpriced: 0 };
+function review(recordCount: number, ...found: [Shortfall, unknown[]][]): Review {
+  const shortfalls = found.map(([kind, { length }]) => ({ kind, count: length }));
+  return { recordCount, shortfalls: shortfalls.filter(({ count }) => count > 0) };
+}
 
-export function reviewOf(selection: Selection): Review {
-  const { request, records } = selection;
-  if (request.subject === 'charging') {
-    const charges = homeCharges(selection);
-    return { ...NOTHING, recordCount: charges.length, unpriced: charges.filter(({ cost }) => !cost).length };
-  }
+function reviewOfTrips(selection: Selection): Review {
+  const { request, records, account } = selection;
   const trips = chosenTrips(records.trips, request);
   const business = trips.filter((trip) => trip.purpose === 'business');
-  return {
-    ...NOTHING,
-    recordCount: trips.length,
-    unclassified: records.trips.filter((trip) => trip.purpose === 'unclassified' && isCovered(trip, request))
-      .length,
-    withoutReason: business.filter((trip) => !trip.note).length,
-    withoutStreet: business.filter(
-      (trip) => isVague(trip.startAddressSource) || isVague(trip.endAddressSource),
-    ).length,
-  };
+  const driven = chosenCars(selection).filter(({ id }) => trips.some((trip) => trip.vehicleId === id));
+  return review(
+    trips.length,
+    ['unreconciled', reconciledCars(selection).filter(({ sums }) => sums.mismatchKm !== 0)],
+    // Whatever purposes were chosen, since any of these may be business.
+    [
+      'unclassified',
+      records.trips.filter((trip) => trip.purpose === 'unclassified' && isCovered(trip, request)),
+    ],
+    ['withoutReason', business.filter((trip) => !trip.note)],
+    [
+      'withoutStreet',
+      business.filter((trip) => isVague(trip.startAddressSource) || isVague(trip.endAddressSource)),
+    ],
+    ['withoutPlate', isAskedIn(account.profile.country, 'plate') ? driven.filter(({ plate }) => !plate) : []],
+  );
 }
+
+export function reviewOf(selection: Selection): Review {
+  if (selection.request.subject === 'trips') return reviewOfTrips(selection);
+  const charges = homeCharges(selection);
+  return review(charges.length, ['unpriced', charges.filter(({ cost }) => !cost)]);
+}
+
+/** Whether records of the period are known to be missing. */
+export const isIncomplete = (selection: Selection): boolean =>
+  selection.records.damagedIds.length > 0 ||
+  reviewOf(selection).shortfalls.some(({ kind }) => kind === 'unreconciled');
 
 /** Records that were last synced over 24 hours ago may lack trips. */
 export const isStale = (syncedAt: number, now: number): boolean => now - syncedAt > millisecondsInDay;

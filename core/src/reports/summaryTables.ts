@@ -1,17 +1,20 @@
-import { reconcile, totalsOf } from '../totals';
 import { carTitle } from './cover';
-import type { Column, Table } from './page';
-import { PRINTED_DECIMALS, reconciliationSteps, stepsToDecimal, totalSteps } from './printedDistance';
-import { PURPOSES, type Report, chosenCars, chosenTrips, isCovered } from './report';
+import { reconciledCars } from './coverage';
+import { type Column, type Table, figureColumn, textColumn } from './page';
+import {
+  PRINTED_DECIMALS,
+  odometerSteps,
+  reconciliationSteps,
+  stepsToDecimal,
+  totalSteps,
+} from './printedDistance';
+import { PURPOSES, type Report, chosenTrips, isCovered } from './report';
 
 export const lengthText = (steps: number, { format }: Report): string =>
   format.number(stepsToDecimal(steps), PRINTED_DECIMALS);
 
-export const lengthColumn = (label: string, weight: number, { account }: Report): Column => ({
-  label: `${label} (${account.profile.unit})`,
-  weight,
-  figure: true,
-});
+export const lengthColumn = (label: string, weight: number, { account }: Report): Column =>
+  figureColumn(`${label} (${account.profile.unit})`, weight);
 
 export function purposeTable(report: Report): Table {
   const { words, format, request, records, account } = report;
@@ -24,8 +27,8 @@ export function purposeTable(report: Report): Table {
   return {
     heading: words.sections.totals,
     columns: [
-      { label: words.columns.purpose, weight: 5 },
-      { label: words.columns.tripCount, weight: 1, figure: true },
+      textColumn(words.columns.purpose, 5),
+      figureColumn(words.columns.tripCount, 1),
       lengthColumn(words.columns.distance, 1, report),
     ],
     rows: PURPOSES.filter((purpose) => request.purposes.includes(purpose)).map((purpose) =>
@@ -35,31 +38,6 @@ export function purposeTable(report: Report): Table {
       ),
     ),
     totals: [row(words.columns.total, trips)],
-  };
-}
-
-export function claimTable({ words, format, request, records, account }: Report): Table {
-  const { bands, claim } = totalsOf(
-    records.trips,
-    { ...request.range, vehicleId: request.vehicleId },
-    account,
-  );
-  return {
-    heading: words.sections.claim,
-    note: words.notes.claim,
-    columns: [
-      { label: words.columns.rateSource, weight: 4 },
-      { label: words.columns.distance, weight: 1, figure: true },
-      { label: words.columns.rate, weight: 1, figure: true },
-      { label: words.columns.amount, weight: 1, figure: true },
-    ],
-    rows: bands.map((band) => [
-      words.rateSources[band.source],
-      `${format.number(band.distance, PRINTED_DECIMALS)} ${band.unit}`,
-      `${format.price(band.rate, band.currency)}/${band.unit}`,
-      format.money(band),
-    ]),
-    totals: claim.map((sum) => [words.columns.total, '', '', format.money(sum)]),
   };
 }
 
@@ -77,16 +55,30 @@ export function reconciliationTable(report: Report): Table {
   return {
     heading: words.sections.reconciliation,
     note: words.notes.reconciliation,
-    columns: [
-      { label: words.columns.car, weight: 1 },
-      ...labels.map((label) => lengthColumn(label, 1, report)),
-    ],
-    rows: chosenCars(report).flatMap((vehicle) => {
-      const sums = reconcile({ ...records, range: request.range, today: account.today, vehicle });
-      if (!sums) return [];
-      const driven = records.trips.filter((trip) => isCovered(trip, { ...request, vehicleId: vehicle.id }));
+    columns: [textColumn(words.columns.car, 1), ...labels.map((label) => lengthColumn(label, 1, report))],
+    rows: reconciledCars(report).map(({ car, sums }) => {
+      const driven = records.trips.filter((trip) => isCovered(trip, { ...request, vehicleId: car.id }));
       const figures = reconciliationSteps(sums, driven, account.profile.unit);
-      return [[carTitle(vehicle, report), ...figures.map((steps) => lengthText(steps, report))]];
+      return [carTitle(car, report), ...figures.map((steps) => lengthText(steps, report))];
     }),
   };
+}
+
+/** Explains why the log's odometer is not the one on the dashboard. Most logs have none. */
+export function resetTables(report: Report): Table[] {
+  const { words, format, account } = report;
+  const rows = reconciledCars(report).flatMap(({ car, sums }) =>
+    sums.resets.map(({ logDate, shownKm, odometerKm }) => [
+      carTitle(car, report),
+      format.date(logDate),
+      ...[shownKm, odometerKm].map((km) => lengthText(odometerSteps(km, account.profile.unit), report)),
+    ]),
+  );
+  const columns = [
+    textColumn(words.columns.car, 4),
+    textColumn(words.columns.date, 1),
+    lengthColumn(words.reconciliation.shown, 2, report),
+    lengthColumn(words.reconciliation.counted, 2, report),
+  ];
+  return rows.length > 0 ? [{ heading: words.sections.resets, note: words.notes.resets, columns, rows }] : [];
 }

@@ -99,7 +99,28 @@ describe('the CSV of trips', () => {
     ]);
   });
 
-  it('says in its name that a damaged record is missing', () => {
+  it("numbers a Dutch day's trips, whatever the filter", () => {
+    const chain = tripChain([
+      { km: 1 },
+      { km: 2, purpose: 'personal' },
+      { km: 3 },
+      { km: 4, startAt: '2026-03-10T07:00:00.000Z' },
+    ]);
+    const { text } = buildCsv(aReport('NL', { trips: chain }, { purposes: ['business'] }), 'comma');
+    expect(csvRows(text).map((row) => row['Trip of the day'])).toEqual(['1', '3', '1']);
+  });
+
+  it('ends a trip by the clock as it was changed on the way', () => {
+    const night = tripChain([{ km: 1, startAt: '2026-03-29T00:45:00.000Z', endUtcOffsetMin: 120 }]);
+    expect(csvRows(buildCsv(aReport('DE', { trips: night }), 'comma').text)).toMatchObject([
+      { 'Start time': '01:45', 'End time': '03:15' },
+    ]);
+  });
+
+  it('says in its name that a record is damaged or missing', () => {
+    const lacking = aReport('DE', { trips: tripChain([{ km: 1 }, { km: 2 }]) });
+    lacking.records.trips.pop();
+    expect(buildCsv(lacking, 'comma').name).toMatch(/_incomplete\.csv$/);
     expect(buildCsv(aReport('DE', { trips, damagedIds: ['x'] }), 'comma').name).toMatch(/_incomplete\.csv$/);
   });
 });

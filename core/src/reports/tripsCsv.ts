@@ -1,8 +1,14 @@
 import type { Trip } from '../schemas';
+import { isAskedIn } from './countryNeeds';
 import { type CsvColumn, type CsvDialect, timeAndCarColumns, writeCsv } from './csv';
 import { distanceSteps, odometerSteps, stepsToDecimal } from './printedDistance';
 import { type Report, chosenTrips } from './report';
-import { addressText, tripRemarks } from './tripText';
+import { addressText, numbersInDay, tripRemarks } from './tripText';
+
+function numberColumn({ words, records }: Report): CsvColumn<Trip> {
+  const numbers = numbersInDay(records.trips);
+  return { label: words.columns.tripNumber, kind: 'decimal', value: ({ id }) => numbers.get(id)?.toString() };
+}
 
 export function tripsCsv(report: Report, dialect: CsvDialect): string {
   const { words, records, request } = report;
@@ -27,6 +33,7 @@ export function tripsCsv(report: Report, dialect: CsvDialect): string {
       { label: columns.note, kind: 'text', value: (trip) => trip.note },
       { label: columns.client, kind: 'text', value: (trip) => trip.client },
       { label: columns.remarks, kind: 'text', value: (trip) => tripRemarks(trip, words).join(' · ') },
+      ...(isAskedIn(country, 'tripNumbers') ? [numberColumn(report)] : []),
     ],
     dialect,
     country,

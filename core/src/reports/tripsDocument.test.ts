@@ -18,7 +18,7 @@ describe('the printed mileage log', () => {
     );
     for (const text of [
       'Jana Köhler',
-      'Model 3 · K-AB 12',
+      'Tesla Model 3 · K-AB 12',
       '31&#x2F;12&#x2F;2026',
       'Business, Commute',
       'not tax advice',
@@ -59,6 +59,53 @@ describe('the printed mileage log', () => {
     const report = aReport('DE', { trips: tripChain([{ km: 10 }, { km: 4.2 }, { km: 7 }]) });
     report.records.trips.splice(1, 1);
     expect(printedRows(htmlOf(report), 'Odometer reconciliation')[0]?.at(-1)).toBe('4.200');
+    expect(htmlOf(report)).toContain('do not add up to the odometer: 1');
+  });
+
+  it("explains an odometer that is no longer the dashboard's", () => {
+    const report = aReport('DE', { trips: tripChain([{ km: 10 }, { km: 5 }]) });
+    expect(htmlOf(report)).not.toContain('Odometer resets');
+    report.records.readings.push({
+      vehicleId: 'car',
+      kind: 'reset',
+      logDate: '2026-03-09',
+      odometerKm: 10_010,
+      shownKm: 12,
+    });
+    expect(printedRows(htmlOf(report), 'Odometer resets')).toEqual([
+      ['Model 3 · K-AB 12', '09/03/2026', '12.000', '10,010.000'],
+    ]);
+  });
+
+  it('has the trip number that the Netherlands asks for, and the lines that Denmark does', () => {
+    const trips = tripChain([{ km: 1 }, { km: 2 }]);
+    const dates = (country: 'NL' | 'DK') => printedRows(htmlOf(aReport(country, { trips })), 'Trips')[1]?.[0];
+    expect([dates('NL'), dates('DK')]).toEqual(['09/03/2026\nTrip 2', '09/03/2026']);
+    expect(htmlOf(aReport('DK', { trips }))).toMatch(
+      /address<.*Hyldevænget 14.*CPR.*<dd><\/dd>.*Approved.*<dd><\/dd>/,
+    );
+    expect(htmlOf(aReport('NL', { trips }))).not.toContain('CPR');
+  });
+
+  it('tells a blank filled within a week from a change, each at the clock of its own day', () => {
+    const entry = { field: 'purpose', old: 'unclassified', new: 'business', by: 'user' } as const;
+    const trips = tripChain([
+      { km: 1, history: [{ ...entry, at: '2026-03-16T07:00:00.000Z' }] },
+      { km: 1, history: [{ ...entry, at: '2026-07-01T07:00:00.000Z', utcOffsetMin: 120 }] },
+      { km: 1, history: [{ ...entry, at: '2026-03-09T12:00:00.000Z', old: 'personal' }] },
+    ]);
+    const html = htmlOf(aReport('DE', { trips }));
+    expect(printedRows(html, 'Trips').map((row) => row[7])).toEqual([
+      'Completed within 7 days',
+      'Changed later',
+      'Changed later',
+      '',
+    ]);
+    expect(printedRows(html, 'Later').map((row) => row[1])).toEqual([
+      '16/03/2026 08:00',
+      '01/07/2026 09:00',
+      '09/03/2026 13:00',
+    ]);
   });
 
   it('counts the tier from the start of the tax year, whatever the range', () => {
@@ -78,6 +125,11 @@ describe('the printed mileage log', () => {
       ['Official rate', '200.000 mi', '£0.25/mi', '£50.00'],
       ['Total', '', '', '£105.00'],
     ]);
+
+    const priorBusiness = [{ taxYearStart: '2026-04-06', distanceKm: 50 * 1.609344 }];
+    report.account.profile = { ...report.account.profile, priorBusiness };
+    expect(printedRows(htmlOf(report), 'Claim').at(-1)?.[3]).toBe('£90.00');
+    expect(htmlOf(report)).toMatch(/driven before linking.*2026: 50\.0\smi/);
   });
 
   it('prints no claim when business trips are left out', () => {
@@ -100,7 +152,7 @@ describe('the printed mileage log', () => {
       aReport('DE', { trips: [edited, ...parts], voidedTrips: [markVoided(glitch!, now)] }),
     );
 
-    expect(printedRows(html, 'Later changes').map((row) => row.slice(1))).toEqual([
+    expect(printedRows(html, 'Later entries and changes').map((row) => row.slice(1))).toEqual([
       ['20/03/2026 10:00', 'Driver', 'Purpose', 'Business', 'Personal'],
       ['20/03/2026 10:00', 'Driver', 'Reason', 'Old reason', '–'],
       ['20/03/2026 10:00', 'Driver', 'Split', '10,010.000 – 10,052.000 km', '10,010.000 – 10,020.000 km'],
@@ -108,7 +160,7 @@ describe('the printed mileage log', () => {
       ['20/03/2026 10:00', 'System', 'Voided', '10,052.000 – 10,952.000 km', '–'],
     ]);
     expect(printedRows(html, 'Trips')[1]).toMatchObject({
-      1: '~09:00\n~09:07',
+      1: '≈09:00\n≈09:07',
       7: 'Reconstructed · Time estimated · Changed later',
     });
     expect(printedRows(html, 'Voided trips')[0]?.[4]).toBe('900.000');
@@ -140,6 +192,7 @@ describe('the printed mileage log', () => {
       'Changes included that had not synced yet: 3',
       'Unclassified trips in this period: 1',
       'Business trips without a written reason: 1',
+      'Model 3 · First day of the log: 09&#x2F;03&#x2F;2026',
     ]);
   });
 

@@ -1,36 +1,38 @@
 import type { Trip, Vehicle } from '../schemas';
 import { changesTable } from './changesTable';
-import { carTitle, coverOf, joinLines, joinParts, timesText } from './cover';
-import type { PrintedDocument } from './html';
-import type { Table } from './page';
+import { claimTable } from './claimTable';
+import { isAskedIn } from './countryNeeds';
+import { carTitle, coverOf, joinLines, joinParts, timeTexts } from './cover';
+import type { Fact, PrintedDocument } from './html';
+import { type Table, figureColumn, textColumn } from './page';
 import { distanceSteps, odometerSteps, totalSteps } from './printedDistance';
 import { PURPOSES, type Report, chosenCars, chosenTrips } from './report';
-import { claimTable, lengthColumn, lengthText, purposeTable, reconciliationTable } from './summaryTables';
-import { addressText, tripRemarks } from './tripText';
+import { lengthColumn, lengthText, purposeTable, reconciliationTable, resetTables } from './summaryTables';
+import { addressText, numbersInDay, tripRemarks } from './tripText';
 
 function tripTable(trips: readonly Trip[], heading: string, report: Report): Table {
   const { words, format } = report;
-  const { unit } = report.account.profile;
+  const { unit, country } = report.account.profile;
   const { columns } = words;
+  const numbers = numbersInDay(isAskedIn(country, 'tripNumbers') ? report.records.trips : []);
   return {
     heading,
     columns: [
-      { label: columns.date, weight: 7 },
-      { label: columns.time, weight: 7 },
-      { label: joinLines(columns.from, columns.to), weight: 25 },
-      {
-        label: joinLines(`${columns.startOdometer} (${unit})`, `${columns.endOdometer} (${unit})`),
-        weight: 13,
-        figure: true,
-      },
+      textColumn(columns.date, 7),
+      textColumn(columns.time, 7),
+      textColumn(joinLines(columns.from, columns.to), 25),
+      figureColumn(joinLines(`${columns.startOdometer} (${unit})`, `${columns.endOdometer} (${unit})`), 13),
       lengthColumn(columns.distance, 8, report),
-      { label: columns.purpose, weight: 10 },
-      { label: joinLines(columns.note, columns.client), weight: 20 },
-      { label: columns.remarks, weight: 17 },
+      textColumn(columns.purpose, 10),
+      textColumn(joinLines(columns.note, columns.client), 20),
+      textColumn(columns.remarks, 17),
     ],
     rows: trips.map((trip) => [
-      format.date(trip.logDate),
-      timesText(trip, format),
+      joinLines(
+        format.date(trip.logDate),
+        numbers.has(trip.id) ? `${words.changes.trip} ${numbers.get(trip.id)}` : null,
+      ),
+      joinLines(...timeTexts(trip, format)),
       joinLines(addressText(trip.startAddress, words), `→ ${addressText(trip.endAddress, words)}`),
       joinLines(...[trip.startOdoKm, trip.endOdoKm].map((km) => lengthText(odometerSteps(km, unit), report))),
       lengthText(distanceSteps(trip, unit), report),
@@ -63,19 +65,31 @@ function carTables(car: Vehicle, report: Report): Table[] {
   ];
 }
 
+/** The identity number is never stored, so it is left to be written by hand. */
+function approvalFacts({ words: { facts }, account: { profile, places } }: Report): Fact[] {
+  if (!isAskedIn(profile.country, 'approval')) return [];
+  return [
+    { label: facts.address, value: places.find(({ id }) => id === profile.homePlaceId)?.address ?? '' },
+    { label: facts.identityNumber, value: '' },
+    { label: facts.approval, value: '' },
+  ];
+}
+
 export function tripsDocument(report: Report): PrintedDocument {
   const { words } = report;
   const { purposes } = report.request;
-  const isFiltered = PURPOSES.some((purpose) => !purposes.includes(purpose));
-  const filter = isFiltered
-    ? purposes.map((purpose) => words.purposes[purpose]).join(', ')
-    : words.facts.allPurposes;
+  const included = PURPOSES.filter((purpose) => purposes.includes(purpose));
+  const filter =
+    included.length < PURPOSES.length
+      ? included.map((purpose) => words.purposes[purpose]).join(', ')
+      : words.facts.allPurposes;
   return {
-    ...coverOf(report, { label: words.facts.purposes, value: filter }),
+    ...coverOf(report, [{ label: words.facts.purposes, value: filter }, ...approvalFacts(report)]),
     tables: [
       purposeTable(report),
       ...(purposes.includes('business') ? [claimTable(report)] : []),
       reconciliationTable(report),
+      ...resetTables(report),
       ...chosenCars(report).flatMap((car) => carTables(car, report)),
     ],
   };

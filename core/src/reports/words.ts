@@ -6,7 +6,17 @@ type Labels<Key extends string> = Readonly<Record<Key, string>>;
 export interface ReportWords {
   purposes: Labels<Purpose>;
   titles: Labels<'trips' | 'charging'>;
-  facts: Labels<'driver' | 'period' | 'purposes' | 'allPurposes' | 'asOf' | 'energyAway'>;
+  facts: Labels<
+    | 'driver'
+    | 'period'
+    | 'purposes'
+    | 'allPurposes'
+    | 'asOf'
+    | 'energyAway'
+    | 'address'
+    | 'identityNumber'
+    | 'approval'
+  >;
   columns: Labels<
     | 'date'
     | 'time'
@@ -24,6 +34,7 @@ export interface ReportWords {
     | 'note'
     | 'client'
     | 'remarks'
+    | 'tripNumber'
     | 'tripCount'
     | 'rate'
     | 'rateSource'
@@ -38,20 +49,39 @@ export interface ReportWords {
     | 'total'
   >;
   sections: Labels<
-    'totals' | 'claim' | 'reconciliation' | 'trips' | 'voided' | 'changes' | 'months' | 'sessions'
+    'totals' | 'claim' | 'reconciliation' | 'resets' | 'trips' | 'voided' | 'changes' | 'months' | 'sessions'
   >;
-  reconciliation: Labels<'difference' | 'trips' | 'pending' | 'mismatch'>;
+  reconciliation: Labels<'difference' | 'trips' | 'pending' | 'mismatch' | 'shown' | 'counted'>;
   changes: Labels<'trip' | 'when' | 'who' | 'what' | 'before' | 'after' | 'split' | 'voided'>;
   authors: Labels<'user' | 'rule' | 'system'>;
   rateSources: Labels<'official' | 'provisional' | 'typed'>;
   priceKinds: Labels<'normal' | 'offPeak' | 'own' | 'none'>;
-  marks: Labels<'reconstructed' | 'estimated' | 'changed' | 'unknownAddress'>;
+  marks: Labels<'reconstructed' | 'estimated' | 'completed' | 'changed' | 'unknownAddress'>;
   notes: Labels<
-    'trips' | 'claim' | 'reconciliation' | 'voided' | 'changes' | 'noChanges' | 'charging' | 'notTaxAdvice'
+    | 'trips'
+    | 'claim'
+    | 'tier'
+    | 'priorBusiness'
+    | 'reconciliation'
+    | 'resets'
+    | 'voided'
+    | 'changes'
+    | 'noChanges'
+    | 'charging'
+    | 'notTaxAdvice'
   >;
   warnings: Labels<
-    'invented' | 'damaged' | 'unsent' | 'unclassified' | 'withoutReason' | 'withoutStreet' | 'unpriced'
+    | 'invented'
+    | 'damaged'
+    | 'unsent'
+    | 'unreconciled'
+    | 'unclassified'
+    | 'withoutReason'
+    | 'withoutStreet'
+    | 'withoutPlate'
+    | 'unpriced'
   >;
+  coverage: Labels<'begins' | 'breaksOff'>;
   /** Parts of a file's name. */
   fileName: Labels<'trips' | 'charging' | 'invented' | 'incomplete'>;
 }

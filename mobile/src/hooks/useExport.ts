@@ -5,6 +5,7 @@ import {
   type Review,
   buildCsv,
   buildPdfSource,
+  coverageNotes,
   defaultDialect,
   rangeToLoad,
   reviewOf,
@@ -35,6 +36,7 @@ interface Export {
   log: LoadedMonths | null;
   /** Null until every month that the file depends on is on the device. */
   review: Review | null;
+  coverage: string[];
   /** False where the file would be empty or lack a month. A wrong field is reported on submitting. */
   canSubmit: boolean;
   submit: () => Promise<void>;
@@ -67,23 +69,16 @@ export function useExport(account: Report['account'], firstRange: DateRange): Ex
     if (request) form.clearErrors();
   }, [form, request]);
   const records = useMonths(request ? rangeToLoad(request, account.profile) : null);
-  const review = useMemo(
-    () => (request && records.status === 'complete' ? reviewOf({ request, account, records }) : null),
+  const selection = useMemo(
+    () => (request && records.status === 'complete' ? { request, account, records } : null),
     [request, account, records],
   );
+  const review = useMemo(() => selection && reviewOf(selection), [selection]);
+  const words = useMemo(() => reportWords(t), [t]);
+  const report = selection && { ...selection, syncedAt, unsentCount, format, carName, words };
 
   const submit = useSubmit(form, async ({ fileFormat, dialect }) => {
-    if (!request || !review) return;
-    const report = {
-      request,
-      account,
-      records,
-      syncedAt,
-      unsentCount,
-      format,
-      carName,
-      words: reportWords(t),
-    };
+    if (!report) return;
     try {
       await (fileFormat === 'csv' ? shareFile(buildCsv(report, dialect)) : sharePdf(buildPdfSource(report)));
     } catch {
@@ -92,5 +87,6 @@ export function useExport(account: Report['account'], firstRange: DateRange): Ex
   });
 
   const canSubmit = !request || (review !== null && review.recordCount > 0);
-  return { form, log: request ? records : null, review, canSubmit, submit };
+  const coverage = report ? coverageNotes(report) : [];
+  return { form, log: request ? records : null, review, coverage, canSubmit, submit };
 }

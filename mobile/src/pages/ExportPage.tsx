@@ -19,7 +19,7 @@ interface ExportFormPageProps {
 
 function ExportFormPage({ account, taxYear }: ExportFormPageProps): ReactElement {
   const { t } = useTranslation();
-  const { form, log, review, canSubmit, submit } = useExport(account, taxYear.range);
+  const { form, log, review, coverage, canSubmit, submit } = useExport(account, taxYear.range);
   const { subject, fileFormat } = form.getValues();
   const footer = (
     <>
@@ -39,7 +39,7 @@ function ExportFormPage({ account, taxYear }: ExportFormPageProps): ReactElement
     <Page title={t('common.tabs.export')} footer={footer}>
       <FreshnessNotice />
       <CarBanners />
-      <ExportFields form={form} account={account} taxYear={taxYear} />
+      <ExportFields form={form} account={account} taxYear={taxYear} coverage={coverage} />
       <Text variant="bodySmall" tone="muted">
         {t('common.notTaxAdvice')}
       </Text>

@@ -14,9 +14,10 @@ interface ExportFieldsProps {
   form: ExportForm;
   account: Report['account'];
   taxYear: TaxYearChoice;
+  coverage: string[];
 }
 
-export function ExportFields({ form, account, taxYear }: ExportFieldsProps): ReactElement {
+export function ExportFields({ form, account, taxYear, coverage }: ExportFieldsProps): ReactElement {
   const { t } = useTranslation();
   const carName = useCarName();
   const { control } = form;
@@ -30,7 +31,13 @@ export function ExportFields({ form, account, taxYear }: ExportFieldsProps): Rea
         label={t('export.subject')}
         options={SUBJECTS.map((value) => ({ value, label: t(`export.subjects.${value}`) }))}
       />
-      <PeriodFields form={form} today={account.today} country={account.profile.country} taxYear={taxYear} />
+      <PeriodFields
+        form={form}
+        today={account.today}
+        country={account.profile.country}
+        taxYear={taxYear}
+        coverage={coverage}
+      />
       {cars.length > 1 && (
         <ChoiceField
           control={control}

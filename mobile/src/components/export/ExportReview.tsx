@@ -4,8 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n';
 import { Column, Inline, Text } from '../ui';
 
-const CHECKS = ['unclassified', 'withoutReason', 'withoutStreet', 'unpriced'] as const;
-
 interface ExportReviewProps {
   subject: ReportRequest['subject'];
   review: Review;
@@ -18,16 +16,16 @@ export function ExportReview({ subject, review }: ExportReviewProps): ReactEleme
   const count = review.recordCount;
   return (
     <Column gap="xs" aria-live="polite">
-      <Text>{count > 0 ? t(`export.count.${subject}`, { count }) : t('export.nothing')}</Text>
-      {CHECKS.filter((check) => review[check] > 0).map((check) => (
-        <Inline key={check}>
+      <Text>{count > 0 ? t(`export.count.${subject}`, { count }) : t(`export.nothing.${subject}`)}</Text>
+      {review.shortfalls.map((shortfall) => (
+        <Inline key={shortfall.kind}>
           <Column grow>
             <Text variant="bodySmall" tone="warning">
-              {t(`export.report.warnings.${check}`)}
+              {t(`export.report.warnings.${shortfall.kind}`)}
             </Text>
           </Column>
           <Text variant="bodySmall" tone="warning" figures>
-            {format.number(review[check])}
+            {format.number(shortfall.count)}
           </Text>
         </Inline>
       ))}

@@ -6,19 +6,21 @@ import { useTranslation } from 'react-i18next';
 import type { TaxYearChoice } from '../../hooks/data/useTaxYear';
 import type { ExportForm } from '../../hooks/useExport';
 import { useFormat } from '../../i18n';
-import { Choices, Column, DateField } from '../ui';
+import { Choices, Column, DateField, Text } from '../ui';
 
 interface PeriodFieldsProps {
   form: ExportForm;
   today: string;
   country: Country;
   taxYear: TaxYearChoice;
+  /** Where the log does not span the period. */
+  coverage: string[];
 }
 
 const YEARS_OFFERED = 2;
 
 /** The usual periods in one tap, and any other by its dates. */
-export function PeriodFields({ form, today, country, taxYear }: PeriodFieldsProps): ReactElement {
+export function PeriodFields({ form, today, country, taxYear, coverage }: PeriodFieldsProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { control } = form;
@@ -51,6 +53,11 @@ export function PeriodFields({ form, today, country, taxYear }: PeriodFieldsProp
       />
       <DateField control={control} name="from" label={t('export.from')} />
       <DateField control={control} name="to" label={t('export.to')} />
+      {coverage.map((note) => (
+        <Text key={note} variant="bodySmall" tone="muted">
+          {note}
+        </Text>
+      ))}
     </Column>
   );
 }

@@ -25,7 +25,10 @@ export const exportPage: Dictionary['export'] = {
     charging_one: '{{count}} hjemmeopladning til eksport',
     charging_other: '{{count}} hjemmeopladninger til eksport',
   },
-  nothing: 'Intet passer. Vælg en anden periode, bil eller kategori.',
+  nothing: {
+    trips: 'Intet passer. Vælg en anden periode, bil eller kategori.',
+    charging: 'Ingen hjemmeopladning passer. Vælg en anden periode eller bil.',
+  },
   stale: {
     title: 'Ikke synkroniseret i over 24 timer',
     text: 'Filen vil mangle det, der er sket efter {{time}}. Gå online for at opdatere den.',
@@ -41,6 +44,9 @@ export const exportPage: Dictionary['export'] = {
       allPurposes: 'Alle',
       asOf: 'Data pr.',
       energyAway: 'Opladet andre steder (ikke anført)',
+      address: 'Adresse',
+      identityNumber: 'CPR- eller medarbejdernummer',
+      approval: 'Godkendt af arbejdsgiver (dato, underskrift)',
     },
     columns: {
       date: 'Dato',
@@ -59,6 +65,7 @@ export const exportPage: Dictionary['export'] = {
       note: 'Formål',
       client: 'Kunde',
       remarks: 'Noter',
+      tripNumber: 'Dagens tur nr.',
       tripCount: 'Ture',
       rate: 'Sats',
       rateSource: 'Grundlag',
@@ -76,9 +83,10 @@ export const exportPage: Dictionary['export'] = {
       totals: 'Totaler pr. kategori',
       claim: 'Kørselsgodtgørelse for erhvervskørsel',
       reconciliation: 'Afstemning med kilometerstanden',
+      resets: 'Tilbagestillet kilometerstand',
       trips: 'Ture',
       voided: 'Annullerede ture',
-      changes: 'Senere ændringer',
+      changes: 'Tilføjelser og ændringer',
       months: 'Totaler pr. måned',
       sessions: 'Opladninger',
     },
@@ -87,6 +95,8 @@ export const exportPage: Dictionary['export'] = {
       trips: 'Sum af ture',
       pending: 'Endnu ikke i en tur',
       mismatch: 'Afvigelse',
+      shown: 'Vist i bilen',
+      counted: 'Talt i kørebogen',
     },
     changes: {
       trip: 'Tur',
@@ -105,13 +115,23 @@ export const exportPage: Dictionary['export'] = {
       typed: 'Førerens egen sats',
     },
     priceKinds: { normal: 'Normalpris', offPeak: 'Lavpris', own: 'Angivet af føreren', none: 'Ingen pris' },
-    marks: { reconstructed: 'Rekonstrueret', estimated: 'Skønnet tid', changed: 'Ændret senere' },
+    marks: {
+      reconstructed: 'Rekonstrueret',
+      estimated: 'Skønnet tid',
+      completed: 'Udfyldt inden 7 dage',
+      changed: 'Ændret senere',
+    },
     notes: {
       trips:
-        'En rekonstrueret tur blev ikke registreret undervejs: Afstanden er stigningen i kilometerstanden. ~ betyder et skønnet tidspunkt.',
+        'En rekonstrueret tur blev ikke registreret undervejs: Afstanden er stigningen i kilometerstanden. ≈ betyder et skønnet tidspunkt.',
       claim:
-        'Beregnet ud fra uafrundede afstande og afrundet én gang pr. sats. Al erhvervskørsel i indkomståret tæller med i en satsgrænse.',
+        'Beregnet ud fra de nøjagtige afstande, så de sidste decimaler kan afvige fra totalen ovenfor. Afrundet én gang pr. sats.',
+      tier: 'Al erhvervskørsel i indkomståret tæller med i grænsen for den høje sats, uanset bil.',
+      priorBusiness:
+        'Talt med i grænsen, men ikke godtgjort: kørt før bilen blev forbundet, i indkomståret fra',
       reconciliation: 'Omfatter alle bilens ture i perioden uanset kategori.',
+      resets:
+        'Kørebogen tæller videre uden at gå tilbage. Fra den dag har dens kilometerstand samme forskel til bilens.',
       voided: 'Disse ture skyldtes en forkert kilometerstand og tæller ikke med i nogen total.',
       changes:
         'Det, en regel udfyldte inden for et døgn efter turen, står ikke her. Noterne nævner den regel.',
@@ -123,11 +143,14 @@ export const exportPage: Dictionary['export'] = {
       invented: 'Indeholder demodata eller simulerede data. Ikke dokumentation for rigtig kørsel.',
       damaged: 'Ufuldstændig: udeladte beskadigede poster',
       unsent: 'Medtagne ændringer, der ikke var synkroniseret',
+      unreconciled: 'Ufuldstændig: biler, hvis ture ikke stemmer med kilometerstanden',
       unclassified: 'Ture uden kategori i perioden',
       withoutReason: 'Erhvervsture uden angivet formål',
       withoutStreet: 'Erhvervsture uden vejnavn',
+      withoutPlate: 'Biler uden angivet registreringsnummer',
       unpriced: 'Opladninger uden pris, udeladt af udgiften',
     },
+    coverage: { begins: 'Registreringen begynder', breaksOff: 'Intet registreret efter seneste aflæsning' },
     fileName: {
       trips: 'koerebog',
       charging: 'hjemmeopladning',

@@ -26,7 +26,10 @@ export const exportPage: Dictionary['export'] = {
     charging_one: '{{count}} Ladevorgang zum Exportieren',
     charging_other: '{{count}} Ladevorgänge zum Exportieren',
   },
-  nothing: 'Keine Treffer. Ändern Sie Zeitraum, Fahrzeug oder Fahrtart.',
+  nothing: {
+    trips: 'Keine Treffer. Ändern Sie Zeitraum, Fahrzeug oder Fahrtart.',
+    charging: 'Kein Ladevorgang zu Hause gefunden. Ändern Sie Zeitraum oder Fahrzeug.',
+  },
   stale: {
     title: 'Seit über 24 Stunden nicht synchronisiert',
     text: 'In der Datei fehlt alles nach dem {{time}}. Gehen Sie online, um sie zu aktualisieren.',
@@ -42,6 +45,9 @@ export const exportPage: Dictionary['export'] = {
       allPurposes: 'Alle',
       asOf: 'Datenstand',
       energyAway: 'Unterwegs geladen (nicht aufgeführt)',
+      address: 'Wohnanschrift',
+      identityNumber: 'CPR- oder Personalnummer',
+      approval: 'Vom Arbeitgeber genehmigt (Datum, Unterschrift)',
     },
     columns: {
       date: 'Datum',
@@ -60,6 +66,7 @@ export const exportPage: Dictionary['export'] = {
       note: 'Reisezweck',
       client: 'Kunde',
       remarks: 'Hinweise',
+      tripNumber: 'Fahrt des Tages',
       tripCount: 'Fahrten',
       rate: 'Satz',
       rateSource: 'Grundlage',
@@ -77,9 +84,10 @@ export const exportPage: Dictionary['export'] = {
       totals: 'Summen nach Fahrtart',
       claim: 'Kilometerpauschale für Dienstfahrten',
       reconciliation: 'Abgleich mit dem Kilometerstand',
+      resets: 'Zurückgesetzter Kilometerstand',
       trips: 'Fahrten',
       voided: 'Stornierte Fahrten',
-      changes: 'Nachträgliche Änderungen',
+      changes: 'Nachträge und Änderungen',
       months: 'Summen nach Monat',
       sessions: 'Ladevorgänge',
     },
@@ -88,6 +96,8 @@ export const exportPage: Dictionary['export'] = {
       trips: 'Summe der Fahrten',
       pending: 'Noch in keiner Fahrt',
       mismatch: 'Abweichung',
+      shown: 'Anzeige im Fahrzeug',
+      counted: 'Stand im Fahrtenbuch',
     },
     changes: {
       trip: 'Fahrt',
@@ -109,14 +119,20 @@ export const exportPage: Dictionary['export'] = {
     marks: {
       reconstructed: 'Rekonstruiert',
       estimated: 'Uhrzeit geschätzt',
+      completed: 'Binnen 7 Tagen ergänzt',
       changed: 'Nachträglich geändert',
     },
     notes: {
       trips:
-        'Eine rekonstruierte Fahrt wurde nicht während des Fahrens erfasst: Ihre Strecke ist der Anstieg des Kilometerstands. ~ kennzeichnet eine geschätzte Uhrzeit.',
+        'Eine rekonstruierte Fahrt wurde nicht während des Fahrens erfasst: Ihre Strecke ist der Anstieg des Kilometerstands. ≈ kennzeichnet eine geschätzte Uhrzeit.',
       claim:
-        'Aus ungerundeten Strecken berechnet und je Satz einmal gerundet. Für eine Staffel zählen alle Dienstfahrten des Steuerjahrs.',
+        'Aus den genauen Strecken berechnet, daher können die letzten Stellen von der Summe oben abweichen. Je Satz einmal gerundet.',
+      tier: 'Für die Grenze des höheren Satzes zählen alle Dienstfahrten des Steuerjahrs, mit jedem Fahrzeug.',
+      priorBusiness:
+        'Auf diese Grenze angerechnet, aber nicht abgerechnet: vor dem Verbinden gefahren, im Steuerjahr ab',
       reconciliation: 'Umfasst alle Fahrten des Fahrzeugs im Zeitraum, unabhängig von der Fahrtart.',
+      resets:
+        'Das Fahrtenbuch zählt ohne Rücksprung weiter. Ab diesem Tag weichen seine Stände um denselben Betrag von der Anzeige ab.',
       voided: 'Diese Fahrten entstanden durch einen falschen Kilometerstand und zählen in keiner Summe.',
       changes:
         'Was eine Regel binnen eines Tages nach der Fahrt eingetragen hat, steht nicht hier. Die Hinweise nennen diese Regel.',
@@ -128,10 +144,16 @@ export const exportPage: Dictionary['export'] = {
       invented: 'Enthält Demodaten oder simulierte Daten. Kein Nachweis echter Fahrten.',
       damaged: 'Unvollständig: ausgelassene beschädigte Einträge',
       unsent: 'Enthaltene, noch nicht synchronisierte Änderungen',
+      unreconciled: 'Unvollständig: Fahrzeuge, deren Fahrten nicht den Kilometerstand ergeben',
       unclassified: 'Nicht zugeordnete Fahrten in diesem Zeitraum',
       withoutReason: 'Dienstfahrten ohne Reisezweck',
       withoutStreet: 'Dienstfahrten ohne Straßenangabe',
+      withoutPlate: 'Fahrzeuge ohne eingetragenes Kennzeichen',
       unpriced: 'Ladevorgänge ohne Preis, nicht in den Kosten enthalten',
+    },
+    coverage: {
+      begins: 'Beginn der Aufzeichnung',
+      breaksOff: 'Nichts aufgezeichnet seit der letzten Ablesung',
     },
     fileName: {
       trips: 'fahrtenbuch',

@@ -23,7 +23,10 @@ export const exportPage = {
     charging_one: '{{count}} home session to export',
     charging_other: '{{count}} home sessions to export',
   },
-  nothing: 'Nothing matches. Choose another period, car or purpose.',
+  nothing: {
+    trips: 'Nothing matches. Choose another period, car or purpose.',
+    charging: 'No home charging matches. Choose another period or car.',
+  },
   stale: {
     title: 'Last synced over 24 hours ago',
     text: 'The file will lack whatever happened after {{time}}. Go online to bring it up to date.',
@@ -41,6 +44,9 @@ export const exportPage = {
       allPurposes: 'All',
       asOf: 'Records as of',
       energyAway: 'Charged elsewhere (not listed)',
+      address: 'Home address',
+      identityNumber: 'CPR or staff number',
+      approval: 'Approved by employer (date, signature)',
     },
     columns: {
       date: 'Date',
@@ -59,6 +65,7 @@ export const exportPage = {
       note: 'Reason',
       client: 'Client',
       remarks: 'Remarks',
+      tripNumber: 'Trip of the day',
       tripCount: 'Trips',
       rate: 'Rate',
       rateSource: 'Basis',
@@ -76,9 +83,10 @@ export const exportPage = {
       totals: 'Totals by purpose',
       claim: 'Claim for business distance',
       reconciliation: 'Odometer reconciliation',
+      resets: 'Odometer resets',
       trips: 'Trips',
       voided: 'Voided trips',
-      changes: 'Later changes',
+      changes: 'Later entries and changes',
       months: 'Totals by month',
       sessions: 'Sessions',
     },
@@ -87,6 +95,8 @@ export const exportPage = {
       trips: 'Sum of trips',
       pending: 'Not yet in a trip',
       mismatch: 'Mismatch',
+      shown: 'Shown by the car',
+      counted: 'Counted in this log',
     },
     changes: {
       trip: 'Trip',
@@ -105,13 +115,22 @@ export const exportPage = {
       typed: "Driver's own rate",
     },
     priceKinds: { normal: 'Normal', offPeak: 'Off-peak', own: 'Set by driver', none: 'No price' },
-    marks: { reconstructed: 'Reconstructed', estimated: 'Time estimated', changed: 'Changed later' },
+    marks: {
+      reconstructed: 'Reconstructed',
+      estimated: 'Time estimated',
+      completed: 'Completed within 7 days',
+      changed: 'Changed later',
+    },
     notes: {
       trips:
-        'A reconstructed trip was not seen while it was driven: its distance is the rise of the odometer. ~ marks an estimated time.',
+        'A reconstructed trip was not seen while it was driven: its distance is the rise of the odometer. ≈ marks an estimated time.',
       claim:
-        'Worked out from unrounded distances and rounded once for each rate. A tier counts all business distance of the tax year.',
+        'Worked out from exact distances, so the last decimals can differ from the total above, and rounded once for each rate.',
+      tier: 'All business distance of the tax year counts toward the limit of the higher rate, with any car.',
+      priorBusiness: 'Counted toward that limit but not claimed: driven before linking, in the tax year from',
       reconciliation: 'Covers every trip of the car in the period, whatever its purpose.',
+      resets:
+        'The log counts on without a step back. From that day, its readings differ from the dashboard by the same amount.',
       voided: 'These came from a false odometer reading and count in no total.',
       changes: 'What a rule filled in within a day of the trip is not listed here. Remarks name that rule.',
       noChanges: 'None of these trips was changed later.',
@@ -122,11 +141,14 @@ export const exportPage = {
       invented: 'Holds sample or simulated data. Not a record of real driving.',
       damaged: 'Incomplete: damaged records left out',
       unsent: 'Changes included that had not synced yet',
+      unreconciled: 'Incomplete: cars whose trips do not add up to the odometer',
       unclassified: 'Unclassified trips in this period',
       withoutReason: 'Business trips without a written reason',
       withoutStreet: 'Business trips without a street address',
+      withoutPlate: 'Cars without a plate entered',
       unpriced: 'Sessions without a price, left out of the cost',
     },
+    coverage: { begins: 'First day of the log', breaksOff: 'Nothing is logged after the last reading' },
     /** Parts of a file's name: no spaces or slashes. */
     fileName: {
       trips: 'mileage-log',

@@ -25,7 +25,10 @@ export const exportPage: Dictionary['export'] = {
     charging_one: '{{count}} ladeøkt hjemme å eksportere',
     charging_other: '{{count}} ladeøkter hjemme å eksportere',
   },
-  nothing: 'Ingen treff. Velg en annen periode, bil eller turtype.',
+  nothing: {
+    trips: 'Ingen treff. Velg en annen periode, bil eller turtype.',
+    charging: 'Ingen hjemmelading passer. Velg en annen periode eller bil.',
+  },
   stale: {
     title: 'Ikke synkronisert på over 24 timer',
     text: 'Filen vil mangle det som har skjedd etter {{time}}. Koble til nettet for å oppdatere den.',
@@ -41,6 +44,9 @@ export const exportPage: Dictionary['export'] = {
       allPurposes: 'Alle',
       asOf: 'Data per',
       energyAway: 'Ladet andre steder (ikke oppført)',
+      address: 'Hjemmeadresse',
+      identityNumber: 'CPR- eller ansattnummer',
+      approval: 'Godkjent av arbeidsgiver (dato, underskrift)',
     },
     columns: {
       date: 'Dato',
@@ -59,6 +65,7 @@ export const exportPage: Dictionary['export'] = {
       note: 'Formål',
       client: 'Kunde',
       remarks: 'Merknader',
+      tripNumber: 'Dagens tur nr.',
       tripCount: 'Turer',
       rate: 'Sats',
       rateSource: 'Grunnlag',
@@ -76,9 +83,10 @@ export const exportPage: Dictionary['export'] = {
       totals: 'Summer per turtype',
       claim: 'Kilometergodtgjørelse for yrkeskjøring',
       reconciliation: 'Avstemming mot kilometerstanden',
+      resets: 'Tilbakestilt kilometerstand',
       trips: 'Turer',
       voided: 'Annullerte turer',
-      changes: 'Senere endringer',
+      changes: 'Tilføyelser og endringer',
       months: 'Summer per måned',
       sessions: 'Ladeøkter',
     },
@@ -87,6 +95,8 @@ export const exportPage: Dictionary['export'] = {
       trips: 'Sum av turer',
       pending: 'Ennå ikke i en tur',
       mismatch: 'Avvik',
+      shown: 'Vist i bilen',
+      counted: 'Telt i kjøreboken',
     },
     changes: {
       trip: 'Tur',
@@ -105,13 +115,22 @@ export const exportPage: Dictionary['export'] = {
       typed: 'Førerens egen sats',
     },
     priceKinds: { normal: 'Normalpris', offPeak: 'Lavpris', own: 'Angitt av føreren', none: 'Ingen pris' },
-    marks: { reconstructed: 'Rekonstruert', estimated: 'Anslått tid', changed: 'Endret senere' },
+    marks: {
+      reconstructed: 'Rekonstruert',
+      estimated: 'Anslått tid',
+      completed: 'Utfylt innen 7 dager',
+      changed: 'Endret senere',
+    },
     notes: {
       trips:
-        'En rekonstruert tur ble ikke registrert underveis: Distansen er økningen i kilometerstanden. ~ betyr anslått tid.',
+        'En rekonstruert tur ble ikke registrert underveis: Distansen er økningen i kilometerstanden. ≈ betyr anslått tid.',
       claim:
-        'Regnet ut fra uavrundede distanser og avrundet én gang per sats. All yrkeskjøring i inntektsåret teller mot en satsgrense.',
+        'Regnet ut fra de nøyaktige distansene, så de siste desimalene kan avvike fra summen ovenfor. Avrundet én gang per sats.',
+      tier: 'All yrkeskjøring i inntektsåret teller mot grensen for den høye satsen, uansett bil.',
+      priorBusiness: 'Regnet mot grensen, men ikke godtgjort: kjørt før tilkoblingen, i inntektsåret fra',
       reconciliation: 'Omfatter alle bilens turer i perioden, uansett turtype.',
+      resets:
+        'Kjøreboken teller videre uten å gå tilbake. Fra den dagen avviker kilometerstanden i den like mye fra bilens.',
       voided: 'Disse turene skyldtes en feil kilometerstand og teller ikke med i noen sum.',
       changes:
         'Det en regel fylte ut innen et døgn etter turen, står ikke her. Merknadene nevner den regelen.',
@@ -123,11 +142,14 @@ export const exportPage: Dictionary['export'] = {
       invented: 'Inneholder demodata eller simulerte data. Ikke dokumentasjon av ekte kjøring.',
       damaged: 'Ufullstendig: utelatte skadde oppføringer',
       unsent: 'Medtatte endringer som ikke var synkronisert',
+      unreconciled: 'Ufullstendig: biler der turene ikke stemmer med kilometerstanden',
       unclassified: 'Uklassifiserte turer i perioden',
       withoutReason: 'Yrkesturer uten oppgitt formål',
       withoutStreet: 'Yrkesturer uten gateadresse',
+      withoutPlate: 'Biler uten oppgitt registreringsnummer',
       unpriced: 'Ladeøkter uten pris, utelatt fra kostnaden',
     },
+    coverage: { begins: 'Registreringen begynner', breaksOff: 'Ingenting registrert etter siste avlesning' },
     fileName: { trips: 'kjorebok', charging: 'hjemmelading', invented: 'demo', incomplete: 'ufullstendig' },
   },
   sample: {

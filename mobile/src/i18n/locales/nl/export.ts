@@ -26,7 +26,10 @@ export const exportPage: Dictionary['export'] = {
     charging_one: '{{count}} sessie thuis om te exporteren',
     charging_other: '{{count}} sessies thuis om te exporteren',
   },
-  nothing: 'Niets gevonden. Kies een andere periode of auto, of een ander rittype.',
+  nothing: {
+    trips: 'Niets gevonden. Kies een andere periode of auto, of een ander rittype.',
+    charging: 'Geen thuisladen gevonden. Kies een andere periode of auto.',
+  },
   stale: {
     title: 'Al meer dan 24 uur niet gesynchroniseerd',
     text: 'In het bestand ontbreekt alles van na {{time}}. Ga online om het bij te werken.',
@@ -42,6 +45,9 @@ export const exportPage: Dictionary['export'] = {
       allPurposes: 'Alle',
       asOf: 'Bijgewerkt tot',
       energyAway: 'Elders geladen (niet vermeld)',
+      address: 'Woonadres',
+      identityNumber: 'CPR- of personeelsnummer',
+      approval: 'Goedgekeurd door werkgever (datum, handtekening)',
     },
     columns: {
       date: 'Datum',
@@ -60,6 +66,7 @@ export const exportPage: Dictionary['export'] = {
       note: 'Doel',
       client: 'Klant',
       remarks: 'Opmerkingen',
+      tripNumber: 'Ritnummer',
       tripCount: 'Ritten',
       rate: 'Tarief',
       rateSource: 'Grondslag',
@@ -77,9 +84,10 @@ export const exportPage: Dictionary['export'] = {
       totals: 'Totalen per rittype',
       claim: 'Kilometervergoeding voor zakelijke ritten',
       reconciliation: 'Aansluiting op de kilometerstand',
+      resets: 'Teruggezette kilometerstand',
       trips: 'Ritten',
       voided: 'Vervallen ritten',
-      changes: 'Latere wijzigingen',
+      changes: 'Aanvullingen en wijzigingen',
       months: 'Totalen per maand',
       sessions: 'Laadsessies',
     },
@@ -88,6 +96,8 @@ export const exportPage: Dictionary['export'] = {
       trips: 'Som van de ritten',
       pending: 'Nog niet in een rit',
       mismatch: 'Afwijking',
+      shown: 'Stand in de auto',
+      counted: 'Stand in deze registratie',
     },
     changes: {
       trip: 'Rit',
@@ -106,13 +116,23 @@ export const exportPage: Dictionary['export'] = {
       typed: 'Eigen tarief van de bestuurder',
     },
     priceKinds: { normal: 'Normaal', offPeak: 'Dal', own: 'Ingevuld door bestuurder', none: 'Geen prijs' },
-    marks: { reconstructed: 'Gereconstrueerd', estimated: 'Tijd geschat', changed: 'Later gewijzigd' },
+    marks: {
+      reconstructed: 'Gereconstrueerd',
+      estimated: 'Tijd geschat',
+      completed: 'Binnen 7 dagen aangevuld',
+      changed: 'Later gewijzigd',
+    },
     notes: {
       trips:
-        'Een gereconstrueerde rit is niet tijdens het rijden waargenomen: de afstand is de toename van de kilometerstand. ~ staat voor een geschatte tijd.',
+        'Een gereconstrueerde rit is niet tijdens het rijden waargenomen: de afstand is de toename van de kilometerstand. ≈ staat voor een geschatte tijd.',
       claim:
-        'Berekend met niet-afgeronde afstanden en per tarief één keer afgerond. Voor een staffel telt alle zakelijke afstand van het belastingjaar.',
+        'Berekend met de exacte afstanden, dus de laatste decimalen kunnen afwijken van het totaal hierboven. Per tarief één keer afgerond.',
+      tier: 'Voor de grens van het hogere tarief telt alle zakelijke afstand van het belastingjaar, met elke auto.',
+      priorBusiness:
+        'Meegeteld voor die grens, maar niet vergoed: gereden vóór het koppelen, in het belastingjaar vanaf',
       reconciliation: 'Omvat elke rit van de auto in de periode, ongeacht het rittype.',
+      resets:
+        'De registratie telt door zonder terug te springen. Vanaf die dag wijken de standen steeds evenveel af van het dashboard.',
       voided: 'Deze ritten ontstonden door een foute kilometerstand en tellen in geen enkel totaal mee.',
       changes:
         'Wat een regel binnen een dag na de rit invulde, staat hier niet. De opmerkingen noemen die regel.',
@@ -124,10 +144,16 @@ export const exportPage: Dictionary['export'] = {
       invented: 'Bevat demogegevens of gesimuleerde gegevens. Geen registratie van echte ritten.',
       damaged: 'Onvolledig: weggelaten beschadigde items',
       unsent: 'Opgenomen wijzigingen die nog niet waren gesynchroniseerd',
+      unreconciled: 'Onvolledig: auto’s waarvan de ritten niet aansluiten op de kilometerstand',
       unclassified: 'Niet-ingedeelde ritten in deze periode',
       withoutReason: 'Zakelijke ritten zonder omschreven doel',
       withoutStreet: 'Zakelijke ritten zonder straatadres',
+      withoutPlate: 'Auto’s zonder ingevuld kenteken',
       unpriced: 'Sessies zonder prijs, niet in de kosten meegeteld',
+    },
+    coverage: {
+      begins: 'Begin van de registratie',
+      breaksOff: 'Niets geregistreerd sinds de laatste uitlezing',
     },
     fileName: {
       trips: 'rittenregistratie',

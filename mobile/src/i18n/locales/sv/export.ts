@@ -25,7 +25,10 @@ export const exportPage: Dictionary['export'] = {
     charging_one: '{{count}} hemmaladdning att exportera',
     charging_other: '{{count}} hemmaladdningar att exportera',
   },
-  nothing: 'Inget matchar. Välj en annan period, bil eller restyp.',
+  nothing: {
+    trips: 'Inget matchar. Välj en annan period, bil eller restyp.',
+    charging: 'Ingen hemmaladdning matchar. Välj en annan period eller bil.',
+  },
   stale: {
     title: 'Inte synkat på över 24 timmar',
     text: 'Filen kommer att sakna det som hänt efter {{time}}. Anslut till internet för att uppdatera den.',
@@ -41,6 +44,9 @@ export const exportPage: Dictionary['export'] = {
       allPurposes: 'Alla',
       asOf: 'Uppgifter per',
       energyAway: 'Laddat på annan plats (listas inte)',
+      address: 'Hemadress',
+      identityNumber: 'CPR- eller anställningsnummer',
+      approval: 'Godkänd av arbetsgivaren (datum, underskrift)',
     },
     columns: {
       date: 'Datum',
@@ -59,6 +65,7 @@ export const exportPage: Dictionary['export'] = {
       note: 'Ärende',
       client: 'Kund',
       remarks: 'Noteringar',
+      tripNumber: 'Dagens resa nr',
       tripCount: 'Resor',
       rate: 'Ersättning',
       rateSource: 'Grund',
@@ -76,9 +83,10 @@ export const exportPage: Dictionary['export'] = {
       totals: 'Summor per restyp',
       claim: 'Milersättning för tjänsteresor',
       reconciliation: 'Avstämning mot mätarställningen',
+      resets: 'Återställd mätarställning',
       trips: 'Resor',
       voided: 'Makulerade resor',
-      changes: 'Ändringar i efterhand',
+      changes: 'Kompletteringar och ändringar',
       months: 'Summor per månad',
       sessions: 'Laddningar',
     },
@@ -87,6 +95,8 @@ export const exportPage: Dictionary['export'] = {
       trips: 'Summa resor',
       pending: 'Inte i någon resa än',
       mismatch: 'Avvikelse',
+      shown: 'Visat i bilen',
+      counted: 'Räknat i körjournalen',
     },
     changes: {
       trip: 'Resa',
@@ -105,13 +115,22 @@ export const exportPage: Dictionary['export'] = {
       typed: 'Förarens eget belopp',
     },
     priceKinds: { normal: 'Normalpris', offPeak: 'Lågpris', own: 'Angett av föraren', none: 'Inget pris' },
-    marks: { reconstructed: 'Rekonstruerad', estimated: 'Uppskattad tid', changed: 'Ändrad i efterhand' },
+    marks: {
+      reconstructed: 'Rekonstruerad',
+      estimated: 'Uppskattad tid',
+      completed: 'Kompletterad inom 7 dagar',
+      changed: 'Ändrad i efterhand',
+    },
     notes: {
       trips:
-        'En rekonstruerad resa registrerades inte medan den kördes: sträckan är mätarställningens ökning. ~ betyder uppskattad tid.',
+        'En rekonstruerad resa registrerades inte medan den kördes: sträckan är mätarställningens ökning. ≈ betyder uppskattad tid.',
       claim:
-        'Beräknat på oavrundade sträckor och avrundat en gång per ersättningsnivå. Mot en gräns räknas alla tjänsteresor under inkomståret.',
+        'Beräknat på de exakta sträckorna, så de sista decimalerna kan skilja sig från summan ovan. Avrundat en gång per ersättningsnivå.',
+      tier: 'Mot gränsen för det högre beloppet räknas alla tjänsteresor under inkomståret, med alla bilar.',
+      priorBusiness: 'Räknat mot gränsen men inte ersatt: kört före anslutningen, under inkomståret från',
       reconciliation: 'Omfattar bilens alla resor under perioden, oavsett restyp.',
+      resets:
+        'Körjournalen räknar vidare utan att backa. Från den dagen skiljer sig dess mätarställningar lika mycket från bilens.',
       voided: 'De här resorna kom av en felaktig mätarställning och ingår inte i någon summa.',
       changes:
         'Det som en regel fyllde i inom ett dygn från resan listas inte här. Noteringarna anger den regeln.',
@@ -123,11 +142,14 @@ export const exportPage: Dictionary['export'] = {
       invented: 'Innehåller demodata eller simulerade data. Inget underlag för verklig körning.',
       damaged: 'Ofullständig: utelämnade skadade poster',
       unsent: 'Medtagna ändringar som inte hade synkats',
+      unreconciled: 'Ofullständig: bilar vars resor inte stämmer med mätarställningen',
       unclassified: 'Oklassificerade resor under perioden',
       withoutReason: 'Tjänsteresor utan angivet ärende',
       withoutStreet: 'Tjänsteresor utan gatuadress',
+      withoutPlate: 'Bilar utan angivet registreringsnummer',
       unpriced: 'Laddningar utan pris, som inte ingår i kostnaden',
     },
+    coverage: { begins: 'Registreringen börjar', breaksOff: 'Inget registrerat efter senaste avläsningen' },
     fileName: {
       trips: 'korjournal',
       charging: 'hemmaladdning',

@@ -1,0 +1,45 @@
+import { isInRange } from '../calendar';
+import { officialRateOn, tierStartOf, totalsOf } from '../totals';
+import { joinLines } from './cover';
+import { type Table, figureColumn, textColumn } from './page';
+import { PRINTED_DECIMALS } from './printedDistance';
+import type { Report } from './report';
+
+/** Where the rate falls after some distance: what else counted toward it. */
+function tierNotes({ words, format, request, account: { profile, officialRates } }: Report): string[] {
+  const { from, to } = request.range;
+  if (!officialRateOn(to, profile.country, officialRates).tier) return [];
+  const taxYears = { from: tierStartOf(from, profile), to };
+  const prior = profile.priorBusiness
+    .filter(({ taxYearStart, distanceKm }) => distanceKm > 0 && isInRange(taxYearStart, taxYears))
+    .map(
+      ({ taxYearStart, distanceKm }) =>
+        `${words.notes.priorBusiness} ${format.date(taxYearStart)}: ${format.distance(distanceKm)}`,
+    );
+  return [words.notes.tier, ...prior];
+}
+
+export function claimTable(report: Report): Table {
+  const { words, format, request, records, account } = report;
+  const { columns } = words;
+  const { bands, claim } = totalsOf(
+    records.trips,
+    { ...request.range, vehicleId: request.vehicleId },
+    account,
+  );
+  return {
+    heading: words.sections.claim,
+    note: joinLines(words.notes.claim, ...tierNotes(report)),
+    columns: [
+      textColumn(columns.rateSource, 4),
+      ...[columns.distance, columns.rate, columns.amount].map((label) => figureColumn(label, 1)),
+    ],
+    rows: bands.map((band) => [
+      words.rateSources[band.source],
+      `${format.number(band.distance, PRINTED_DECIMALS)} ${band.unit}`,
+      `${format.price(band.rate, band.currency)}/${band.unit}`,
+      format.money(band),
+    ]),
+    totals: claim.map((sum) => [columns.total, '', '', format.money(sum)]),
+  };
+}

@@ -40,7 +40,7 @@ function rulesOf(client: Place, { words }: Visitor, newId: () => string): Rule[]
 }
 
 function periodsOf(days: DateRange, { country }: Visitor, newId: () => string): PricePeriod[] {
-  const [normal, offPeak] = SETTINGS[country].prices;
+  const { normal, offPeak } = SETTINGS[country].prices;
   const period = (validFrom: string, level: string): PricePeriod => ({
     id: newId(),
     validFrom,
@@ -69,7 +69,7 @@ export function accountOf(days: DateRange, stops: Stops, visitor: Visitor, newId
   });
   const home = place(words.places.home, stops.home);
   const work = place(words.places.work, stops.work);
-  const client = place(clients[0], stops.clients[0]);
+  const client = place(clients.regular.name, stops.clients[0]);
 
   return {
     profile: {

@@ -58,11 +58,20 @@ describe('createSample', () => {
     const priceKinds = charges.map((charge) => priceCharge(charge, overview.pricePeriods).priceKind);
 
     expect(new Set(trips.map((trip) => trip.purpose)).size).toBe(4);
-    expect(unclassified.every((trip) => trip.logDate >= '2026-12-31')).toBe(true);
+    expect(unclassified.every((trip) => trip.logDate >= '2027-01-02')).toBe(true);
     expect(business.every((trip) => trip.note && trip.client)).toBe(true);
     expect(trips.filter((trip) => trip.reconstructed)).toHaveLength(7);
     expect(trips.filter((trip) => trip.endAddressSource === 'unknown')).toEqual([]);
     expect(new Set(priceKinds)).toEqual(new Set(['normal', 'offPeak', null]));
+  });
+
+  it.each([
+    ['DE', '2027-01-06T09:00:00Z', '2027-01-01'],
+    ['NL', '2028-01-03T11:00:00Z', '2028-01-01'],
+    ['GB', '2027-04-06T11:00:00Z', '2027-04-06'],
+  ] as const)('has business to claim early in the tax year: %s at %s', (country, now, yearStart) => {
+    const inYear = sampleFor(country, now).trips.filter(({ logDate }) => logDate >= yearStart);
+    expect(inYear.map(({ purpose }) => purpose)).toContain('business');
   });
 
   it('is the same on every load', () => {

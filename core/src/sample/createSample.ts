@@ -33,7 +33,7 @@ function monthFrom({ trips, charges, readings }: Records, month: string): LogMon
 function vehicleOf(id: string, state: DetectorState, { country, now }: Visitor): Vehicle {
   return {
     id,
-    vin: 'SAMPLE00000000001',
+    vin: 'XXX3SAMPLE0000001',
     displayName: 'Model 3',
     plate: SETTINGS[country].plate,
     simulated: true,

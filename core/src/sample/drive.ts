@@ -1,7 +1,7 @@
 import { millisecondsInDay, millisecondsInMinute as MINUTE } from 'date-fns/constants';
 import { uniformInt } from 'pure-rand/distribution/uniformInt';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
-import { localWeekday, shiftDate, startOfLocalDay } from '../calendar';
+import { shiftDate, startOfLocalDay } from '../calendar';
 import type { Reading } from '../detector';
 import type { DateRange } from '../schemas';
 import { SampleCar } from './car';
@@ -24,7 +24,7 @@ export interface Driving {
 }
 
 /** Lives through the days, both included. */
-export function driveThrough(days: DateRange, stops: Stops, { utcOffsetAt, now }: Visitor): Driving {
+export function driveThrough(days: DateRange, stops: Stops, { country, utcOffsetAt, now }: Visitor): Driving {
   const random = xoroshiro128plus(SEED);
   const draw: Draw = (low, high) => uniformInt(random, low, high);
   const car = new SampleCar(stops.home, draw);
@@ -49,7 +49,7 @@ export function driveThrough(days: DateRange, stops: Stops, { utcOffsetAt, now }
     const hasGap = daysAgo % GAP_EVERY_DAYS === LATEST_GAP_DAYS_AGO;
 
     if (car.batteryPercent < LOW_BATTERY_PERCENT) car.charge(midnight + 60 * MINUTE, false);
-    const returns = outingsOn(localWeekday(midnight, offset), stops, draw).map((outing, index) =>
+    const returns = outingsOn(date, country, stops, draw).map((outing, index) =>
       goOut(outing, midnight, {
         out: index > 0 || daysAgo !== LATEST_GAP_DAYS_AGO,
         back: index > 0 || !hasGap,

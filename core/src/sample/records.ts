@@ -27,7 +27,16 @@ interface Context {
 }
 
 /** The driver has not yet looked at the trips of these last days. */
-const UNREVIEWED_MS = 6 * millisecondsInDay;
+const UNREVIEWED_MS = 4 * millisecondsInDay;
+
+const offsetsOf = (
+  startAt: number,
+  endAt: number,
+  { utcOffsetAt }: Visitor,
+): Pick<Trip, 'utcOffsetMin' | 'endUtcOffsetMin'> => ({
+  utcOffsetMin: utcOffsetAt(startAt),
+  endUtcOffsetMin: utcOffsetAt(endAt),
+});
 
 function tripOf(detected: DetectedTrip, outing: Outing | undefined, context: Context): Trip {
   const { account, visitor, vehicleId, newId } = context;
@@ -38,7 +47,7 @@ function tripOf(detected: DetectedTrip, outing: Outing | undefined, context: Con
   const logged = newTrip(detected, {
     id: newId(),
     vehicleId,
-    utcOffsetMin: visitor.utcOffsetAt(start.at),
+    ...offsetsOf(start.at, end.at, visitor),
     startName: nameOf(start),
     endName: nameOf(end),
     now: end.at,
@@ -73,8 +82,8 @@ export function logDriving(driving: Driving, context: Context): Records & { stat
       if (record.kind === 'trip') {
         trips.push(tripOf(record, driving.outings.get(record.end.odometerM), context));
       } else if (record.kind === 'charge') {
-        const utcOffsetMin = visitor.utcOffsetAt(record.startAt);
-        charges.push(chargeFromDetected(record, { id: newId(), vehicleId, utcOffsetMin, home }));
+        const offsets = offsetsOf(record.startAt, record.endAt, visitor);
+        charges.push(chargeFromDetected(record, { id: newId(), vehicleId, ...offsets, home }));
       } else if (record.kind === 'reading') {
         const tripDay = record.reason === 'trip_end' ? trips.at(-1)?.logDate : undefined;
         const logDate = tripDay ?? localDate(record.at, visitor.utcOffsetAt(record.at));

@@ -21,11 +21,9 @@ const NEXT_TOWN_KM = 15;
 
 export function stopsIn(country: Country): Stops {
   const { home, streets, towns, clients } = SETTINGS[country];
-  let count = 0;
 
-  function stop(northKm: number, eastKm: number, houseNumber: number): Stop {
-    const street = streets[count++];
-    const town = towns[Math.hypot(northKm, eastKm) < NEXT_TOWN_KM ? 0 : 1];
+  function stop(street: string, houseNumber: number, northKm: number, eastKm: number): Stop {
+    const town = Math.hypot(northKm, eastKm) < NEXT_TOWN_KM ? towns.near : towns.far;
     const numberFirst = country === 'GB' || country === 'US';
     return {
       lat: home.lat + northKm / KM_PER_DEGREE,
@@ -35,15 +33,15 @@ export function stopsIn(country: Country): Stops {
   }
 
   return {
-    home: stop(0, 0, 14),
-    work: stop(7, 9, 8),
-    shop: stop(-2, 1.5, 21),
-    sports: stop(3, -4, 2),
-    family: stop(22, 41, 57),
+    home: stop(streets.home, 14, 0, 0),
+    work: stop(streets.work, 8, 7, 9),
+    shop: stop(streets.shop, 21, -2, 1.5),
+    sports: stop(streets.sports, 2, 3, -4),
+    family: stop(streets.family, 57, 22, 41),
     clients: [
-      { ...stop(17, 31, 33), client: clients[0] },
-      { ...stop(-9, 8, 112), client: clients[1] },
-      { ...stop(26, 24, 5), client: clients[2] },
+      { ...stop(clients.regular.street, 33, 17, 31), client: clients.regular.name },
+      { ...stop(clients.near.street, 112, -9, 8), client: clients.near.name },
+      { ...stop(clients.far.street, 5, 26, 24), client: clients.far.name },
     ],
   };
 }

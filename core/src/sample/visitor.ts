@@ -1,3 +1,4 @@
+import type { OffsetAt } from '../calendar';
 import type { Country, Language } from '../schemas';
 
 type Labels<Key extends string> = Readonly<Record<Key, string>>;
@@ -14,8 +15,7 @@ export interface Visitor {
   country: Country;
   language: Language;
   timeZone: string;
-  /** Minutes east of UTC at a time in Unix milliseconds. */
-  utcOffsetAt: (at: number) => number;
+  utcOffsetAt: OffsetAt;
   now: number;
   words: SampleWords;
 }

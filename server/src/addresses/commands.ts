@@ -1,4 +1,5 @@
 import type { Command } from 'commander';
+import { withServices } from '../cli/withServices';
 
 export function addAddressCommands(program: Command): void {
   program
@@ -8,7 +9,6 @@ export function addAddressCommands(program: Command): void {
     .description('import OpenStreetMap extracts, then improve trips that only have a town; safe to repeat')
     .argument('<file...>', 'extracts in the .osm.pbf format')
     .action(async (files: string[]) => {
-      const { withServices } = await import('../cli/withServices');
       const { importAddresses } = await import('./importCommand');
       await withServices((services) => importAddresses(services, files, console.log));
     });

@@ -5,7 +5,7 @@ import { desc, sql } from 'drizzle-orm';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { findOrCreateUser } from '../accounts/store';
 import { users } from '../accounts/tables';
-import { addMasterKey, readMasterKeys } from '../storage/masterKeyFile';
+import { addMasterKey, readMasterKeys, writeMasterKeys } from '../storage/masterKeyFile';
 import { apiClient } from '../testing/apiClient';
 import { runCommand } from '../testing/command';
 import { dumpTables, startFullWorld } from '../testing/fullAccount';
@@ -94,6 +94,29 @@ test('a rotation killed halfway is finished by the next', async () => {
   expect(await runCommand(['keys', 'rotate'], world.env).ended).toMatchObject({ status: 0 });
   expect(await keysInUse()).toEqual([added.id]);
   expect(await stayer.call('downloadAccount')).toEqual(before);
+});
+
+test('a restore from before a rotation moves to the new key, and a key in use never expires', async () => {
+  const MASTER_KEY_FILE = join(config.DATA_DIR, 'copied-keys.json');
+  const [added, old] = readMasterKeys(config.masterKeyFile);
+  writeMasterKeys(MASTER_KEY_FILE, [added, old]);
+  const keysAfterAMonth = async (DATABASE_URL) => {
+    const BACKUP_DIR = join(config.DATA_DIR, 'later');
+    await backUp(
+      { ...config, DATABASE_URL, BACKUP_DIR, masterKeyFile: MASTER_KEY_FILE },
+      Date.now() + 31 * DAY,
+    );
+    return readMasterKeys(MASTER_KEY_FILE);
+  };
+
+  // As after a restore that was cut short before its rotation, or one from the host's own snapshot.
+  const unrotated = await emptyDatabase();
+  await restore({ ...config, DATABASE_URL: unrotated }, backup);
+  expect(await keysAfterAMonth(unrotated)).toEqual([added, { ...old, retiredAt: undefined }]);
+
+  const env = { ...world.env, MASTER_KEY_FILE, DATABASE_URL: await emptyDatabase() };
+  expect(await runCommand(['restore', backup], env).ended).toMatchObject({ status: 0 });
+  expect(await keysAfterAMonth(env.DATABASE_URL)).toEqual([added]);
 });
 
 test('backups and retired keys stay for 28 days, and are gone within 30', async () => {

@@ -1,5 +1,6 @@
 import type { Command } from 'commander';
-import { readConfig } from '../config/config';
+import { readSettings } from '../cli/settings';
+import { rotateKeys } from '../storage/commands';
 
 export function addBackupCommands(program: Command): void {
   program
@@ -7,7 +8,7 @@ export function addBackupCommands(program: Command): void {
     .description('write an encrypted backup to BACKUP_DIR, and remove expired backups and master keys')
     .action(async () => {
       const { backUp } = await import('./backup');
-      console.log(`Wrote ${await backUp(readConfig(process.env), Date.now())}`);
+      console.log(`Wrote ${await backUp(await readSettings(), Date.now())}`);
     });
 
   program
@@ -16,7 +17,9 @@ export function addBackupCommands(program: Command): void {
     .description('restore a backup into an empty database, less the accounts deleted since')
     .action(async (file: string) => {
       const { restore } = await import('./restore');
-      await restore(readConfig(process.env), file);
+      await restore(await readSettings(), file);
       console.log('Restored. Everyone is signed out.');
+      // The backup may be from before a rotation.
+      await rotateKeys();
     });
 }

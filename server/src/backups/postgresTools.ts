@@ -4,7 +4,9 @@ import { text } from 'node:stream/consumers';
 import type { Config } from '../config/config';
 import { OperatorError } from '../operatorError';
 
-function databaseUrlOf({ DATABASE_URL }: Config): string {
+export const PSQL = ['psql', '--no-psqlrc', '--quiet', '--set=ON_ERROR_STOP=1'] as const;
+
+export function requirePostgres({ DATABASE_URL }: Config): string {
   if (DATABASE_URL) return DATABASE_URL;
   throw new OperatorError(
     'Backups need PostgreSQL (DATABASE_URL); for the embedded database, stop the server and copy DATA_DIR.',
@@ -12,12 +14,12 @@ function databaseUrlOf({ DATABASE_URL }: Config): string {
 }
 
 /** Runs one of PostgreSQL's programs while `stream` feeds or drains it. Both must succeed. */
-export async function withPostgresTool(
+export async function withPostgresTool<T>(
   config: Config,
   [program, ...options]: [string, ...string[]],
-  stream: (child: ChildProcessWithoutNullStreams) => Promise<void>,
-): Promise<void> {
-  const url = new URL(databaseUrlOf(config));
+  stream: (child: ChildProcessWithoutNullStreams) => Promise<T>,
+): Promise<T> {
+  const url = new URL(requirePostgres(config));
   // Arguments are visible to every user of the machine, so the password goes in the environment.
   const env = { ...process.env, ...(url.password && { PGPASSWORD: decodeURIComponent(url.password) }) };
   url.password = '';
@@ -26,16 +28,15 @@ export async function withPostgresTool(
     throw new OperatorError(`${program} was not found: install PostgreSQL's client programs.`);
   });
 
-  const streamed = stream(child).catch((error: unknown) => {
-    child.kill();
-    return error;
-  });
-  const [[status], complaint, streamError] = await Promise.all([
-    once(child, 'close'),
-    text(child.stderr),
-    streamed,
-  ]);
-  if (status !== 0 && complaint) throw new OperatorError(`${program} failed: ${complaint.split('\n')[0]}`);
-  if (streamError) throw streamError;
+  const streamed = stream(child);
+  streamed.catch(() => child.kill());
+  const [[status], complaint] = await Promise.all([once(child, 'close'), text(child.stderr)]);
+  // The program's own complaint comes first, since it is also what breaks the stream.
+  if (status !== 0 && complaint) {
+    await Promise.allSettled([streamed]);
+    throw new OperatorError(`${program} failed: ${complaint.split('\n')[0]}`);
+  }
+  const result = await streamed;
   if (status !== 0) throw new OperatorError(`${program} was stopped.`);
+  return result;
 }

@@ -3,7 +3,7 @@ import { readDeletedList } from '../accounts/deletedList';
 import type { Config } from '../config/config';
 import { readMasterKeys } from '../storage/masterKeyFile';
 import { readBackup } from './backupFile';
-import { withPostgresTool } from './postgresTools';
+import { PSQL, requirePostgres, withPostgresTool } from './postgresTools';
 
 const REQUIRE_EMPTY = `
 do $$ begin
@@ -15,6 +15,7 @@ end $$;
 
 /** One transaction that commits only after the whole file has been read and the deleted are gone again. */
 export async function restore(config: Config, path: string): Promise<void> {
+  requirePostgres(config);
   const deletedIds = await readDeletedList(config);
   const keys = readMasterKeys(config.masterKeyFile);
 
@@ -24,12 +25,8 @@ export async function restore(config: Config, path: string): Promise<void> {
     yield `\ndelete from public.users where id = any ('{${deletedIds.join(',')}}');\ncommit;\nanalyze;\n`;
   }
 
-  await withPostgresTool(
-    config,
-    ['psql', '--no-psqlrc', '--quiet', '--set=ON_ERROR_STOP=1'],
-    ({ stdin, stdout }) => {
-      stdout.resume();
-      return pipeline(script, stdin);
-    },
-  );
+  await withPostgresTool(config, [...PSQL], ({ stdin, stdout }) => {
+    stdout.resume();
+    return pipeline(script, stdin);
+  });
 }

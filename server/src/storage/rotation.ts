@@ -28,7 +28,8 @@ export async function rotateMasterKey(
 
   // First, since new accounts take the master key that these rows name.
   await db.transaction(async (tx) => {
-    for (const row of await tx.select().from(serviceKeys).for('update')) {
+    const outdated = ne(serviceKeys.masterKeyId, wrapper.newestId);
+    for (const row of await tx.select().from(serviceKeys).where(outdated).for('update')) {
       const { masterKeyId, wrappedKey } = rewrap(wrapper, row);
       await tx.update(serviceKeys).set({ masterKeyId, wrappedKey }).where(eq(serviceKeys.id, row.id));
     }

@@ -34,10 +34,16 @@ export async function findOrCreateUser(services: Services, identity: Identity): 
         .returning(),
     );
   });
-  return scopeOf(services, user);
+  const scope = scopeOf(services, user);
+  if (!scope.vault.tryOpen(users, user)) {
+    const sealed = scope.vault.seal(users, user.id, { email: identity.email });
+    await scope.db.update(users).set({ sealed }).where(eq(users.id, user.id));
+  }
+  return scope;
 }
 
+/** The address is empty while its row is damaged, so that the log still opens. */
 export async function readAccount(scope: Scope): Promise<{ email: string; createdAt: number }> {
   const user = found(await scope.db.select().from(users).where(eq(users.id, scope.userId)));
-  return { ...scope.vault.open(users, user), createdAt: user.createdAt };
+  return { email: scope.vault.tryOpen(users, user)?.email ?? '', createdAt: user.createdAt };
 }

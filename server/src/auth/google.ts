@@ -89,6 +89,6 @@ export async function identifyWithGoogle(
   if (claims?.email_verified !== true) throw new Refusal('sign_in_failed');
   const email = emailSchema.parse(claims.email);
   // For any other address, Google only knows that it was theirs once.
-  const ownsEmail = email.endsWith('@gmail.com') || typeof claims.hd === 'string';
+  const ownsEmail = /@g(oogle)?mail\.com$/.test(email) || typeof claims.hd === 'string';
   return { email, ownsEmail, googleSubject: claims.sub };
 }

@@ -1,6 +1,8 @@
 import { startGoogleSimulator } from '@mileage/simulator/google';
 import { startMailSimulator } from '@mileage/simulator/mail';
+import { eq } from 'drizzle-orm';
 import { afterAll, describe, expect, test } from 'vitest';
+import { users } from '../accounts/tables';
 import { removeExpiredRows } from '../jobs/upkeep';
 import { apiClient } from '../testing/apiClient';
 import { dumpTables, pkce } from '../testing/fullAccount';
@@ -33,6 +35,16 @@ describe('by e-mail', () => {
     const known = await askByMail('  Anna@Example.COM ');
     expect(known.answer).toEqual(unknown.answer);
     expect(await accountOf(known)).toMatchObject({ accountId: first.accountId, email: 'anna@example.com' });
+  });
+
+  test('a damaged account row does not shut the log, and the next sign-in mends it', async () => {
+    const { call, userId } = await server.signIn('ada@example.com');
+    await server.services.db
+      .update(users)
+      .set({ sealed: Buffer.alloc(40) })
+      .where(eq(users.id, userId));
+    expect(await call('getOverview')).toMatchObject({ accountId: userId, email: '' });
+    expect(await accountOf(await askByMail('ada@example.com'))).toMatchObject({ email: 'ada@example.com' });
   });
 
   test("a scanner's GET does not spend the link, and signing in does, also twice at once", async () => {
@@ -106,6 +118,7 @@ describe('with Google', () => {
 
   test.each([
     [{ sub: '2', email: 'kim@gmail.com' }, true],
+    [{ sub: '2b', email: 'kim@googlemail.com' }, true],
     [{ sub: '3', email: 'kim@firm.example', hd: 'firm.example' }, true],
     [{ sub: '4', email: 'kim@elsewhere.example' }, false],
   ])('%j joins the e-mail account: %s', async (identity, joins) => {

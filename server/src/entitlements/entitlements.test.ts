@@ -1,6 +1,7 @@
 import { localReceipt } from '@mileage/core/entitlement';
 import { millisecondsInDay as DAY, millisecondsInHour as HOUR } from 'date-fns/constants';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { startUpkeep } from '../jobs/upkeep';
 import { expireSubscription, subscribe } from '../testing/subscribe';
 import type { TestUser } from '../testing/testServer';
 import { type World, startWorld } from '../testing/world';
@@ -92,6 +93,16 @@ describe('logging without a subscription', () => {
     expect(await noticeAt(end - HOUR, status)).toBeNull();
     await world.linkCar(user);
     expect(await noticeAt(end, status)).toBe('subscription_lapsed');
+  });
+
+  it('goes on for 30 days after the operator ends free access', async () => {
+    const { status } = await driver();
+    world.clock.advance(60 * DAY);
+    const free = { ...world.services, config: { ...world.services.config, BILLING: 'free' as const } };
+    await startUpkeep(free)();
+    const end = world.clock.now() + 30 * DAY;
+    expect(await noticeAt(end - HOUR, status)).toBeNull();
+    expect(await noticeAt(end + DAY, status)).toBe('subscription_lapsed');
   });
 
   it('stops 30 days after expiry; subscribing restarts it at once and rebuilds the gap', async () => {

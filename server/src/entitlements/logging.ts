@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { millisecondsInDay } from 'date-fns/constants';
-import { type SQL, sql } from 'drizzle-orm';
+import { type SQL, lt, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Config } from '../config/config';
+import type { Services } from '../services';
 import type { Scope } from '../storage/scope';
 import { entitlements } from './tables';
 
@@ -21,6 +22,16 @@ export async function startUnpaidLogging(scope: Scope): Promise<void> {
       sealed: scope.vault.seal(entitlements, id, { receipt: null }),
     })
     .onConflictDoNothing();
+}
+
+/** Free access counts as a subscription, so that cars still get their 30 days once the operator ends it. */
+export async function extendFreeLogging({ config, db, clock }: Services): Promise<void> {
+  if (config.BILLING !== 'free') return;
+  const earliestEnd = clock.now() + UNPAID_LOGGING_MS;
+  await db
+    .update(entitlements)
+    .set({ loggingEndsAt: earliestEnd + millisecondsInDay })
+    .where(lt(entitlements.loggingEndsAt, earliestEnd));
 }
 
 /** Whether the owner's cars may be logged, as a field for a query that reads their rows anyway. */

@@ -1,10 +1,11 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { lte } from 'drizzle-orm';
 import { sessions, signInCodes } from '../auth/tables';
+import { extendFreeLogging } from '../entitlements/logging';
+import { recheckReceipts } from '../entitlements/receipts';
 import { rateLimits } from '../http/tables';
 import type { Services } from '../services';
 import { refreshTariffs } from '../tariffs/refresh';
-import { recheckReceipts } from '../entitlements/receipts';
 
 const INTERVAL_MS = 60 * millisecondsInMinute;
 
@@ -17,7 +18,7 @@ export async function removeExpiredRows({ db, clock }: Services): Promise<void> 
 export function startUpkeep(services: Services): () => Promise<void> {
   let running: Promise<unknown> = Promise.resolve();
   const run = (): void => {
-    for (const job of [removeExpiredRows, refreshTariffs, recheckReceipts]) {
+    for (const job of [removeExpiredRows, extendFreeLogging, refreshTariffs, recheckReceipts]) {
       running = running
         .then(() => job(services))
         .catch((err: unknown) => services.log.error({ err }, 'upkeep failed'));

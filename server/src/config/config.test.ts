@@ -24,10 +24,21 @@ test('with nothing set it serves loopback only', () => {
 });
 
 test.each([
+  [{ HOST: '0.0.0.0' }, 'http://127.0.0.1:8081'],
+  [{ HOST: '192.168.1.5' }, 'http://192.168.1.5:8081'],
+  [{ HOST: '::1' }, 'http://[::1]:8081'],
+  [{ PUBLIC_URL: 'HTTPS://Log.Example.com:443/' }, 'https://log.example.com'],
+])('with %j, links lead to %s', (environment, url) => {
+  expect(readConfig(environment).PUBLIC_URL).toBe(url);
+});
+
+test.each([
   [{ PORT: 'eighty' }, 'PORT must be a whole number from 1 to 65535.'],
   [{ PUBLIC_URL: 'log.example.com' }, 'PUBLIC_URL must be an http or https address.'],
   [{ PUBLIC_URL: 'https://example.com/log' }, 'PUBLIC_URL must have no path.'],
-  [{ DATABASE_URL: 'mysql://db/log' }, 'DATABASE_URL must be a postgres:// address.'],
+  [{ DATABASE_URL: 'mysql://db/log' }, 'DATABASE_URL must be a postgres:// address'],
+  [{ SMTP_URL: 'smtps://me:pass/word@mail.example.com' }, 'in its password percent-encoded.'],
+  [{ MAIL_FROM: 'Mileage Log' }, 'MAIL_FROM must hold an e-mail address.'],
   [{ TRUSTED_PROXIES: 'all' }, 'TRUSTED_PROXIES must list addresses or ranges, with commas.'],
   [{ TESLA_CLIENT_ID: 'id' }, 'Set both TESLA_CLIENT_ID and TESLA_CLIENT_SECRET, or neither.'],
 ])('%j is refused in one sentence', (environment, sentence) => {

@@ -1,10 +1,11 @@
+import { isIPv6 } from 'node:net';
 import { join, resolve } from 'node:path';
 import { z } from 'zod';
 import { billingSettings } from '../entitlements/settings';
 import { OperatorError } from '../operatorError';
 import { pollingSettings } from '../polling/settings';
 import { teslaSettings } from '../tesla/settings';
-import { httpUrl, oneOf, wholeNumber } from './fields';
+import { httpUrl, loginUrl, oneOf, wholeNumber } from './fields';
 import { GOOGLE_ISSUER, OCTOPUS_URL, productionFault } from './production';
 
 const settingsSchema = z.object({
@@ -12,7 +13,10 @@ const settingsSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: wholeNumber(1, 65_535).default(8081),
   METRICS_PORT: wholeNumber(1, 65_535).optional(),
-  PUBLIC_URL: httpUrl.refine((url) => /^https?:\/\/[^/?#]+$/i.test(url), 'must have no path').optional(),
+  PUBLIC_URL: httpUrl
+    .refine((url) => /^https?:\/\/[^/?#]+$/i.test(url), 'must have no path')
+    .transform((url) => new URL(url).origin)
+    .optional(),
   TRUSTED_PROXIES: z
     .string()
     .default('loopback')
@@ -27,12 +31,12 @@ const settingsSchema = z.object({
     ),
   LOG_LEVEL: oneOf(['debug', 'info', 'warn', 'error', 'silent']).optional(),
   DATA_DIR: z.string().default('.data'),
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }).optional(),
+  DATABASE_URL: loginUrl(/^postgres(ql)?$/, 'a postgres://').optional(),
   BACKUP_DIR: z.string().optional(),
   MASTER_KEY_FILE: z.string().optional(),
   HOSTING_COUNTRY: z.string().toUpperCase().optional(),
-  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }).optional(),
-  MAIL_FROM: z.string().optional(),
+  SMTP_URL: loginUrl(/^smtps?$/, 'an smtp:// or smtps://').optional(),
+  MAIL_FROM: z.string().regex(/\S@\S/, 'must hold an e-mail address').optional(),
   OPERATOR_EMAIL: z.email('must be an e-mail address').optional(),
   GOOGLE_CLIENT_ID: z.string().optional(),
   GOOGLE_CLIENT_SECRET: z.string().optional(),
@@ -64,6 +68,11 @@ const PAIRS = [
   ['SMTP_URL', 'MAIL_FROM'],
 ] as const;
 
+function ownUrl(host: string, port: number): string {
+  const reachable = ['0.0.0.0', '::'].includes(host) ? '127.0.0.1' : host;
+  return `http://${isIPv6(reachable) ? `[${reachable}]` : reachable}:${port}`;
+}
+
 export function readConfig(environment: Environment): Config {
   const given = Object.fromEntries(
     SETTING_NAMES.map((name) => [name, environment[name]?.trim() || undefined]),
@@ -83,7 +92,7 @@ export function readConfig(environment: Environment): Config {
     ...settings,
     BACKUP_DIR: resolve(settings.BACKUP_DIR ?? join(dataDir, 'backups')),
     DATA_DIR: dataDir,
-    PUBLIC_URL: settings.PUBLIC_URL ?? `http://127.0.0.1:${settings.PORT}`,
+    PUBLIC_URL: settings.PUBLIC_URL ?? ownUrl(settings.HOST, settings.PORT),
     LOG_LEVEL: settings.LOG_LEVEL ?? (production ? 'info' : 'warn'),
     production,
     masterKeyFile: resolve(settings.MASTER_KEY_FILE ?? join(dataDir, 'keys', 'master-keys.json')),

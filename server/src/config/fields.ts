@@ -4,6 +4,14 @@ export const httpUrl = z
   .url({ protocol: /^https?$/, error: 'must be an http or https address' })
   .transform((url) => url.replace(/\/+$/, ''));
 
+/** An address that may hold a password, whose signs would otherwise be read as the address's own. */
+export function loginUrl(protocol: RegExp, kind: string): z.ZodURL {
+  return z.url({
+    protocol,
+    error: `must be ${kind} address, with any / # or ? in its password percent-encoded`,
+  });
+}
+
 export function wholeNumber(min: number, max: number): z.ZodCoercedNumber {
   const error = `must be a whole number from ${min} to ${max}`;
   return z.coerce.number({ error }).int(error).min(min, error).max(max, error);

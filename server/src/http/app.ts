@@ -35,7 +35,13 @@ export async function createApp(services: Services, webAppDir = WEB_APP_DIR): Pr
   });
 
   await app.register(helmet, {
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: config.production ? [] : null } },
+    contentSecurityPolicy: {
+      directives: {
+        fontSrc: ["'self'", 'data:'],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        upgradeInsecureRequests: config.production ? [] : null,
+      },
+    },
   });
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await app.register(swagger, {
@@ -56,6 +62,6 @@ export async function createApp(services: Services, webAppDir = WEB_APP_DIR): Pr
     const ready = await services.db.execute(sql`select 1`).then(Boolean, () => false);
     return reply.code(ready ? 200 : 503).send({ ready });
   });
-  await registerWebApp(app, webAppDir);
+  await registerWebApp(app, webAppDir, config);
   return app;
 }

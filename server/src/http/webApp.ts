@@ -2,12 +2,24 @@ import { existsSync } from 'node:fs';
 import staticFiles from '@fastify/static';
 import { API_PREFIX } from '@mileage/core/api';
 import { Refusal } from '@mileage/core/schemas';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { Config } from '../config/config';
 
 const FINGERPRINTED = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
 
+const wantsPage = ({ method, headers }: FastifyRequest): boolean =>
+  method === 'GET' && (headers.accept ?? '').includes('text/html');
+
 /** Serves the web build. The app routes in the browser, so any other page is its index. */
-export async function registerWebApp(app: FastifyInstance, folder: string): Promise<void> {
+export async function registerWebApp(app: FastifyInstance, folder: string, config: Config): Promise<void> {
+  // To a browser these two are different sites, and sign-in and the car link return only to PUBLIC_URL.
+  if (config.PUBLIC_URL === `http://127.0.0.1:${config.PORT}`) {
+    app.addHook('onRequest', async (request, reply) => {
+      if (request.host === `localhost:${config.PORT}` && wantsPage(request))
+        return reply.redirect(`${config.PUBLIC_URL}/${request.url.slice(1)}`);
+    });
+  }
+
   const built = existsSync(folder);
   if (built) {
     await app.register(staticFiles, {
@@ -24,8 +36,8 @@ export async function registerWebApp(app: FastifyInstance, folder: string): Prom
     });
   }
   app.setNotFoundHandler((request, reply) => {
-    const wantsPage = request.method === 'GET' && request.headers.accept?.includes('text/html');
-    if (!built || !wantsPage || request.url.startsWith(`${API_PREFIX}/`)) throw new Refusal('not_found');
+    if (!built || !wantsPage(request) || request.url.startsWith(`${API_PREFIX}/`))
+      throw new Refusal('not_found');
     return reply.sendFile('index.html');
   });
 }

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { Refusal } from '@mileage/core/schemas';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Config } from '../config/config';
 import { OperatorError } from '../operatorError';
@@ -24,6 +24,8 @@ export interface Keyring {
 }
 
 async function createServiceKeys(db: Db, config: Config, now: number): Promise<void> {
+  // Two first starts at once would each write a key file, and the second would replace the first.
+  await db.execute(sql`lock table ${serviceKeys} in exclusive mode`);
   const keyIsOursToMake = !config.production && !config.MASTER_KEY_FILE;
   if (keyIsOursToMake && !existsSync(config.masterKeyFile)) addMasterKey(config.masterKeyFile, now);
   const wrapper = new KeyWrapper(config.masterKeyFile);
@@ -36,7 +38,7 @@ async function createServiceKeys(db: Db, config: Config, now: number): Promise<v
 
 /** Makes keys only for a database that has none. A wrong or missing master key throws and changes nothing. */
 export async function openKeyring(db: Db, config: Config, now: number): Promise<Keyring> {
-  if ((await db.$count(serviceKeys)) === 0) await createServiceKeys(db, config, now);
+  if ((await db.$count(serviceKeys)) === 0) await db.transaction((tx) => createServiceKeys(tx, config, now));
   const wrapper = new KeyWrapper(config.masterKeyFile);
   const wrongKey = new OperatorError(`The master key in ${wrapper.file} does not open this database.`);
 

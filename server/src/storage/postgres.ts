@@ -21,7 +21,10 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
   });
   try {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
-    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
+    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR }).catch((error: Error) => {
+      const reason = (error.cause instanceof Error ? error.cause : error).message;
+      throw new OperatorError(`Cannot set up the tables in DATABASE_URL (${reason}).`);
+    });
   } finally {
     // Closing the connection also drops the lock.
     client.release(true);

@@ -12,7 +12,7 @@ import { openServices } from '../services';
 import { openEmbedded } from '../storage/embedded';
 import { findScope } from '../storage/scope';
 import { apiClient } from './apiClient';
-import { freePort } from './freePort';
+import { reservePort } from './freePort';
 import { type ManualClock, manualClock } from './manualClock';
 import { createTestDatabase } from './postgres';
 
@@ -37,8 +37,9 @@ export async function startTestServer({
   const dataDir = mkdtempSync(join(tmpdir(), 'mileage-test-'));
   const postgres =
     process.env.TEST_DATABASE_URL && !onDisk && !given.DATABASE_URL ? await createTestDatabase() : undefined;
+  const reserved = await reservePort();
   const env: Environment = {
-    PORT: String(await freePort()),
+    PORT: String(reserved.port),
     DATA_DIR: dataDir,
     DATABASE_URL: postgres?.url,
     REQUESTS_PER_MINUTE: '1000000',
@@ -62,6 +63,8 @@ export async function startTestServer({
     database: config.DATABASE_URL || onDisk ? undefined : await openEmbedded(undefined, log),
   });
   const app = await createApp(services, webAppDir ?? process.env.TEST_WEB_APP_DIR);
+  await app.ready();
+  await reserved.release();
   const url = await app.listen({ host: config.HOST, port: config.PORT });
 
   return {

@@ -7,7 +7,7 @@ interface StoredMonth extends Omit<LogMonth, 'trips'> {
 }
 
 export function encodeMonth({ trips, ...rest }: LogMonth): string {
-  const tripFields = Object.keys(trips[0] ?? {}) as (keyof Trip)[];
+  const tripFields = [...new Set(trips.flatMap((trip) => Object.keys(trip)))] as (keyof Trip)[];
   const tripRows = trips.map((trip) => tripFields.map((field) => trip[field]));
   return JSON.stringify({ ...rest, tripFields, tripRows } satisfies StoredMonth);
 }

@@ -9,6 +9,7 @@ import type { Connection, Thunk } from './store';
 export const connectionOf = (call: CallApi, token: string | null): Connection => ({
   call,
   token,
+  failedIds: new Set(),
   running: Promise.resolve(),
   waiting: null,
 });
@@ -41,6 +42,7 @@ export const disconnect =
 export const followStoredToken =
   (connection: Connection): Thunk =>
   async (dispatch, _getState, context) => {
+    if (connection.token === null) return;
     const token = await context.tokens.read();
     if (token === connection.token || context.connection !== connection) return;
     if (token === null) dispatch(disconnect({ expired: false }));
@@ -54,5 +56,9 @@ export const expire =
     await dispatch(followStoredToken(connection));
     if (context.connection !== connection) return;
     dispatch(disconnect({ expired: true }));
-    await Promise.all([context.tokens.clear(), removeUnder(context.storage, CACHE_PREFIX)]);
+    await Promise.all([
+      context.tokens.clear(),
+      removeUnder(context.storage, CACHE_PREFIX),
+      context.clearFiles(),
+    ]);
   };

@@ -1,5 +1,5 @@
-import type { ChargeChange, PendingChange, TripChange } from '@mileage/core/schemas';
-import { changesNotStored, changesQueued } from './queueSlice';
+import type { ChargeChange, PendingChange, Trip, TripChange, TripPatch } from '@mileage/core/schemas';
+import { changesNotStored, changesQueued, refusalsSeen } from './queueSlice';
 import type { Thunk } from './store';
 import { sync } from './sync';
 
@@ -9,6 +9,14 @@ export type Edit = (Unstamped<TripChange> | Unstamped<ChargeChange>) & {
   /** The `updatedAt` of the record as the user saw it. */
   after: string;
 };
+
+export const tripEdit = ({ id, updatedAt, endOdoKm }: Trip, patch: TripPatch): Edit & { entity: 'trip' } => ({
+  entity: 'trip',
+  entityId: id,
+  after: updatedAt,
+  endOdoKm,
+  patch,
+});
 
 /** Shows the edits at once, stores them, and sends them when it can. */
 export const queueEdits =
@@ -36,3 +44,11 @@ export const queueEdits =
       .then(() => dispatch(sync()));
     return changes;
   };
+
+export const dismissRefusals = (): Thunk => async (dispatch, getState, context) => {
+  const { log, queue } = getState();
+  if (!log.overview) return;
+  const ids = queue.refused.map(({ change }) => change.id);
+  await context.storedQueue.remove(log.overview.accountId, ids).catch(() => undefined);
+  dispatch(refusalsSeen(ids));
+};

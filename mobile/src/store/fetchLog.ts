@@ -2,6 +2,7 @@ import type { CallApi } from '@mileage/core/api';
 import { monthsIn, taxYearOf, taxYearRange } from '@mileage/core/calendar';
 import type { LogMonth, Overview } from '@mileage/core/schemas';
 import { type Failure, failureOf } from '../services/apiFailure';
+import type { LogState } from './logSlice';
 
 const ROUNDS = 4;
 const MONTHS_AT_ONCE = 6;
@@ -46,11 +47,17 @@ async function fetchMonths(
  * Fetches the overview and the wanted months whose version changed. If the log changes meanwhile it
  * goes round again, since an odometer and trips from two moments would show a false mismatch.
  */
-export async function fetchLog(call: CallApi, held: LogMonth[], watched: string[]): Promise<FetchedLog> {
-  const months = new Map(held.map((month) => [month.month, month]));
+export async function fetchLog(
+  call: CallApi,
+  held: Pick<LogState, 'overview' | 'months'>,
+  watched: string[],
+): Promise<FetchedLog> {
+  const months = new Map(Object.entries(held.months));
   for (let round = 1; ; round++) {
     const overview = await call('getOverview');
     if (overview.entitlement.locked) return { overview, months: [], failure: null };
+    // Versions count per account, so another account's month could pass for a current one.
+    if (round === 1 && overview.accountId !== held.overview?.accountId) months.clear();
 
     const wanted = new Set([...recentMonths(overview), ...watched]);
     const outdated = (): string[] =>

@@ -9,6 +9,7 @@ export interface QueueState {
   sentIds: string[];
   /** Changes that the device could not store, and that closing the app would lose. */
   unsavedIds: string[];
+  /** They stay on the device until the driver has seen them. */
   refused: { change: PendingChange; code: ErrorCode }[];
 }
 
@@ -28,13 +29,29 @@ function without(queue: QueueState, ids: string[]): QueueState {
   };
 }
 
+/** An edit from before a split reaches more than one made after it, so the trip's end counts too. */
+function fieldsOf(change: PendingChange): string[] {
+  const reach = change.entity === 'trip' ? change.endOdoKm : undefined;
+  return Object.keys(change.patch).map((field) => `${change.entityId}/${reach}/${field}`);
+}
+
+/** The accepted changes, and earlier ones that they replace whole, which sent late could only do harm. */
+function settledBy(accepted: ReadonlySet<string>, changes: PendingChange[]): string[] {
+  const replaced = new Set<string>();
+  return [...changes].reverse().flatMap((change) => {
+    const fields = fieldsOf(change);
+    if (accepted.has(change.id)) fields.forEach((field) => replaced.add(field));
+    return fields.every((field) => replaced.has(field)) ? [change.id] : [];
+  });
+}
+
 export const queueSlice = createSlice({
   name: 'queue',
   initialState,
   reducers: {
     changesQueued(draft, { payload }: PayloadAction<PendingChange[]>) {
-      const { changes } = original(draft) ?? initialState;
-      const known = new Set(changes.map(({ id }) => id));
+      const { changes, refused } = original(draft) ?? initialState;
+      const known = new Set([...changes, ...refused.map(({ change }) => change)].map(({ id }) => id));
       const added = payload.filter(({ id }) => !known.has(id));
       if (added.length > 0) draft.changes = [...changes, ...added].sort(inOrderMade);
     },
@@ -48,13 +65,16 @@ export const queueSlice = createSlice({
         const code = codes.get(change.id);
         return code ? [{ change, code }] : [];
       });
+      const accepted = new Set(payload.filter((result) => !result.refused).map(({ id }) => id));
+      const sentIds = [...new Set([...queue.sentIds, ...settledBy(accepted, queue.changes)])];
       return without(
-        { ...queue, sentIds: [...queue.sentIds, ...codes.keys()], refused: [...queue.refused, ...refused] },
+        { ...queue, sentIds, refused: [...queue.refused, ...refused] },
         refused.map(({ change }) => change.id),
       );
     },
-    refusalsSeen(queue) {
-      queue.refused = [];
+    refusalsSeen(queue, { payload }: PayloadAction<string[]>) {
+      const seen = new Set(payload);
+      queue.refused = queue.refused.filter(({ change }) => !seen.has(change.id));
     },
   },
   extraReducers: (builder) =>

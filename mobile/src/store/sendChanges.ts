@@ -1,30 +1,62 @@
 import type { CallApi } from '@mileage/core/api';
 import { type ChangeResult, LIMITS, type PendingChange } from '@mileage/core/schemas';
-import { failureOf } from '../services/apiFailure';
+import { type Failure, failureOf } from '../services/apiFailure';
 
-type OnAnswer = (results: ChangeResult[]) => Promise<void>;
+const REFUSALS = ['invalid_input', 'too_large'] as const;
+const SERVER_FAULTS: Failure[] = ['internal', 'record_damaged'];
+/** More changes that fail alone suggest that the server fails them all. The rest waits for the next run. */
+const MOST_LONE_FAILURES = 3;
 
-/** If the server refuses a request whole, its halves are sent, until the change at fault stands alone. */
-async function sendBatch(call: CallApi, changes: PendingChange[], onAnswer: OnAnswer): Promise<void> {
-  try {
-    await onAnswer(await call('submitChanges', { body: { changes } }));
-  } catch (error) {
-    const refused = failureOf(error);
-    if (refused !== 'invalid_input' && refused !== 'too_large') throw error;
-    if (changes.length === 1) return onAnswer(changes.map(({ id }) => ({ id, refused })));
-    const half = Math.ceil(changes.length / 2);
-    await sendBatch(call, changes.slice(0, half), onAnswer);
-    await sendBatch(call, changes.slice(half), onAnswer);
-  }
+interface Line {
+  call: CallApi;
+  /** Changes that were in a request that the server failed, in the order of their next turn. */
+  failedIds: Set<string>;
 }
 
-/** Sends the changes in order, and hands on the answers batch by batch. */
+function batchesOf(changes: PendingChange[], size: number = LIMITS.changesPerRequest): PendingChange[][] {
+  return Array.from({ length: Math.ceil(changes.length / size) }, (_, at) =>
+    changes.slice(at * size, (at + 1) * size),
+  );
+}
+
+/** What failed before goes last and takes turns, so that it holds nothing else back. */
+function inSendingOrder(changes: PendingChange[], { failedIds }: Line): PendingChange[][] {
+  const byId = new Map(changes.map((change) => [change.id, change]));
+  return [
+    ...batchesOf(changes.filter(({ id }) => !failedIds.has(id))),
+    ...batchesOf([...failedIds].flatMap((id) => byId.get(id) ?? [])),
+  ];
+}
+
+/**
+ * Sends the changes in order, and hands on the answers batch by batch. A batch that is refused or fails
+ * is halved until the change at fault stands alone. One that the server fails stays queued, and its
+ * failure is the result.
+ */
 export async function sendChanges(
-  call: CallApi,
+  line: Line,
   changes: PendingChange[],
-  onAnswer: OnAnswer,
-): Promise<void> {
-  for (let start = 0; start < changes.length; start += LIMITS.changesPerRequest) {
-    await sendBatch(call, changes.slice(start, start + LIMITS.changesPerRequest), onAnswer);
+  onAnswer: (results: ChangeResult[]) => void,
+): Promise<Failure | null> {
+  const batches = inSendingOrder(changes, line);
+  const loneFailures: Failure[] = [];
+
+  for (let batch; loneFailures.length < MOST_LONE_FAILURES && (batch = batches.shift());) {
+    const answer = await line.call('submitChanges', { body: { changes: batch } }).catch(failureOf);
+    if (Array.isArray(answer)) {
+      onAnswer(answer);
+      continue;
+    }
+    const refused = REFUSALS.find((code) => code === answer);
+    if (!refused && !SERVER_FAULTS.includes(answer)) return answer;
+    const lone = batch.length === 1;
+    for (const { id } of refused ? [] : batch) {
+      if (lone) line.failedIds.delete(id);
+      line.failedIds.add(id);
+    }
+    if (!lone) batches.unshift(...batchesOf(batch, Math.ceil(batch.length / 2)));
+    else if (refused) onAnswer(batch.map(({ id }) => ({ id, refused })));
+    else loneFailures.push(answer);
   }
+  return loneFailures[0] ?? null;
 }

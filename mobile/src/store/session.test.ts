@@ -1,25 +1,13 @@
-import { seedLog } from '@mileage/server/testing/seedLog';
 import { expireSubscription } from '@mileage/server/testing/subscribe';
-import { type TestServer, startTestServer } from '@mileage/server/testing/testServer';
 import { millisecondsInDay } from 'date-fns/constants';
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { expect, it } from 'vitest';
 import { SampleIsReadOnly } from '../services/apiFailure';
 import { callApi } from './callApi';
 import { deleteAccount, enterSample, signIn, signOut } from './session';
+import { editElsewhere, loggedDevice, server } from './testing/loggedDevice';
 import { testDevice } from './testing/testDevice';
 
-let server: TestServer;
-beforeAll(async () => void (server = await startTestServer()));
-afterAll(() => server.close());
-
-async function setUp() {
-  const user = await server.signIn();
-  const { trips } = await seedLog(user, {
-    trips: [{ startAt: server.clock.now() - 7_200_000, km: 42, reconstructed: true }],
-  });
-  const device = await testDevice(server, user.token);
-  return { user, device, relay: device.relay, app: await device.launch(), trip: trips[0]! };
-}
+const setUp = () => loggedDevice([{ startAt: server.clock.now() - 7_200_000, km: 42, reconstructed: true }]);
 
 it('keeps the queue over a 401, for its own account only', async () => {
   const { user, device, relay, app, trip } = await setUp();
@@ -31,6 +19,7 @@ it('keeps the queue over a 401, for its own account only', async () => {
     log: { overview: null },
   });
   expect(device.token).toBeNull();
+  expect(device.clearFiles).toHaveBeenCalledOnce();
   expect([...device.storage.entries.keys()]).toEqual([expect.stringContaining(`queue/${user.userId}/`)]);
 
   relay.requests.length = 0;
@@ -83,6 +72,23 @@ it('follows a sign-out in another tab, even one made offline', async () => {
   await app.sync();
   expect(app.getState().session.status).toBe('signedOut');
   expect(device.storage.entries.size).toBe(0);
+});
+
+it('leaves nothing of its account on the device when another tab signs out in mid-sync', async () => {
+  const { user, device, relay, app, trip } = await setUp();
+  const other = await device.launch();
+  await editElsewhere(user, trip, 'Private');
+  relay.beforeReply('/months/', () => other.dispatch(signOut()));
+  await app.sync();
+  expect(app.getState().session.status).toBe('signedOut');
+  expect(device.storage.entries.size).toBe(0);
+});
+
+it("never takes a cached month of one account for another's", async () => {
+  const { device } = await setUp();
+  const stranger = await setUp();
+  device.token = stranger.user.token;
+  expect((await device.launch()).trips()).toEqual([stranger.trip]);
 });
 
 it('sends queued edits before a write, and resolves once the result shows', async () => {

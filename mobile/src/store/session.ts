@@ -40,7 +40,11 @@ export const signIn =
   (token: string): Thunk =>
   async (dispatch, _getState, context) => {
     context.connection = null;
-    await Promise.all([removeUnder(context.storage, CACHE_PREFIX), removeUnder(context.storage, SAMPLE_KEY)]);
+    await Promise.all([
+      removeUnder(context.storage, CACHE_PREFIX),
+      removeUnder(context.storage, SAMPLE_KEY),
+      context.clearFiles(),
+    ]);
     await context.tokens.write(token);
     await dispatch(connect(token));
     await dispatch(sync());

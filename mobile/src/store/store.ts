@@ -32,6 +32,7 @@ export interface Connection {
   call: CallApi;
   /** Null for the sample, which touches neither the network nor the device's records. */
   token: string | null;
+  failedIds: Set<string>;
   running: Promise<void>;
   waiting: Promise<void> | null;
 }

@@ -11,19 +11,17 @@ import type { AppDispatch, AppState, Connection, StoreContext, Thunk } from './s
 interface Run {
   connection: Connection;
   context: StoreContext;
+  dispatch: AppDispatch;
   getState(): AppState;
   /** Throws once the session is over, so that a late reply writes nothing. */
   apply(action: { type: string }): void;
 }
 
-async function pushQueue({ connection, context, getState, apply }: Run, accountId: string): Promise<void> {
+async function pushQueue(run: Run, accountId: string): Promise<Failure | null> {
+  const { connection, context, getState, apply } = run;
   // Storage also holds the edits of other tabs, and those from before a 401.
-  apply(changesQueued(await context.storedQueue.read(accountId)));
-  await sendChanges(connection.call, unsentOf(getState().queue), async (results) => {
-    apply(changesAnswered(results));
-    const refusedIds = results.filter(({ refused }) => refused).map(({ id }) => id);
-    await context.storedQueue.remove(accountId, refusedIds);
-  });
+  apply(changesQueued(await context.storedQueue.read(accountId).catch(() => [])));
+  return sendChanges(connection, unsentOf(getState().queue), (results) => apply(changesAnswered(results)));
 }
 
 async function keepOnDevice({ connection, context, apply }: Run, snapshot: Snapshot): Promise<void> {
@@ -39,10 +37,12 @@ async function keepOnDevice({ connection, context, apply }: Run, snapshot: Snaps
 }
 
 async function pullLog(run: Run): Promise<Failure | null> {
-  const { connection, context, getState, apply } = run;
+  const { connection, context, dispatch, getState, apply } = run;
   const { log, queue } = getState();
   const watched = [...context.watched].flat();
-  const { failure, ...fetched } = await fetchLog(connection.call, Object.values(log.months), watched);
+  const { failure, ...fetched } = await fetchLog(connection.call, log, watched);
+  // Another tab may have signed out meanwhile, and these records must not return to the device.
+  await dispatch(followStoredToken(connection));
   const snapshot = { ...fetched, syncedAt: failure ? log.syncedAt : context.now() };
   apply(snapshotArrived({ ...snapshot, settledIds: queue.sentIds }));
   if (connection.token === null) return failure;
@@ -60,7 +60,7 @@ async function exchange(run: Run): Promise<Failure | null> {
     overview = await connection.call('getOverview');
     apply(snapshotArrived({ overview, months: [], syncedAt: null, settledIds: [] }));
   }
-  const pushFailure = await pushQueue(run, overview.accountId).then(() => null, failureOf);
+  const pushFailure = await pushQueue(run, overview.accountId);
   if (context.connection !== connection) return null;
   if (pushFailure === 'offline' || pushFailure === 'unauthorized') return pushFailure;
   const pullFailure = await pullLog(run);
@@ -79,9 +79,9 @@ async function syncOnce(
     dispatch(action);
   };
   const attempt = async (): Promise<Failure | null> => {
-    if (connection.token !== null) await dispatch(followStoredToken(connection));
+    await dispatch(followStoredToken(connection));
     apply(syncStarted());
-    const failure = await exchange({ connection, context, getState, apply }).catch(failureOf);
+    const failure = await exchange({ connection, context, dispatch, getState, apply }).catch(failureOf);
     if (failure === 'unauthorized') await dispatch(expire(connection));
     return failure;
   };

@@ -1,11 +1,10 @@
-import { Refusal } from '@mileage/core/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSync } from '../../hooks/data';
-import { errorText, useFormat } from '../../i18n';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { refusalsSeen } from '../../store/queueSlice';
+import { useFormat } from '../../i18n';
+import { useAppSelector } from '../../store/hooks';
 import { Banner } from '../ui';
+import { RefusedEdits } from './RefusedEdits';
 
 function ConnectionBanner(): ReactElement | null {
   const { t } = useTranslation();
@@ -33,24 +32,14 @@ function ConnectionBanner(): ReactElement | null {
 /** What the driver must know about syncing. Renders nothing when all is well. */
 export function SyncStatus(): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const refused = useAppSelector(({ queue }) => queue.refused);
   const unsavedCount = useAppSelector(({ queue }) => queue.unsavedIds.length);
   const cacheFailed = useAppSelector(({ log }) => log.cacheFailed);
-  const reasons = new Set(refused.map(({ code }) => errorText(new Refusal(code))));
   return (
     <>
       <ConnectionBanner />
       {unsavedCount > 0 && <Banner tone="error" text={t('sync.unsaved', { count: unsavedCount })} />}
-      {cacheFailed && <Banner tone="warning" text={t('sync.cacheFailed')} />}
-      {refused.length > 0 && (
-        <Banner
-          tone="error"
-          title={t('sync.refused', { count: refused.length })}
-          text={[...reasons].join(' ')}
-          action={{ label: t('sync.dismiss'), onPress: () => dispatch(refusalsSeen()) }}
-        />
-      )}
+      {cacheFailed && unsavedCount === 0 && <Banner tone="warning" text={t('sync.cacheFailed')} />}
+      <RefusedEdits />
     </>
   );
 }

@@ -2,7 +2,7 @@ import type { ChargePatch, ChargeSession, PendingChange, Trip, TripPatch } from 
 import { useMemo } from 'react';
 import { SampleIsReadOnly } from '../../services/apiFailure';
 import { showError } from '../../services/notices';
-import { type Edit, queueEdits } from '../../store/edits';
+import { type Edit, queueEdits, tripEdit } from '../../store/edits';
 import { useAppDispatch } from '../../store/hooks';
 
 interface Edits {
@@ -24,17 +24,13 @@ export function useEdits(): Edits {
     }
     return {
       editTrips(trips, patch) {
-        const changes = queue(
-          trips.map(({ id, updatedAt }) => ({ entity: 'trip', entityId: id, after: updatedAt, patch })),
-        );
+        const changes = queue(trips.map((trip) => tripEdit(trip, patch)));
         if (changes.length === 0) return null;
         const undoPurposes = (): void =>
           void queue(
-            trips.map(({ id, purpose, updatedAt }, at) => ({
-              entity: 'trip',
-              entityId: id,
-              after: changes[at]?.createdAt ?? updatedAt,
-              patch: { purpose },
+            trips.map((trip, at) => ({
+              ...tripEdit(trip, { purpose: trip.purpose }),
+              after: changes[at]?.createdAt ?? trip.updatedAt,
               undoes: changes[at]?.id,
             })),
           );

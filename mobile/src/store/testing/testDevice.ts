@@ -3,7 +3,7 @@ import type { CallApi } from '@mileage/core/api';
 import type { Trip, TripPatch } from '@mileage/core/schemas';
 import type { TestServer } from '@mileage/server/testing/testServer';
 import { onTestFinished, vi } from 'vitest';
-import { queueEdits } from '../edits';
+import { queueEdits, tripEdit } from '../edits';
 import { selectMonths } from '../selectors';
 import { restoreSession } from '../session';
 import { createStore } from '../store';
@@ -39,17 +39,8 @@ export async function testDevice(server: TestServer, token: string | null, sampl
       trips,
       shown,
       sync: () => store.dispatch(sync()),
-      edit: (edited: Pick<Trip, 'id' | 'updatedAt'>[], patch: TripPatch) =>
-        store.dispatch(
-          queueEdits(
-            edited.map((trip) => ({
-              entity: 'trip',
-              entityId: trip.id,
-              after: (shown(trip) ?? trip).updatedAt,
-              patch,
-            })),
-          ),
-        ),
+      edit: (edited: Trip[], patch: TripPatch) =>
+        store.dispatch(queueEdits(edited.map((trip) => tripEdit(shown(trip) ?? trip, patch)))),
     };
   }
   return Object.assign(device, { launch });

@@ -13,6 +13,7 @@ export const sync: Dictionary['sync'] = {
     'Enheden har ikke plads til en offlinekopi af din kørebog. Frigør plads for at bruge den offline.',
   refused_one: '{{count}} ændring blev ikke godtaget',
   refused_other: '{{count}} ændringer blev ikke godtaget',
+  chargePrice: 'Prisen på en opladning',
   dismiss: 'Luk',
   months: {
     offline: 'Perioden findes ikke på denne enhed',

@@ -15,6 +15,7 @@ export const sync: Dictionary['sync'] = {
     'Auf diesem Gerät ist kein Platz für eine Offline-Kopie Ihres Fahrtenbuchs. Geben Sie Speicher frei, um es offline zu nutzen.',
   refused_one: '{{count}} Änderung wurde nicht angenommen',
   refused_other: '{{count}} Änderungen wurden nicht angenommen',
+  chargePrice: 'Der Preis eines Ladevorgangs',
   dismiss: 'Ausblenden',
   months: {
     offline: 'Dieser Zeitraum ist nicht auf diesem Gerät',

@@ -11,6 +11,7 @@ export const sync = {
     'This device has no room for an offline copy of your log. Free some storage to use it offline.',
   refused_one: '{{count}} change was not accepted',
   refused_other: '{{count}} changes were not accepted',
+  chargePrice: 'The price of a charging session',
   dismiss: 'Dismiss',
   months: {
     offline: 'This period is not on this device',

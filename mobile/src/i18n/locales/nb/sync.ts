@@ -13,6 +13,7 @@ export const sync: Dictionary['sync'] = {
     'Enheten har ikke plass til en lokal kopi av kjøreboken. Frigjør plass for å bruke den uten nett.',
   refused_one: '{{count}} endring ble ikke godtatt',
   refused_other: '{{count}} endringer ble ikke godtatt',
+  chargePrice: 'Prisen på en ladeøkt',
   dismiss: 'Lukk',
   months: {
     offline: 'Perioden finnes ikke på denne enheten',

@@ -15,6 +15,7 @@ export const sync: Dictionary['sync'] = {
     'Dit apparaat heeft geen ruimte voor een offline kopie van je ritten. Maak ruimte vrij om de app offline te gebruiken.',
   refused_one: '{{count}} wijziging is niet geaccepteerd',
   refused_other: '{{count}} wijzigingen zijn niet geaccepteerd',
+  chargePrice: 'De prijs van een laadsessie',
   dismiss: 'Sluiten',
   months: {
     offline: 'Deze periode staat niet op dit apparaat',

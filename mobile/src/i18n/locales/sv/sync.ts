@@ -13,6 +13,7 @@ export const sync: Dictionary['sync'] = {
     'Enheten har inte plats för en offlinekopia av din körjournal. Frigör utrymme för att använda den offline.',
   refused_one: '{{count}} ändring godtogs inte',
   refused_other: '{{count}} ändringar godtogs inte',
+  chargePrice: 'Priset för en laddning',
   dismiss: 'Stäng',
   months: {
     offline: 'Perioden finns inte på den här enheten',

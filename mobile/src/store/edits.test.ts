@@ -1,0 +1,175 @@
+import { randomUUID } from 'node:crypto';
+import { expect, it } from 'vitest';
+import { dismissRefusals } from './edits';
+import { unsentOf } from './queueSlice';
+import { INTERNAL, editElsewhere, loggedDevice, onServer } from './testing/loggedDevice';
+
+it('keeps offline edits over a restart, and replays them in order and in batches', async () => {
+  const { user, device, relay, app, all, trip } = await loggedDevice(210);
+  relay.offline = true;
+  app.edit(all, { purpose: 'commute' });
+  app.edit([trip], { purpose: 'business' });
+  app.edit([trip], { purpose: 'personal' });
+  await app.sync();
+
+  const restarted = await device.launch();
+  expect(restarted.shown(trip)?.purpose).toBe('personal');
+  relay.offline = false;
+  await restarted.sync();
+  expect(relay.count('POST /api/changes')).toBe(2);
+  expect((await onServer(user, trip)).history.map((entry) => entry.new)).toEqual([
+    'commute',
+    'business',
+    'personal',
+  ]);
+  expect((await user.call('getTotals', { query: {} })).tripCount.commute).toBe(209);
+  expect(restarted.getState().queue.changes).toEqual([]);
+  expect([...device.storage.entries.keys()].filter((key) => key.includes('queue'))).toEqual([]);
+});
+
+it('never shows the old value again, even if the line drops between sending and fetching', async () => {
+  const { user, relay, app, trip } = await loggedDevice();
+  app.edit([trip], { purpose: 'business' });
+  const seen = new Set();
+  app.subscribe(() => seen.add(app.shown(trip)?.purpose));
+  relay.beforeReply('/changes', () => (relay.offline = true));
+  await app.sync();
+  expect(app.getState().log.failure).toBe('offline');
+  relay.offline = false;
+  await app.sync();
+  expect([...seen]).toEqual(['business']);
+  expect(app.shown(trip)).toEqual(await onServer(user, trip));
+});
+
+it('applies a change once when its reply was lost', async () => {
+  const { user, relay, app, trip } = await loggedDevice();
+  relay.beforeReply('/changes', (response) => response.destroy());
+  app.edit([trip], { purpose: 'business' });
+  await app.sync();
+  await app.sync();
+  expect(relay.count('POST /api/changes')).toBe(2);
+  expect((await onServer(user, trip)).history).toHaveLength(1);
+});
+
+it('reports refused changes, which block nothing', async () => {
+  const { user, relay, app, trip } = await loggedDevice();
+  relay.offline = true;
+  app.edit([{ ...trip, id: randomUUID() }], { purpose: 'personal' });
+  app.edit([trip], { note: 'x'.repeat(501) });
+  app.edit([trip], { purpose: 'business' });
+  await app.sync();
+  relay.offline = false;
+  await app.sync();
+  expect(app.getState().queue.refused.map(({ code }) => code)).toEqual(['not_found', 'invalid_input']);
+  expect(app.getState().queue.changes).toEqual([]);
+  expect(await onServer(user, trip)).toMatchObject({ purpose: 'business', note: null });
+});
+
+it('says when the device cannot store an edit, and still sends it', async () => {
+  const { user, device, relay, app, trip } = await loggedDevice();
+  device.storage.capacity = 0;
+  relay.offline = true;
+  app.edit([trip], { purpose: 'business' });
+  await app.sync();
+  expect(app.getState().queue.unsavedIds).toHaveLength(1);
+  relay.offline = false;
+  await app.sync();
+  expect(app.getState()).toMatchObject({ queue: { unsavedIds: [] }, log: { cacheFailed: true } });
+  expect((await onServer(user, trip)).purpose).toBe('business');
+});
+
+it('loses no edit of two tabs, though one is never used again', async () => {
+  const { user, device, relay, app, trip } = await loggedDevice();
+  const other = await device.launch();
+  relay.offline = true;
+  app.edit([trip], { purpose: 'business' });
+  other.edit([trip], { note: 'From the other tab' });
+  await Promise.all([app.sync(), other.sync()]);
+  await Promise.all([app.sync(), other.sync()]);
+  relay.offline = false;
+  await app.sync();
+  expect(await onServer(user, trip)).toMatchObject({ purpose: 'business', note: 'From the other tab' });
+});
+
+it('lets an edit win over the value that it replaces when the clock is slow', async () => {
+  const { user, device, app, trip } = await loggedDevice();
+  await editElsewhere(user, trip, 'Earlier');
+  await app.sync();
+  device.clockErrorMs = -3_600_000;
+  app.edit([trip], { note: 'Later' });
+  await app.sync();
+  expect((await onServer(user, trip)).note).toBe('Later');
+});
+
+it('keeps a refused change over a restart, until the driver has seen it', async () => {
+  const { device, relay, app, trip } = await loggedDevice();
+  app.edit([{ ...trip, id: randomUUID() }], { note: 'Typed with care' });
+  await app.sync();
+  await app.sync();
+  expect(relay.count('/changes')).toBe(1);
+
+  const restarted = await device.launch();
+  expect(restarted.getState().queue.refused).toMatchObject([
+    { change: { patch: { note: 'Typed with care' } } },
+  ]);
+  await restarted.dispatch(dismissRefusals());
+  expect(restarted.getState().queue.refused).toEqual([]);
+  expect((await device.launch()).getState().queue.refused).toEqual([]);
+});
+
+it.each([1, 10])('keeps %i changes that the server fails, and sends those around them', async (count) => {
+  const { user, device, relay, app, all, trip } = await loggedDevice(12);
+  const failing = all.slice(1, 1 + count);
+  relay.answer('Poison', 500, INTERNAL, Infinity);
+  app.edit([all[0]!], { note: 'Before' });
+  app.edit(failing, { note: 'Poison' });
+  app.edit([trip], { note: 'After' });
+  await app.sync();
+  app.edit([failing[0]!], { client: 'Later' });
+  await app.sync();
+  expect((await onServer(user, failing[0]!)).client).toBe('Later');
+  for (let run = 0; run < count / 3; run++) await app.sync();
+  expect((await onServer(user, all[0]!)).note).toBe('Before');
+  expect((await onServer(user, trip)).note).toBe('After');
+  expect(app.getState().log.failure).toBe('internal');
+  expect(unsentOf(app.getState().queue)).toHaveLength(count);
+
+  relay.mend();
+  const restarted = await device.launch();
+  expect(restarted.getState()).toMatchObject({ queue: { changes: [] }, log: { failure: null } });
+  expect(restarted.trips().filter(({ note }) => note === 'Poison')).toHaveLength(count);
+});
+
+it('asks little of a server that fails every change', async () => {
+  const { relay, app, all } = await loggedDevice(210);
+  relay.offline = true;
+  app.edit(all, { purpose: 'business' });
+  await app.sync();
+  await app.sync();
+  relay.offline = false;
+  relay.answer('/changes', 500, INTERNAL, Infinity);
+  await app.sync();
+  expect(relay.count('/changes')).toBeLessThan(40);
+  expect(unsentOf(app.getState().queue)).toHaveLength(210);
+});
+
+it('never lets a failed change overwrite its correction, even with a fast clock', async () => {
+  const { user, device, relay, app, trip } = await loggedDevice();
+  device.clockErrorMs = 3_600_000;
+  relay.answer('Poison', 500, INTERNAL, Infinity);
+  app.edit([trip], { note: 'Poison' });
+  await app.sync();
+  app.edit([trip], { note: 'Corrected' });
+  await app.sync();
+  relay.mend();
+  await device.launch();
+  expect((await onServer(user, trip)).note).toBe('Corrected');
+});
+
+it('sends an edit although the storage cannot be read', async () => {
+  const { user, device, app, trip } = await loggedDevice();
+  device.storage.getAllKeys = () => Promise.reject(new Error('disk I/O error'));
+  app.edit([trip], { purpose: 'business' });
+  await app.sync();
+  expect((await onServer(user, trip)).purpose).toBe('business');
+});

@@ -1,8 +1,7 @@
-import { readFile } from 'node:fs/promises';
 import { type GivenTrip, SPOTS, seedLog } from '@mileage/server/testing/seedLog';
 import type { Page } from '@playwright/test';
-import Papa from 'papaparse';
 import { type App, expect, expectAccessible, test } from './support';
+import { downloadedCsv } from './support/downloads';
 
 test.use({ startsAt: '2026-04-10T08:00:00Z' });
 
@@ -16,14 +15,9 @@ const TRIPS: GivenTrip[] = [
   { startAt: '2026-03-31T22:30:00Z', km: 7, purpose: 'commute' },
 ];
 
-const choose = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click();
-
 async function downloadCsv(page: Page, app: App) {
-  await choose(page, 'CSV spreadsheet');
-  const [download] = await Promise.all([page.waitForEvent('download'), app.button('Export CSV').click()]);
-  const text = await readFile(await download.path(), 'utf8');
-  const rows = Papa.parse<Record<string, string>>(text, { header: true, skipEmptyLines: true }).data;
-  return { name: download.suggestedFilename(), text, rows };
+  await app.radio('CSV spreadsheet').click();
+  return downloadedCsv(page, app.button('Export CSV'));
 }
 
 test('check 7: the CSV for March holds its three trips', async ({ page, app }) => {
@@ -58,7 +52,7 @@ test('the PDF is printed from a page of its own, with its styles and the claim',
   await page.addInitScript('window.print = () => { document.body.dataset.printed = "yes"; }');
   await app.open(user, '/export');
 
-  await choose(page, 'Last month');
+  await app.radio('Last month').click();
   await app.button('Export PDF').click();
 
   const printed = page.frameLocator('iframe').locator('body[data-printed]');
@@ -67,6 +61,7 @@ test('the PDF is printed from a page of its own, with its styles and the claim',
   await expect(printed.locator('section', { hasText: 'Claim' })).toContainText(
     /54\.750 km.*€0\.25\/km.*€13\.69/,
   );
+  await expect(page).toHaveTitle('mileage-log_2026-03-01_2026-03-31_sample');
   await expect(printed.locator('table').first()).toHaveCSS('table-layout', 'fixed');
 });
 
@@ -121,8 +116,8 @@ test('the sample exports home charging under a name that says it is a sample', a
   await page.goto('/');
   await app.button('Try with sample data').click();
   await app.openTab('Export');
-  await choose(page, 'Home charging');
-  await choose(page, 'Last month');
+  await app.radio('Home charging').click();
+  await app.radio('Last month').click();
 
   const { name, rows } = await downloadCsv(page, app);
 

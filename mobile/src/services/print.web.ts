@@ -8,7 +8,13 @@ export async function sharePdf({ html }: PdfSource): Promise<void> {
     frame.addEventListener('load', loaded);
     document.body.append(frame);
   });
-  // Not at once: the browser still works on the frame while it reports the end of printing.
-  frame.contentWindow?.addEventListener('afterprint', () => setTimeout(() => frame.remove()));
+  // A browser may name the file after the outer page.
+  const { title } = document;
+  document.title = frame.contentDocument?.title ?? title;
+  frame.contentWindow?.addEventListener('afterprint', () => {
+    document.title = title;
+    // Not at once: the browser still works on the frame while it reports the end of printing.
+    setTimeout(() => frame.remove());
+  });
   frame.contentWindow?.print();
 }

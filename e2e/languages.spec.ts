@@ -1,0 +1,53 @@
+import { seedLog } from '@mileage/server/testing/seedLog';
+import { expect, test } from './support';
+import { downloadedCsv } from './support/downloads';
+
+test.describe('in a German browser', () => {
+  test.use({ locale: 'de-AT', timezoneId: 'Europe/Berlin' });
+
+  test('the app and the sign-in mail are German', async ({ page, app, world }) => {
+    await page.goto('/');
+    await expect(page.locator('html')).toHaveAttribute('lang', 'de');
+
+    await app.button('Anmelden').click();
+    await app.field('E-Mail-Adresse').fill('jana@example.com');
+    await app.field('E-Mail-Adresse').press('Enter');
+
+    await expect.poll(() => world.mails.at(-1)?.subject).toBe('Bei Tesla Mileage Log anmelden');
+  });
+
+  test('numbers, dates, the calendar and the CSV are German', async ({ page, app }) => {
+    const user = await app.setUpUser({ country: 'DE', timeZone: 'Europe/Berlin' });
+    await seedLog(user, { trips: [{ startAt: '2026-03-02T07:00:00Z', km: 4321.5, purpose: 'business' }] });
+    await app.open(user);
+    for (const text of ['4.321,5 km', '1.296,45 €', 'Mo., 2. März']) {
+      await expect(page.getByRole('main').filter({ visible: true })).toContainText(text);
+    }
+
+    await app.openTab('Export');
+    await expect(app.field('Bis')).toHaveValue('31.12.2026');
+    await app.radio('CSV-Tabelle').click();
+    const { name, rows } = await downloadedCsv(page, app.button('CSV exportieren'));
+    expect(name).toMatch(/^fahrtenbuch_2026-01-01_2026-12-31/);
+    expect(rows).toMatchObject([
+      { Datum: '02.03.2026', 'Strecke (km)': '4321,500', Fahrtart: 'Dienstfahrt' },
+    ]);
+
+    await app.button('Kalender: Bis').click();
+    await expect(app.text('Dezember 2026')).toBeVisible();
+  });
+});
+
+test('a choice in Settings takes effect at once and survives a reload', async ({ page, app }) => {
+  await app.open(await app.setUpUser(), '/settings');
+  await expect(page.locator('html')).toHaveAttribute('lang', 'en-GB');
+
+  await app.radio('Svenska').click();
+  await expect(app.heading('Inställningar')).toBeVisible();
+  await expect(page.locator('html')).toHaveAttribute('lang', 'sv');
+
+  await page.reload();
+  await expect(app.radio('Svenska')).toBeChecked();
+  await expect(app.heading('Inställningar')).toBeVisible();
+  await expect(page.locator('html')).toHaveAttribute('lang', 'sv');
+});

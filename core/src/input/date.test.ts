@@ -19,6 +19,15 @@ describe('parseDate', () => {
     ['9. MÄRZ 2026', 'de'],
     ['9 mrt 2026', 'nl'],
     ['9 march 2026', 'da'],
+    ['the 9th of March 2026', 'en-GB'],
+    ["9 Mar '26", 'en-GB'],
+    ['9mar2026', 'en-GB'],
+    ['den 9:e mars 2026', 'sv'],
+    ['d. 9. marts 2026', 'da'],
+    ['09032026', 'nl'],
+    ['03092026', 'en-US'],
+    ['090326', 'da'],
+    ['260309', 'sv'],
   ])('reads %j in %s as 9 March', (text, language) =>
     expect(parseDate(text, language)).toEqual({ value: '2026-03-09' }),
   );

@@ -3,6 +3,9 @@ import { type Parsed, tidy } from './parsed';
 
 type Part = string | undefined;
 
+const ORDINAL = /(\d)(st|nd|rd|th|:?[ae])\b/;
+const FILLERS = /\b(the|of|den|d\.)(?![a-z])/g;
+
 function dateOf(year: Part = '', month: Part = '', day: Part = ''): string | undefined {
   const fullYear = year.length === 2 ? `20${year}` : year;
   return dateSchema.safeParse(`${fullYear}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`).data;
@@ -23,10 +26,15 @@ function monthNumber(word: string, language: Language): Part {
   return undefined;
 }
 
+/** A date without separators. Eight digits cannot have both a century and a month in fifth place. */
+function compactParts(typed: string): string[] | undefined {
+  const spellings = [/^(\d\d)(\d\d)(2[01]\d\d)$/, /^(\d{4})(\d\d)(\d\d)$/, /^(\d\d)(\d\d)(\d\d)$/];
+  return spellings.map((spelling) => spelling.exec(typed)?.slice(1)).find(Boolean);
+}
+
 /** The days that the text can stand for, the user's own order first. */
 function readingsOf(typed: string, language: Language): Part[] {
-  const compact = /^(\d{4})(\d\d)(\d\d)$/.exec(typed);
-  const parts = compact?.slice(1) ?? typed.split(/[ .,/\-–]+/).filter(Boolean);
+  const parts = compactParts(typed) ?? typed.match(/\d+|[^\d .,/\-–'’]+/g) ?? [];
   if (parts.length !== 3) return [];
 
   const word = parts.find((part) => /^\D{3,}$/.test(part));
@@ -37,7 +45,7 @@ function readingsOf(typed: string, language: Language): Part[] {
   }
 
   const [first, second, third] = parts;
-  const swedishShortDate = language === 'sv' && /^\d\d-\d\d-\d\d$/.test(typed);
+  const swedishShortDate = language === 'sv' && /^\d\d-?\d\d-?\d\d$/.test(typed);
   if (first?.length === 4 || swedishShortDate) return [dateOf(first, second, third)];
   const dayFirst = dateOf(third, second, first);
   const monthFirst = dateOf(third, first, second);
@@ -46,7 +54,7 @@ function readingsOf(typed: string, language: Language): Part[] {
 
 /** Reads `2026-03-09`, `9.3.26`, `03/09/2026` or `9 March 2026` as an ISO date. */
 export function parseDate(text: string, language: Language): Parsed<string> {
-  const typed = tidy(text).replace(/(\d)(st|nd|rd|th)\b/, '$1');
+  const typed = tidy(text).replace(ORDINAL, '$1').replace(FILLERS, '').trim();
   if (typed === '') return { fault: 'required' };
 
   const [value, other = value] = readingsOf(typed, language).filter((date) => date !== undefined);

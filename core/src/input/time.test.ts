@@ -14,9 +14,15 @@ describe('parseTime', () => {
     ['12am', '00:00'],
     ['12 pm', '12:00'],
     ['24:00', '00:00'],
+    ['7.30pm', '19:30'],
+    ['7 Uhr 30', '07:30'],
+    ['00:30am', '00:30'],
+    ['23:30pm', '23:30'],
+    ['12 Midnight', '00:00'],
+    ['noon', '12:00'],
   ])('reads %j as %s', (text, value) => expect(parseTime(text)).toEqual({ value }));
 
-  it.each(['25', '24:01', '7:60', '7.5', '13 pm', '0 am', 'noonish', '12345'])('refuses %j', (text) =>
+  it.each(['25', '24:01', '7:60', '7.5', '13 am', '0 pm', 'noonish', '12345'])('refuses %j', (text) =>
     expect(parseTime(text)).toEqual({ fault: 'time_invalid' }),
   );
 });

@@ -30,10 +30,9 @@ export function SplitDialog({ trip, places, onClose }: SplitDialogProps): ReactE
   const toKm = (reading: string): number => unitToKm(reading, format.unit);
   const within = (reading: string): boolean =>
     toKm(reading) > trip.startOdoKm && toKm(reading) < trip.endOdoKm;
-  const odometerSchema = typedDecimal(
-    decimalSchema.refine(within, t('trip.split.outOfRange', span)),
-    format.unit,
-  ).transform(toKm);
+  const odometerSchema = typedDecimal(decimalSchema.refine(within, t('trip.split.outOfRange', span)), {
+    unit: format.unit,
+  }).transform(toKm);
   const schema = z.object({
     odometerKm: odometerSchema,
     date: typedDate(format.language).refine(

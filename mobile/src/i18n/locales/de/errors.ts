@@ -30,7 +30,7 @@ export const errors: Dictionary['errors'] = {
     too_large: 'Das ist zu groß zum Senden.',
     rate_limited: 'Zu viele Versuche. Warten Sie kurz und versuchen Sie es erneut.',
     record_damaged: 'Ein gespeicherter Eintrag ist beschädigt und kann nicht angezeigt werden.',
-    internal: 'Etwas ist schiefgelaufen. Versuchen Sie es erneut.',
+    internal: 'Das hat nicht geklappt. Versuchen Sie es erneut.',
     tesla_unavailable: 'Tesla hat nicht geantwortet. Versuchen Sie es später erneut.',
     supplier_unavailable: 'Der Stromanbieter hat nicht geantwortet. Versuchen Sie es später erneut.',
     google_unavailable: 'Google hat nicht geantwortet. Versuchen Sie es später erneut.',
@@ -42,6 +42,9 @@ export const errors: Dictionary['errors'] = {
     too_long: 'Diese Angabe ist zu lang.',
     email_invalid: 'Geben Sie eine E-Mail-Adresse ein, etwa name@example.com.',
     number_invalid: 'Geben Sie eine Zahl ein.',
+    number_negative: 'Der Wert darf nicht negativ sein.',
+    unit_other: 'Das ist eine andere Einheit oder Währung als die neben dem Feld.',
+    hundredths_ambiguous: 'Das ist nicht eindeutig. Lassen Sie „Cent“ weg, etwa 0,28.',
     number_ambiguous: 'Diese Zahl ist nicht eindeutig. Lassen Sie das Tausendertrennzeichen weg.',
     date_invalid: 'Geben Sie ein Datum mit Tag, Monat und Jahr ein.',
     date_ambiguous: 'Tag und Monat sind nicht eindeutig. Wählen Sie das Datum im Kalender.',
@@ -54,7 +57,7 @@ export const errors: Dictionary['errors'] = {
     time_zone_unknown: 'Diese Zeitzone ist unbekannt. Schreiben Sie sie wie Europe/Berlin.',
   },
   crash: {
-    title: 'Etwas ist schiefgelaufen',
+    title: 'Diese Seite lässt sich nicht anzeigen',
     text: 'Ihre Fahrten sind sicher, und die Aufzeichnung läuft weiter.',
   },
   notFound: {

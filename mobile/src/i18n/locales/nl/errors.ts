@@ -27,7 +27,7 @@ export const errors: Dictionary['errors'] = {
     too_large: 'Dit is te groot om te versturen.',
     rate_limited: 'Te veel pogingen. Wacht even en probeer het opnieuw.',
     record_damaged: 'Een opgeslagen item is beschadigd en kan niet worden getoond.',
-    internal: 'Er ging iets mis. Probeer het opnieuw.',
+    internal: 'Dat is niet gelukt. Probeer het opnieuw.',
     tesla_unavailable: 'Tesla gaf geen antwoord. Probeer het later opnieuw.',
     supplier_unavailable: 'De energieleverancier gaf geen antwoord. Probeer het later opnieuw.',
     google_unavailable: 'Google gaf geen antwoord. Probeer het later opnieuw.',
@@ -39,6 +39,9 @@ export const errors: Dictionary['errors'] = {
     too_long: 'Dit is te lang.',
     email_invalid: 'Vul een e-mailadres in, zoals naam@example.com.',
     number_invalid: 'Vul een getal in.',
+    number_negative: 'Dit mag niet negatief zijn.',
+    unit_other: 'Dit is een andere eenheid of valuta dan die naast het veld.',
+    hundredths_ambiguous: 'Dit is op twee manieren te lezen. Laat het woord cent weg, zoals in 0,28.',
     number_ambiguous:
       'Dit getal is op twee manieren te lezen. Laat het scheidingsteken voor duizendtallen weg.',
     date_invalid: 'Vul een datum in met dag, maand en jaar.',
@@ -51,6 +54,9 @@ export const errors: Dictionary['errors'] = {
     window_empty: 'De twee tijden moeten verschillen.',
     time_zone_unknown: 'Deze tijdzone is onbekend. Schrijf hem zoals Europe/Amsterdam.',
   },
-  crash: { title: 'Er ging iets mis', text: 'Je ritten zijn veilig en de registratie loopt door.' },
+  crash: {
+    title: 'Deze pagina kon niet worden getoond',
+    text: 'Je ritten zijn veilig en de registratie loopt door.',
+  },
   notFound: { title: 'Pagina niet gevonden', text: 'Op dit adres staat niets.', home: 'Naar het begin' },
 };

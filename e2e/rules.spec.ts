@@ -12,7 +12,7 @@ test('setup finds home and work as typed, and offers the commute rules', async (
   const user = await world.signIn();
   await app.open(user, '/');
   await page.getByRole('radio', { name: 'Germany' }).click();
-  await expect(app.field('Mileage rate')).toHaveValue('0.3');
+  await expect(app.field('Mileage rate')).toHaveValue('0.30');
   await app.field('Mileage rate').fill('0,30');
   await app.button('Continue').click();
 

@@ -6,23 +6,34 @@ export interface Loaded<Value> {
   retry: () => void;
 }
 
-/** Runs `load` on mounting, when it changes and on a retry. `load` must be stable. */
-export function useLoaded<Value>(load: () => Promise<Value>): Loaded<Value> {
-  const [outcome, setOutcome] = useState<Omit<Loaded<Value>, 'retry'>>({});
+type Outcome<Value> = Omit<Loaded<Value>, 'retry'> & { load: unknown };
+
+/**
+ * Runs `load`, which must be stable, once it has not changed for `delayMs`, and again on a retry.
+ * Only the current one's outcome is given.
+ */
+export function useLoaded<Value>(load: (() => Promise<Value>) | null, delayMs = 0): Loaded<Value> {
+  const [outcome, setOutcome] = useState<Outcome<Value>>();
   const [attempt, setAttempt] = useState(0);
 
   useEffect(() => {
     let current = true;
-    load().then(
-      (value) => current && setOutcome({ value }),
-      (error: unknown) => current && setOutcome({ error }),
-    );
-    return () => void (current = false);
-  }, [load, attempt]);
+    function start(): void {
+      load?.().then(
+        (value) => current && setOutcome({ load, value }),
+        (error: unknown) => current && setOutcome({ load, error }),
+      );
+    }
+    const timer = delayMs > 0 ? setTimeout(start, delayMs) : void start();
+    return () => {
+      current = false;
+      clearTimeout(timer);
+    };
+  }, [load, delayMs, attempt]);
 
   function retry(): void {
-    setOutcome({});
+    setOutcome(undefined);
     setAttempt(attempt + 1);
   }
-  return { ...outcome, retry };
+  return outcome?.load === load ? { value: outcome.value, error: outcome.error, retry } : { retry };
 }

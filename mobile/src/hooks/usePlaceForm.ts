@@ -1,11 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { typedDecimal } from '@mileage/core/input';
+import { typedRadius } from '@mileage/core/input';
 import {
   type FoundAddress,
   LIMITS,
   type Place,
   type Position,
-  decimalSchema,
   fault,
   placeInputSchema,
   positionSchema,
@@ -13,25 +12,12 @@ import {
 import { type UseFormReturn, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { type PlaceRole, savePlace } from '../components/places/placeRoles';
+import type { PlaceRole } from '../components/places/placeRoles';
 import { useGoBack, useSubmit } from '../components/ui';
 import { useCall } from './data';
+import { useSavePlace } from './useSavePlace';
 
-const { label, address, radiusM } = placeInputSchema.shape;
-
-export const typedRadius = z
-  .string()
-  .transform((text) => text.replace(/m\s*$/i, ''))
-  .pipe(
-    typedDecimal(
-      decimalSchema.refine((metres) => radiusM.safeParse(Number(metres)).success, fault('radius_range')),
-    ),
-  )
-  .transform(Number);
-
-const formSchema = z.object({
-  label,
-  address,
+const formSchema = placeInputSchema.pick({ label: true, address: true }).extend({
   radiusM: typedRadius,
   position: z
     .custom<Position | null>()
@@ -58,19 +44,21 @@ export function usePlaceForm({ place, role, found }: PlaceDraft): PlaceForm {
   const { t } = useTranslation();
   const call = useCall();
   const goBack = useGoBack('/places');
-  const start = found ?? place;
+  const savePlace = useSavePlace();
+  const intact = place?.damaged ? undefined : place;
+  const start = found ?? intact;
   const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
-      label: place?.label ?? (role ? t(`places.roles.${role}`) : ''),
+      label: intact?.label ?? (role ? t(`places.roles.${role}`) : ''),
       address: start?.address ?? '',
-      radiusM: String(place?.radiusM ?? LIMITS.defaultRadiusM),
+      radiusM: String(intact?.radiusM ?? LIMITS.defaultRadiusM),
       position: start ? { lat: start.lat, lng: start.lng } : null,
     },
   });
 
   const save = useSubmit(form, async ({ position, ...fields }) => {
-    await savePlace(call, place?.id, { ...fields, ...position }, role);
+    await savePlace(place?.id, { ...fields, ...position }, role);
     goBack();
   });
 

@@ -2,11 +2,12 @@ import type { FoundAddress } from '@mileage/core/schemas';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PLACE_ROLES, type PlaceRole, ROLE_FIELDS, savePlace } from '../components/places/placeRoles';
+import { PLACE_ROLES, type PlaceRole, ROLE_FIELDS } from '../components/places/placeRoles';
 import { addCommuteRules } from '../components/rules/commuteRules';
 import { useAction } from '../components/ui';
 import { useCall } from './data';
 import type { Account } from './useAccount';
+import { useSavePlace } from './useSavePlace';
 
 interface Entry {
   text: string;
@@ -27,6 +28,7 @@ interface PlacesSetup {
 export function usePlacesSetup({ profile, rules }: Account): PlacesSetup {
   const { t } = useTranslation();
   const call = useCall();
+  const savePlace = useSavePlace();
   const router = useRouter();
   const [entries, setEntries] = useState<Record<PlaceRole, Entry>>({
     home: { text: '' },
@@ -44,12 +46,7 @@ export function usePlacesSetup({ profile, rules }: Account): PlacesSetup {
     for (const role of PLACE_ROLES) {
       const { found } = entries[role];
       if (found)
-        await savePlace(
-          call,
-          profile[ROLE_FIELDS[role]],
-          { ...found, label: t(`places.roles.${role}`) },
-          role,
-        );
+        await savePlace(profile[ROLE_FIELDS[role]], { ...found, label: t(`places.roles.${role}`) }, role);
     }
     if (commute && entries.home.found && entries.work.found) await addCommuteRules(call, rules);
     goOn();

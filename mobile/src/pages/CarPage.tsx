@@ -8,7 +8,7 @@ import { useCarName } from '../components/cars/useCarName';
 import { Button, Card, ConfirmDialog, Page, Row, Text } from '../components/ui';
 import { useCall, useOverview } from '../hooks/data';
 import { useFormat } from '../i18n';
-import { NotFoundPage } from './NotFoundPage';
+import { UnknownRoutePage } from './UnknownRoutePage';
 
 export function CarPage(): ReactElement {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ export function CarPage(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const car = useOverview()?.vehicles.find((vehicle) => vehicle.id === id);
   const [unlinking, setUnlinking] = useState(false);
-  if (!car) return <NotFoundPage />;
+  if (!car) return <UnknownRoutePage />;
 
   const status = statusOf(car);
   const linkAgain = (): void => router.push('/link-car');

@@ -8,7 +8,7 @@ import { Loading } from '../components/ui';
 import { useTrip } from '../hooks/data';
 import { useAccount } from '../hooks/useAccount';
 import { useFirstValue } from '../hooks/useFirstValue';
-import { NotFoundPage } from './NotFoundPage';
+import { UnknownRoutePage } from './UnknownRoutePage';
 
 type Params = Partial<Record<'id' | 'role' | 'tripId' | 'month' | 'end', string>>;
 
@@ -22,7 +22,7 @@ export function PlacePage(): ReactElement | null {
   const place = useFirstValue(account?.places.find((candidate) => candidate.id === id));
 
   if (!account) return null;
-  if (!place && params.id !== 'new') return <NotFoundPage />;
+  if (!place && params.id !== 'new') return <UnknownRoutePage />;
   if (params.tripId && !trip && status === 'loading') return <Loading />;
 
   const side = params.end === 'start' ? 'start' : 'end';

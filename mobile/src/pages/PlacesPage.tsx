@@ -1,3 +1,4 @@
+import type { Place } from '@mileage/core/schemas';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +13,10 @@ export function PlacesPage(): ReactElement | null {
   if (!account) return null;
   const { places, profile } = account;
   const others = places.filter(({ id }) => !roleOf(id, profile));
+  const describe = (place: Place | undefined): { detail: string; tone?: 'error' } =>
+    place?.damaged
+      ? { detail: t('places.mend'), tone: 'error' }
+      : { detail: place?.address ?? t('places.notSet') };
 
   return (
     <Page
@@ -25,7 +30,7 @@ export function PlacesPage(): ReactElement | null {
             key={role}
             icon={PLACE_ICONS[role]}
             title={t(`places.roles.${role}`)}
-            detail={places.find(({ id }) => id === profile[ROLE_FIELDS[role]])?.address ?? t('places.notSet')}
+            {...describe(places.find(({ id }) => id === profile[ROLE_FIELDS[role]]))}
             onPress={() => router.push(`/place/new?role=${role}`)}
           />
         ))}
@@ -35,13 +40,13 @@ export function PlacesPage(): ReactElement | null {
           <Text tone="muted">{t('places.othersEmpty')}</Text>
         ) : (
           <Card flush>
-            {others.map(({ id, label, address }) => (
+            {others.map((place) => (
               <Row
-                key={id}
+                key={place.id}
                 icon={PLACE_ICONS.other}
-                title={label}
-                detail={address}
-                onPress={() => router.push(`/place/${id}`)}
+                title={place.damaged ? t('places.damaged') : place.label}
+                {...describe(place)}
+                onPress={() => router.push(`/place/${place.id}`)}
               />
             ))}
           </Card>

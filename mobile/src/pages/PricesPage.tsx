@@ -1,19 +1,15 @@
 import { monthRange } from '@mileage/core/calendar';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FollowedTariff } from '../components/prices/FollowedTariff';
 import { PeriodDialog } from '../components/prices/PeriodDialog';
 import { PeriodRow } from '../components/prices/PeriodRow';
 import { TariffDialog } from '../components/prices/TariffDialog';
-import { Banner, Button, Card, EmptyState, Page, Text } from '../components/ui';
-import { useCall } from '../hooks/data';
+import { Button, Card, EmptyState, Page, Text } from '../components/ui';
 import { useAccount } from '../hooks/useAccount';
-import { useFormat } from '../i18n';
-import { showError } from '../services/notices';
 
 export function PricesPage(): ReactElement | null {
   const { t } = useTranslation();
-  const format = useFormat();
-  const call = useCall();
   const account = useAccount();
   const [dialog, setDialog] = useState<'period' | 'tariff'>();
   if (!account) return null;
@@ -33,26 +29,26 @@ export function PricesPage(): ReactElement | null {
 
   return (
     <Page title={t('prices.title')} back="/charging" footer={footer}>
-      {tariff && (
-        <Banner
-          icon="sync-outline"
-          title={tariff.code}
-          text={t('prices.tariff.followed', { time: format.deviceDateTime(tariff.refreshedAt) })}
-          action={{ label: t('prices.tariff.stop'), onPress: () => call('unfollowTariff').catch(showError) }}
-        />
-      )}
+      {tariff && <FollowedTariff tariff={tariff} />}
       {pricePeriods.length === 0 ? (
         <EmptyState icon="pricetag-outline" title={t('prices.empty')} text={t('prices.emptyText')} />
       ) : (
         <>
           <Text tone="muted">{t('prices.rule')}</Text>
           <Card flush>
-            {pricePeriods.map((period) => <PeriodRow key={period.id} period={period} />).reverse()}
+            {pricePeriods
+              .map((period) => <PeriodRow key={period.id} period={period} tariff={tariff} />)
+              .reverse()}
           </Card>
         </>
       )}
       {dialog === 'period' && (
-        <PeriodDialog currency={profile.currency} suggestedStart={suggestedStart} onClose={close} />
+        <PeriodDialog
+          currency={profile.currency}
+          periods={pricePeriods}
+          suggestedStart={suggestedStart}
+          onClose={close}
+        />
       )}
       {dialog === 'tariff' && (
         <TariffDialog

@@ -3,18 +3,8 @@ import { type Profile, profileSchema, unitSchema } from '@mileage/core/schemas';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Card,
-  ChoiceField,
-  DiscardGuard,
-  FormError,
-  Page,
-  Row,
-  TextField,
-  useGoBack,
-  useSubmit,
-} from '../components/ui';
+import { Button, Card, ChoiceField, Row, TextField, useGoBack, useSubmit } from '../components/ui';
+import { FormPage } from '../components/ui/FormPage';
 import { useCall, useProfile } from '../hooks/data';
 import { deviceTimeZone } from '../services/deviceTimeZone';
 import { showNotice } from '../services/notices';
@@ -31,7 +21,7 @@ function ProfileForm({ profile: { email, name, unit, timeZone } }: { profile: Pr
   const call = useCall();
   const goBack = useGoBack('/settings');
   const form = useForm({ resolver, defaultValues: { name, unit, timeZone } });
-  const { control, formState } = form;
+  const { control } = form;
   const deviceZone = deviceTimeZone();
   const units = unitSchema.options.map((value) => ({ value, label: t(`common.units.${value}`) }));
 
@@ -42,14 +32,8 @@ function ProfileForm({ profile: { email, name, unit, timeZone } }: { profile: Pr
     goBack();
   });
 
-  const footer = (
-    <>
-      <FormError control={control} />
-      <Button label={t('common.save')} busy={formState.isSubmitting} onPress={submit} />
-    </>
-  );
   return (
-    <Page title={t('settings.profile.title')} back="/settings" footer={footer}>
+    <FormPage title={t('settings.profile.title')} back="/settings" form={form} onSave={submit}>
       <Card flush>
         <Row icon="mail-outline" title={t('signIn.email')} detail={email} />
       </Card>
@@ -75,7 +59,6 @@ function ProfileForm({ profile: { email, name, unit, timeZone } }: { profile: Pr
           onPress={() => form.setValue('timeZone', deviceZone, { shouldDirty: true, shouldValidate: true })}
         />
       )}
-      <DiscardGuard when={formState.isDirty && !formState.isSubmitting} />
-    </Page>
+    </FormPage>
   );
 }

@@ -6,7 +6,7 @@ import { Loading } from '../components/ui';
 import { useTrip } from '../hooks/data';
 import { useAccount } from '../hooks/useAccount';
 import { useFirstValue } from '../hooks/useFirstValue';
-import { NotFoundPage } from './NotFoundPage';
+import { UnknownRoutePage } from './UnknownRoutePage';
 
 export function RulePage(): ReactElement | null {
   const { id, tripId, month } = useLocalSearchParams<Partial<Record<'id' | 'tripId' | 'month', string>>>();
@@ -15,7 +15,8 @@ export function RulePage(): ReactElement | null {
   const rule = useFirstValue(account?.rules.find((candidate) => candidate.id === id));
 
   if (!account) return null;
-  if (!rule && id !== 'new') return <NotFoundPage />;
+  if (!rule && id !== 'new') return <UnknownRoutePage />;
   if (tripId && !trip && status === 'loading') return <Loading />;
+  if (rule?.damaged) return <RuleForm account={account} draft={{ id: rule.id }} />;
   return <RuleForm account={account} draft={rule ?? (trip ? ruleFromTrip(trip, account) : {})} />;
 }

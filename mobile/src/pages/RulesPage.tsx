@@ -53,6 +53,9 @@ export function RulesPage(): ReactElement | null {
       ) : (
         <Text tone="muted">{t('rules.order')}</Text>
       )}
+      {[...rules, ...places].some(({ damaged }) => damaged) && (
+        <Banner tone="error" text={t('rules.stopped')} />
+      )}
       {unsetRoles.map((role) => (
         <Banner
           key={role}

@@ -1,5 +1,4 @@
 import type { PricedCharge } from '@mileage/core/schemas';
-
 import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,7 +26,7 @@ export function ChargeList({ account, years }: { account: Account; years: TaxYea
   const nothingAtHome = log.status === 'complete' && !items.some((item) => 'atHome' in item && item.atHome);
 
   function renderItem({ item }: { item: ChargeListItem }): ReactElement {
-    if ('month' in item) return <MonthTotal {...item} />;
+    if ('month' in item) return <MonthTotal {...item} year={years.range} />;
     const car = vehicles.length > 1 ? vehicles.find(({ id }) => id === item.vehicleId) : undefined;
     return <ChargeRow charge={item} carName={car && carName(car)} onEdit={() => setEditing(item)} />;
   }

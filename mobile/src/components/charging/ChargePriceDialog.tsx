@@ -1,16 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { orBlank, typedDecimal } from '@mileage/core/input';
-import { type Currency, type PricedCharge, pricePerKwhSchema } from '@mileage/core/schemas';
+import { orBlank, typedPrice } from '@mileage/core/input';
+import type { Currency, PricedCharge } from '@mileage/core/schemas';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useEdits } from '../../hooks/data';
 import { useFormat } from '../../i18n';
+import { editablePrice } from '../prices/editablePrice';
 import { TextField } from '../ui';
 import { FormDialog } from '../ui/FormDialog';
-
-const formSchema = z.object({ price: orBlank(typedDecimal(pricePerKwhSchema)) });
 
 interface ChargePriceDialogProps {
   charge: PricedCharge;
@@ -28,8 +27,8 @@ export function ChargePriceDialog({
   const { editCharge } = useEdits();
   const currency = charge.currency ?? profileCurrency;
   const form = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { price: charge.ownPrice ? format.editable(charge.ownPrice.pricePerKwh) : '' },
+    resolver: zodResolver(z.object({ price: orBlank(typedPrice(currency)) })),
+    defaultValues: { price: charge.ownPrice ? editablePrice(charge.ownPrice.pricePerKwh, format) : '' },
   });
 
   return (

@@ -1,3 +1,4 @@
+import { utcOffsetOf } from '@mileage/core/calendar';
 import type { PricedCharge } from '@mileage/core/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +18,9 @@ export function ChargeRow({ charge, carName, onEdit }: ChargeRowProps): ReactEle
   const { t } = useTranslation();
   const format = useFormat();
   const { atHome, priceKind, pricePerKwh, cost, currency } = charge;
-  const time = format.time(charge.startAt, charge.utcOffsetMin);
+  const start = format.time(charge.startAt, utcOffsetOf(charge, 'start'));
+  const end = format.time(charge.endAt, utcOffsetOf(charge, 'end'));
+  const time = charge.timesEstimated ? t('charging.about', { time: start }) : `${start}–${end}`;
   const price =
     priceKind && pricePerKwh && currency
       ? t(`charging.prices.${priceKind}`, { price: format.price(pricePerKwh, currency) })
@@ -28,7 +31,7 @@ export function ChargeRow({ charge, carName, onEdit }: ChargeRowProps): ReactEle
       <Row
         icon={atHome ? 'home-outline' : 'flash-outline'}
         tone={atHome ? undefined : 'muted'}
-        title={`${format.date(charge.logDate)} · ${charge.timesEstimated ? t('charging.about', { time }) : time}`}
+        title={`${format.date(charge.logDate)} · ${time}`}
         detail={[[format.energy(charge.energyKwh), carName].filter(Boolean).join(' · '), price].join('\n')}
         value={cost && currency ? format.money({ amount: cost, currency }) : undefined}
         onPress={atHome ? onEdit : undefined}

@@ -2,7 +2,7 @@ import { type Country, type FoundAddress, addressSchema } from '@mileage/core/sc
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCall } from '../../hooks/data';
-import { useLookup } from '../../hooks/useLookup';
+import { useLoaded } from '../../hooks/useLoaded';
 import { errorText } from '../../i18n';
 import { Banner, Card, Column, Input, Row, Text } from '../ui';
 
@@ -34,7 +34,7 @@ export function AddressSearch(props: AddressSearchProps): ReactElement {
         : () => call('searchAddresses', { body: { text: wanted, country } }),
     [call, wanted, country],
   );
-  const { result: found, error: failure } = useLookup(search, TYPING_PAUSE_MS);
+  const { value: found, error: failure, retry } = useLoaded(search, TYPING_PAUSE_MS);
   const progress = search && !found && !failure ? 'searching' : 'hint';
 
   return (
@@ -48,7 +48,13 @@ export function AddressSearch(props: AddressSearchProps): ReactElement {
         hint={t(`places.search.${settled ? 'found' : progress}`)}
         error={error}
       />
-      {!!failure && <Banner tone="error" text={errorText(failure)} />}
+      {!!failure && (
+        <Banner
+          tone="error"
+          text={errorText(failure)}
+          action={{ label: t('common.retry'), onPress: retry }}
+        />
+      )}
       {found?.length === 0 && <Banner tone="warning" title={t('places.search.nothing')} text={wayOut} />}
       {!!found?.length && (
         <>

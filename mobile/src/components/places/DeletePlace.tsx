@@ -1,6 +1,7 @@
 import type { Rule } from '@mileage/core/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ruleName } from '../rules/ruleWords';
 import { Banner } from '../ui';
 import { DeleteButton } from '../ui/DeleteButton';
 
@@ -13,6 +14,6 @@ export function DeletePlace({ usedBy, onDelete }: DeletePlaceProps): ReactElemen
   const { t } = useTranslation();
   if (usedBy.length === 0)
     return <DeleteButton label={t('places.delete')} text={t('places.deleteText')} onDelete={onDelete} />;
-  const rules = usedBy.map(({ name }) => name).join(', ');
+  const rules = usedBy.map(ruleName).join(', ');
   return <Banner text={t('places.inUse', { count: usedBy.length, rules })} />;
 }

@@ -1,10 +1,11 @@
+import { typedRadius } from '@mileage/core/input';
 import { LIMITS } from '@mileage/core/schemas';
 import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { type PlaceFields, type PlaceValues, typedRadius } from '../../hooks/usePlaceForm';
+import type { PlaceFields, PlaceValues } from '../../hooks/usePlaceForm';
 import { TOUCH_TARGET, useAppTheme } from '../../theme';
 import { Column, TextField } from '../ui';
 

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { orBlank, typedDate, typedDecimal, typedTime } from '@mileage/core/input';
-import { type Currency, pricePerKwhSchema, pricePeriodInputSchema } from '@mileage/core/schemas';
+import { orBlank, typedDate, typedPrice, typedTime } from '@mileage/core/input';
+import { type Currency, type PricePeriod, pricePeriodInputSchema } from '@mileage/core/schemas';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,18 +13,27 @@ import { TimeWindowFields } from '../ui/TimeWindowFields';
 
 interface PeriodDialogProps {
   currency: Currency;
+  periods: PricePeriod[];
   suggestedStart: string;
   onClose: () => void;
 }
 
-export function PeriodDialog({ currency, suggestedStart, onClose }: PeriodDialogProps): ReactElement {
+export function PeriodDialog({
+  currency,
+  periods,
+  suggestedStart,
+  onClose,
+}: PeriodDialogProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const call = useCall();
   const typedPeriod = z.object({
-    validFrom: typedDate(format.language),
-    pricePerKwh: typedDecimal(pricePerKwhSchema),
-    offPeakPrice: orBlank(typedDecimal(pricePerKwhSchema)),
+    validFrom: typedDate(format.language).refine(
+      (day) => !periods.some(({ validFrom }) => validFrom === day),
+      t('errors.failures.period_exists'),
+    ),
+    pricePerKwh: typedPrice(currency),
+    offPeakPrice: orBlank(typedPrice(currency)),
     offPeakFrom: orBlank(typedTime),
     offPeakTo: orBlank(typedTime),
   });

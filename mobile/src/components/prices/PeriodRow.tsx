@@ -1,4 +1,4 @@
-import type { PricePeriod } from '@mileage/core/schemas';
+import type { PricePeriod, Tariff } from '@mileage/core/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCall } from '../../hooks/data';
@@ -6,12 +6,14 @@ import { useFormat } from '../../i18n';
 import { Row } from '../ui';
 import { DeleteButton } from '../ui/DeleteButton';
 
-export function PeriodRow({ period }: { period: PricePeriod }): ReactElement {
+export function PeriodRow({ period, tariff }: { period: PricePeriod; tariff: Tariff | null }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const call = useCall();
   const { id, pricePerKwh, offPeakPrice, offPeakFrom, offPeakTo, currency, source } = period;
   const date = format.date(period.validFrom);
+  // The next update would only bring it back.
+  const followed = source === 'supplier' && !!tariff && period.validFrom >= tariff.since;
   const offPeak =
     offPeakPrice &&
     offPeakFrom &&
@@ -27,12 +29,14 @@ export function PeriodRow({ period }: { period: PricePeriod }): ReactElement {
       title={t('prices.perKwh', { price: format.price(pricePerKwh, currency) })}
       detail={[offPeak, t(`prices.from.${source}`, { date })].filter(Boolean).join('\n')}
       trailing={
-        <DeleteButton
-          compact
-          label={t('prices.delete', { date })}
-          text={t('prices.deleteText')}
-          onDelete={() => call('deletePricePeriod', { params: { id } })}
-        />
+        !followed && (
+          <DeleteButton
+            compact
+            label={t('prices.delete', { date })}
+            text={t('prices.deleteText')}
+            onDelete={() => call('deletePricePeriod', { params: { id } })}
+          />
+        )
       }
     />
   );

@@ -1,13 +1,23 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { typedDate } from '@mileage/core/input';
 import { tariffInputSchema } from '@mileage/core/schemas';
+import { parseTariffCode } from '@mileage/core/tariffs';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCall } from '../../hooks/data';
-import { useFormat } from '../../i18n';
+import { errorText, useFormat } from '../../i18n';
 import { Button, DateField, TextField } from '../ui';
 import { FormDialog } from '../ui/FormDialog';
+
+const codeSchema = tariffInputSchema.shape.code.transform((typed, context) => {
+  try {
+    return parseTariffCode(typed).code;
+  } catch (refusal) {
+    context.addIssue({ code: 'custom', message: errorText(refusal) });
+    return typed;
+  }
+});
 
 interface TariffDialogProps {
   suggestedStart: string;
@@ -20,9 +30,10 @@ export function TariffDialog({ suggestedStart, onEnterByHand, onClose }: TariffD
   const format = useFormat();
   const call = useCall();
   const form = useForm({
-    resolver: zodResolver(tariffInputSchema.extend({ since: typedDate(format.language) })),
+    resolver: zodResolver(tariffInputSchema.extend({ code: codeSchema, since: typedDate(format.language) })),
     defaultValues: { code: '', since: format.date(suggestedStart) },
   });
+  const { errors } = form.formState;
 
   return (
     <FormDialog
@@ -32,9 +43,6 @@ export function TariffDialog({ suggestedStart, onEnterByHand, onClose }: TariffD
       onSave={(body) => call('followTariff', { body })}
       onClose={onClose}
     >
-      {form.formState.errors.root && (
-        <Button kind="secondary" label={t('prices.tariff.byHand')} onPress={onEnterByHand} />
-      )}
       <TextField
         control={form.control}
         name="code"
@@ -43,6 +51,9 @@ export function TariffDialog({ suggestedStart, onEnterByHand, onClose }: TariffD
         hint={t('prices.tariff.codeHint')}
       />
       <DateField control={form.control} name="since" label={t('prices.tariff.since')} />
+      {(errors.code || errors.root) && (
+        <Button kind="secondary" label={t('prices.tariff.byHand')} onPress={onEnterByHand} />
+      )}
     </FormDialog>
   );
 }

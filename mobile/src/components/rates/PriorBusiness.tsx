@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { monthRange, taxYearOf, taxYearStart } from '@mileage/core/calendar';
-import { typedDecimal } from '@mileage/core/input';
-import { type Profile, decimalSchema, fault } from '@mileage/core/schemas';
+import { orBlank, typedDistance } from '@mileage/core/input';
+import type { Profile } from '@mileage/core/schemas';
 import { kmToUnit, unitToKm } from '@mileage/core/units';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -12,9 +12,6 @@ import type { Account } from '../../hooks/useAccount';
 import { useFormat } from '../../i18n';
 import { Card, Row, Section, Text, TextField } from '../ui';
 import { FormDialog } from '../ui/FormDialog';
-
-// One decimal at most, which also settles "4.500" as thousands.
-const distanceSchema = decimalSchema.regex(/^\d{1,6}(\.\d)?$/, fault('number_invalid'));
 
 interface PriorDialogProps {
   profile: Profile;
@@ -29,14 +26,16 @@ function PriorDialog({ profile, start, distanceKm, onClose }: PriorDialogProps):
   const call = useCall();
   const { unit, priorBusiness } = profile;
   const form = useForm({
-    resolver: zodResolver(z.object({ distance: typedDecimal(distanceSchema, unit) })),
-    defaultValues: { distance: format.editable(kmToUnit(distanceKm, unit).toFixed(1)) },
+    resolver: zodResolver(z.object({ distance: orBlank(typedDistance(unit)) })),
+    defaultValues: { distance: distanceKm ? format.editable(kmToUnit(distanceKm, unit).toFixed(1)) : '' },
   });
 
-  function save({ distance }: { distance: string }): Promise<unknown> {
+  function save({ distance }: { distance: string | null }): Promise<unknown> {
     const others = priorBusiness.filter((prior) => prior.taxYearStart !== start);
     return call('updateProfile', {
-      body: { priorBusiness: [...others, { taxYearStart: start, distanceKm: unitToKm(distance, unit) }] },
+      body: {
+        priorBusiness: [...others, { taxYearStart: start, distanceKm: unitToKm(distance ?? '0', unit) }],
+      },
     });
   }
 

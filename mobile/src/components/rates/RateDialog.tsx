@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { typedDate, typedDecimal } from '@mileage/core/input';
-import { mileageRateSchema } from '@mileage/core/schemas';
+import { typedDate } from '@mileage/core/input';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,8 +7,10 @@ import { z } from 'zod';
 import { useCall } from '../../hooks/data';
 import type { Account } from '../../hooks/useAccount';
 import { useFormat } from '../../i18n';
-import { DateField, TextField } from '../ui';
+import { DateField } from '../ui';
 import { FormDialog } from '../ui/FormDialog';
+import { rateEntrySchema } from './rateEntry';
+import { RateField } from './RateField';
 
 export function RateDialog({ account, onClose }: { account: Account; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -18,9 +19,9 @@ export function RateDialog({ account, onClose }: { account: Account; onClose: ()
   const { country, currency, unit, typedRates } = account.profile;
   const form = useForm({
     resolver: zodResolver(
-      z.object({ rate: typedDecimal(mileageRateSchema, unit), validFrom: typedDate(format.language) }),
+      z.object({ rate: rateEntrySchema({ currency, unit }, format), validFrom: typedDate(format.language) }),
     ),
-    defaultValues: { rate: '', validFrom: format.date(account.today) },
+    defaultValues: { rate: { text: '' }, validFrom: format.date(account.today) },
   });
 
   function save(typed: { rate: string; validFrom: string }): Promise<unknown> {
@@ -34,14 +35,7 @@ export function RateDialog({ account, onClose }: { account: Account; onClose: ()
 
   return (
     <FormDialog title={t('rates.add')} form={form} onSave={save} onClose={onClose}>
-      <TextField
-        control={form.control}
-        name="rate"
-        kind="decimal"
-        label={t('rates.rate')}
-        suffix={`${currency}/${unit}`}
-        hint={t('rates.companyCar')}
-      />
+      <RateField control={form.control} name="rate" units={account.profile} />
       <DateField control={form.control} name="validFrom" label={t('rates.validFrom')} />
     </FormDialog>
   );

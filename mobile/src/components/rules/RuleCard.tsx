@@ -21,14 +21,22 @@ export function RuleCard({ rule, places, onSwitch, onMoveUp, onMoveDown }: RuleC
   const { t } = useTranslation();
   const format = useFormat();
   const router = useRouter();
-  const { id, name, purpose, enabled } = rule;
+  const { id, name, purpose, enabled, damaged } = rule;
+  const open = (): void => router.push(`/rule/${id}`);
+  if (damaged) {
+    return (
+      <Card flush>
+        <Row title={t('rules.damaged')} tone="error" detail={t('places.mend')} onPress={open} />
+      </Card>
+    );
+  }
   return (
     <Card flush>
       <Row
         title={name}
         tone={enabled ? undefined : 'muted'}
         detail={ruleConditions(rule, places, format)}
-        onPress={() => router.push(`/rule/${id}`)}
+        onPress={open}
       />
       <Inline spread wrap style={styles.controls}>
         <Badge label={t(`common.purposes.${purpose}`)} {...PURPOSE_LOOK[purpose]} />

@@ -24,7 +24,9 @@ function placeOptions({ places, profile }: Account, draft: RuleDraft, side: Trip
   return [
     named('any'),
     ...PLACE_ROLES.map((role) => ({ ...named(role), icon: PLACE_ICONS[role] })),
-    ...places.filter(({ id }) => !roleOf(id, profile) || inDraft.includes(id)).map(({ id }) => named(id)),
+    ...places
+      .filter(({ id, damaged }) => inDraft.includes(id) || !(damaged || roleOf(id, profile)))
+      .map(({ id }) => named(id)),
     ...(newPlace ? [{ value: side, label: shortAddress(newPlace.address), icon: 'add' as const }] : []),
   ];
 }

@@ -1,36 +1,45 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { typedDate } from '@mileage/core/input';
-import { type ReactElement, useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { parseDate } from '@mileage/core/input';
+import type { Country, Language, ProfilePatch } from '@mileage/core/schemas';
+import type { ReactElement } from 'react';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useCall } from '../../hooks/data';
 import type { Account } from '../../hooks/useAccount';
 import { useFormat } from '../../i18n';
-import { Card, Choices, DateField, useGoBack, useSubmit } from '../ui';
+import { Card, ChoiceField, DateField, useGoBack, useSubmit } from '../ui';
 import { FormPage } from '../ui/FormPage';
 import { CountryFields, type Locality } from './CountryFields';
+
+type CountryChange = { locality: Locality; moved: boolean; countryFrom: string };
+
+/** The date is read only while its field is shown. */
+function changeSchema(current: Country, language: Language): z.ZodType<ProfilePatch, CountryChange> {
+  return z.custom<CountryChange>().transform(({ locality, moved, countryFrom }, context) => {
+    if (locality.country === current) return locality;
+    if (!moved) return { ...locality, countryFrom: null };
+    const { value, fault } = parseDate(countryFrom, language);
+    if (fault) context.addIssue({ code: 'custom', path: ['countryFrom'], message: fault });
+    return { ...locality, countryFrom: value };
+  });
+}
 
 export function CountryForm({ account: { profile, today } }: { account: Account }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const call = useCall();
   const goBack = useGoBack('/settings');
-  const [moved, setMoved] = useState(true);
   const { country, unit, currency } = profile;
   const form = useForm({
-    resolver: zodResolver(
-      z.object({
-        locality: z.custom<Locality>(),
-        countryFrom: moved ? typedDate(format.language) : z.string(),
-      }),
-    ),
-    defaultValues: { locality: { country, unit, currency }, countryFrom: format.date(today) },
+    resolver: zodResolver(changeSchema(country, format.language)),
+    defaultValues: { locality: { country, unit, currency }, moved: true, countryFrom: format.date(today) },
   });
-  const { field } = useController({ control: form.control, name: 'locality' });
-  const save = useSubmit(form, async ({ locality, countryFrom }) => {
-    const change = locality.country === country ? {} : { countryFrom: moved ? countryFrom : null };
-    await call('updateProfile', { body: { ...locality, ...change } });
+  const { control } = form;
+  const { field } = useController({ control, name: 'locality' });
+  const moved = useWatch({ control, name: 'moved' });
+  const save = useSubmit(form, async (body) => {
+    await call('updateProfile', { body });
     goBack();
   });
 
@@ -39,17 +48,17 @@ export function CountryForm({ account: { profile, today } }: { account: Account 
       <CountryFields value={field.value} onChange={field.onChange} />
       {field.value.country !== country && (
         <Card>
-          <Choices
+          <ChoiceField
+            control={control}
+            name="moved"
             label={t('setup.change.reason')}
             hint={t(moved ? 'setup.change.movedHint' : 'setup.change.correctedHint')}
             options={[
               { value: true, label: t('setup.change.moved') },
               { value: false, label: t('setup.change.corrected') },
             ]}
-            value={moved}
-            onChange={setMoved}
           />
-          {moved && <DateField control={form.control} name="countryFrom" label={t('setup.change.movedOn')} />}
+          {moved && <DateField control={control} name="countryFrom" label={t('setup.change.movedOn')} />}
         </Card>
       )}
     </FormPage>

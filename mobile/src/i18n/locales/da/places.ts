@@ -4,6 +4,8 @@ export const places: Dictionary['places'] = {
   title: 'Steder',
   roles: { home: 'Hjem', work: 'Arbejde' },
   notSet: 'Ikke angivet',
+  damaged: 'Beskadiget sted',
+  mend: 'Oplysningerne er beskadiget. Indtast dem igen, eller slet dem.',
   others: 'Andre steder',
   othersEmpty: 'Tilføj en kunde eller et arbejdssted, så kan regler sortere turene dertil.',
   add: 'Tilføj et sted',

@@ -25,6 +25,7 @@ export const prices: Dictionary['prices'] = {
     since: 'Aftalen har været gældende siden',
     confirm: 'Importér',
     byHand: 'Indtast selv en pris',
+    damaged: 'Din gemte aftale er beskadiget, så priserne opdateres ikke. Importér den igen.',
     followed: 'Priserne holdes opdateret. Senest tjekket {{time}}.',
     stop: 'Stop opdatering',
   },

@@ -12,6 +12,8 @@ export const rates: Dictionary['rates'] = {
   },
   tier: 'Over {{limit}} erhvervskørsel i et indkomstår: {{rate}}.',
   companyCar: 'Indtast 0 for en firmabil.',
+  unusual: 'Det er {{rate}}, langt mere end normalt. Ører står efter kommaet.',
+  confirmUnusual: 'Jeg mener virkelig {{rate}}',
   own: 'Dine egne satser',
   ownText: 'Din egen sats erstatter den officielle fra den dag, du vælger.',
   add: 'Tilføj din egen sats',

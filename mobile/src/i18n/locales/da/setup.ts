@@ -3,6 +3,8 @@ import type { Dictionary } from '../../dictionary';
 export const setup: Dictionary['setup'] = {
   title: 'Dit land',
   intro: 'Vælg, hvor du betaler skat. Det bestemmer enhed, valuta og kilometersats.',
+  damaged:
+    'Dine gemte indstillinger er beskadiget. Dine ture er i sikkerhed. Vælg dit land, og angiv derefter hjem, arbejde og egne satser igen.',
   country: 'Land',
   unit: 'Afstand',
   currency: 'Valuta',

@@ -4,6 +4,8 @@ export const places: Dictionary['places'] = {
   title: 'Orte',
   roles: { home: 'Zuhause', work: 'Arbeit' },
   notSet: 'Nicht festgelegt',
+  damaged: 'Beschädigter Ort',
+  mend: 'Im Speicher beschädigt. Bitte neu eingeben oder löschen.',
   others: 'Andere Orte',
   othersEmpty:
     'Fügen Sie einen Kunden oder Einsatzort hinzu, dann können Regeln die Fahrten dorthin zuordnen.',

@@ -26,6 +26,8 @@ export const prices: Dictionary['prices'] = {
     since: 'In diesem Tarif seit',
     confirm: 'Importieren',
     byHand: 'Preis selbst eingeben',
+    damaged:
+      'Ihr gespeicherter Tarif ist beschädigt, daher werden die Preise nicht aktualisiert. Importieren Sie ihn erneut.',
     followed: 'Die Preise werden aktuell gehalten. Zuletzt geprüft: {{time}}.',
     stop: 'Nicht mehr aktualisieren',
   },

@@ -13,6 +13,8 @@ export const rates: Dictionary['rates'] = {
   },
   tier: 'Über {{limit}} Dienstfahrten im Steuerjahr: {{rate}}.',
   companyCar: 'Geben Sie für einen Firmenwagen 0 ein.',
+  unusual: 'Das sind {{rate}}, weit mehr als üblich. Cent stehen hinter dem Komma.',
+  confirmUnusual: 'Ich meine wirklich {{rate}}',
   own: 'Ihre eigenen Sätze',
   ownText: 'Ihr eigener Satz ersetzt den amtlichen ab dem Tag, den Sie wählen.',
   add: 'Eigenen Satz hinzufügen',

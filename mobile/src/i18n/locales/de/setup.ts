@@ -4,6 +4,8 @@ export const setup: Dictionary['setup'] = {
   title: 'Ihr Land',
   intro:
     'Wählen Sie, wo Sie Ihre Steuern erklären. Daraus ergeben sich Einheit, Währung und Kilometerpauschale.',
+  damaged:
+    'Ihre gespeicherten Einstellungen sind beschädigt. Ihre Fahrten sind sicher. Wählen Sie Ihr Land, und geben Sie dann Zuhause, Arbeit und eigene Sätze neu ein.',
   country: 'Land',
   unit: 'Längeneinheit',
   currency: 'Währung',

@@ -2,6 +2,8 @@ export const places = {
   title: 'Places',
   roles: { home: 'Home', work: 'Work' },
   notSet: 'Not set',
+  damaged: 'Damaged place',
+  mend: 'It was damaged in storage. Enter it again or delete it.',
   others: 'Other places',
   othersEmpty: 'Add a client or a site, and rules can sort the trips that go there.',
   add: 'Add a place',

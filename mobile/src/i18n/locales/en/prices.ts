@@ -22,6 +22,7 @@ export const prices = {
     since: 'On this tariff since',
     confirm: 'Import',
     byHand: 'Enter a price myself',
+    damaged: 'Your saved tariff was damaged, so prices are not updated. Import it again.',
     followed: 'Prices are kept up to date. Last checked {{time}}.',
     stop: 'Stop updating',
   },

@@ -10,6 +10,8 @@ export const rates = {
   },
   tier: 'Above {{limit}} of business trips in a tax year: {{rate}}.',
   companyCar: 'Enter 0 for a company car.',
+  unusual: 'That is {{rate}}, far more than usual. Pence and cents go after the decimal point.',
+  confirmUnusual: 'I do mean {{rate}}',
   own: 'Your own rates',
   ownText: 'Your own rate takes the place of the official one from the day that you choose.',
   add: 'Add your own rate',

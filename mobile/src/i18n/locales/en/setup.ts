@@ -1,6 +1,8 @@
 export const setup = {
   title: 'Your country',
   intro: 'Choose where you file your taxes. The unit, the currency and the mileage rate follow from it.',
+  damaged:
+    'Your saved settings were damaged. Your trips are safe. Choose your country, then enter home, work and your own rates again.',
   country: 'Country',
   unit: 'Distance',
   currency: 'Currency',

@@ -4,6 +4,8 @@ export const places: Dictionary['places'] = {
   title: 'Steder',
   roles: { home: 'Hjem', work: 'Jobb' },
   notSet: 'Ikke angitt',
+  damaged: 'Skadet sted',
+  mend: 'Opplysningene er skadet. Skriv dem inn på nytt, eller slett dem.',
   others: 'Andre steder',
   othersEmpty: 'Legg til en kunde eller et oppdragssted, så kan regler sortere turene dit.',
   add: 'Legg til et sted',

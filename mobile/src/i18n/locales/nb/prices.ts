@@ -25,6 +25,7 @@ export const prices: Dictionary['prices'] = {
     since: 'Avtalen har gjeldt siden',
     confirm: 'Importer',
     byHand: 'Skriv inn en pris selv',
+    damaged: 'Den lagrede avtalen er skadet, så prisene oppdateres ikke. Importer den på nytt.',
     followed: 'Prisene holdes oppdatert. Sist sjekket {{time}}.',
     stop: 'Slutt å oppdatere',
   },

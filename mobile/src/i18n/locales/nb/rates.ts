@@ -12,6 +12,8 @@ export const rates: Dictionary['rates'] = {
   },
   tier: 'Over {{limit}} yrkeskjøring i et inntektsår: {{rate}}.',
   companyCar: 'Skriv 0 for firmabil.',
+  unusual: 'Det blir {{rate}}, langt mer enn vanlig. Oppgi ikke satsen per mil eller i øre.',
+  confirmUnusual: 'Jeg mener virkelig {{rate}}',
   own: 'Dine egne satser',
   ownText: 'Din egen sats erstatter den offisielle fra dagen du velger.',
   add: 'Legg til egen sats',

@@ -3,6 +3,8 @@ import type { Dictionary } from '../../dictionary';
 export const setup: Dictionary['setup'] = {
   title: 'Landet ditt',
   intro: 'Velg hvor du leverer skattemelding. Det bestemmer enhet, valuta og kilometersats.',
+  damaged:
+    'De lagrede innstillingene er skadet. Turene dine er trygge. Velg land, og angi deretter hjem, jobb og egne satser på nytt.',
   country: 'Land',
   unit: 'Avstand',
   currency: 'Valuta',

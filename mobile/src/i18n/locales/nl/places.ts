@@ -4,6 +4,8 @@ export const places: Dictionary['places'] = {
   title: 'Locaties',
   roles: { home: 'Thuis', work: 'Werk' },
   notSet: 'Niet ingesteld',
+  damaged: 'Beschadigde locatie',
+  mend: 'Beschadigd in de opslag. Vul opnieuw in of verwijder.',
   others: 'Andere locaties',
   othersEmpty: 'Voeg een klant of werklocatie toe, dan kunnen regels de ritten daarheen indelen.',
   add: 'Locatie toevoegen',

@@ -25,6 +25,8 @@ export const prices: Dictionary['prices'] = {
     since: 'Dit tarief geldt sinds',
     confirm: 'Importeren',
     byHand: 'Zelf een prijs invullen',
+    damaged:
+      'Je opgeslagen tarief is beschadigd, dus de prijzen worden niet bijgewerkt. Importeer het opnieuw.',
     followed: 'De prijzen worden bijgehouden. Laatst gecontroleerd op {{time}}.',
     stop: 'Niet meer bijwerken',
   },

@@ -12,6 +12,8 @@ export const rates: Dictionary['rates'] = {
   },
   tier: 'Boven {{limit}} aan zakelijke ritten in een belastingjaar: {{rate}}.',
   companyCar: 'Vul 0 in voor een auto van de zaak.',
+  unusual: 'Dat is {{rate}}, veel meer dan gebruikelijk. Centen komen achter de komma.',
+  confirmUnusual: 'Ik bedoel echt {{rate}}',
   own: 'Je eigen tarieven',
   ownText: 'Je eigen tarief vervangt het officiële vanaf de dag die je kiest.',
   add: 'Eigen tarief toevoegen',

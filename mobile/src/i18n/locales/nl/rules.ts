@@ -4,6 +4,8 @@ export const rules: Dictionary['rules'] = {
   title: 'Regels',
   order:
     'De eerste regel die bij een nieuwe rit past, bepaalt het rittype. Wat je zelf instelt, blijft altijd staan.',
+  damaged: 'Beschadigde regel',
+  stopped: 'Een regel of locatie is beschadigd. Tot dat is hersteld, worden sommige ritten niet ingedeeld.',
   empty: 'Nog geen regels',
   emptyText: 'Een regel deelt terugkerende ritten voor je in.',
   add: 'Regel toevoegen',

@@ -4,6 +4,8 @@ export const setup: Dictionary['setup'] = {
   title: 'Je land',
   intro:
     'Kies waar je belastingaangifte doet. Daaruit volgen de eenheid, de valuta en de kilometervergoeding.',
+  damaged:
+    'Je opgeslagen instellingen zijn beschadigd. Je ritten zijn veilig. Kies je land en vul daarna thuis, werk en je eigen tarieven opnieuw in.',
   country: 'Land',
   unit: 'Afstand',
   currency: 'Valuta',

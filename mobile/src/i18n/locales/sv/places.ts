@@ -4,6 +4,8 @@ export const places: Dictionary['places'] = {
   title: 'Platser',
   roles: { home: 'Hem', work: 'Arbete' },
   notSet: 'Inte angett',
+  damaged: 'Skadad plats',
+  mend: 'Uppgifterna har skadats. Ange dem igen eller radera dem.',
   others: 'Andra platser',
   othersEmpty: 'Lägg till en kund eller ett arbetsställe, så kan regler sortera resorna dit.',
   add: 'Lägg till en plats',

@@ -25,6 +25,7 @@ export const prices: Dictionary['prices'] = {
     since: 'Avtalet gäller sedan',
     confirm: 'Importera',
     byHand: 'Ange ett pris själv',
+    damaged: 'Ditt sparade avtal är skadat, så priserna uppdateras inte. Importera det igen.',
     followed: 'Priserna hålls uppdaterade. Senast kontrollerat {{time}}.',
     stop: 'Sluta uppdatera',
   },

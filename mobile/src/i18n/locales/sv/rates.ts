@@ -12,6 +12,8 @@ export const rates: Dictionary['rates'] = {
   },
   tier: 'Över {{limit}} tjänsteresor under ett inkomstår: {{rate}}.',
   companyCar: 'Ange 0 för en förmånsbil.',
+  unusual: 'Det blir {{rate}}, mycket mer än vanligt. Ange inte beloppet per mil eller i öre.',
+  confirmUnusual: 'Jag menar verkligen {{rate}}',
   own: 'Dina egna belopp',
   ownText: 'Ditt eget belopp ersätter det officiella från den dag du väljer.',
   add: 'Lägg till eget belopp',

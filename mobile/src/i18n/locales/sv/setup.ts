@@ -3,6 +3,8 @@ import type { Dictionary } from '../../dictionary';
 export const setup: Dictionary['setup'] = {
   title: 'Ditt land',
   intro: 'Välj var du deklarerar. Det avgör enhet, valuta och milersättning.',
+  damaged:
+    'Dina sparade inställningar är skadade. Dina resor är i säkerhet. Välj land och ange sedan hem, arbete och egna belopp igen.',
   country: 'Land',
   unit: 'Sträcka',
   currency: 'Valuta',

@@ -34,6 +34,8 @@ const HOUSES = (
     ['lund', 'Laddarevägen', '9B'],
     ['odense', 'Målergade', '2'],
     ['tromso', 'Strømgata', '6'],
+    ['delft', 'Van den Accuweg', '7'],
+    ['delft', 'De Volle Lading', '9'],
   ] as const
 ).map(([town, street, number], index): AddressRow => {
   const place = TOWNS[town];
@@ -69,14 +71,23 @@ describe('searching', () => {
     'Zählerstraße 7-8, 10115 Berlin': ['Zählerstraße 7', 'Zählerstraße 7 – 8', 'Zählerstraße 7/8'],
     'Straße des 9. Mai 135, 10115 Berlin': ['Str. des 9 Mai 135'],
     'Anna-Volt-Platz 3, 10115 Berlin': ['anna volt pl. 3'],
-    'Professor Stekkerstraat 4, 2611 AB Delft': ['prof. stekkerstr 4 2611ab'],
+    'Professor Stekkerstraat 4, 2611 AB Delft': [
+      'prof. stekkerstr 4 2611ab',
+      '2611 AB 4',
+      '2611ab4',
+      '2611 AB, huisnummer 4',
+      'Stekkerstraat 4, Delft',
+      'P. Stekkerstr. 4',
+    ],
+    'Van den Accuweg 7, 2611 AB Delft': ['v/d Accuweg 7', 'v.d. Accuweg 7'],
+    'De Volle Lading 9, 2611 AB Delft': ['Volle Lading 9'],
     '15 Park Road, Cardiff CF10 1AA': ['Flat 2, 15 park rd, cf10', 'Park Road 15 CF101AA'],
     "15 St Ohm's Park Road, Cardiff CF10 1AA": [
       'Flat 2, 15 St Ohms Pk Rd, Upper Dynamo Village, Cardiff, South Glamorgan CF10 1AA UK',
       '15 Saint Ohms Park Rd',
       'St. Ohm’s Park Road 15',
     ],
-    '1 Dynamo Street, Cardiff CF10 1AA': ['1 Dynamo St'],
+    '1 Dynamo Street, Cardiff CF10 1AA': ['1 Dynamo St', '1 CF10 1AA', 'cf101aa, 1'],
     '90-26 914th Road, Hollis, NY 11423': ['90-26 914 Rd', '90 26 914th Road, Queens, NY 11423-1234'],
     '5 North Dynamo Avenue, Hollis, NY 11423': ['5 N. Dynamo Ave, New York'],
     'Laddarevägen 9B, 222 21 Lund': ['laddarev. 9 b 22221 lund'],
@@ -103,6 +114,7 @@ describe('searching', () => {
 
   it.each([
     ['a town', '10115 Berlin'],
+    ['a number at a postcode that covers many streets', '10115 12'],
     ['a street without a number', 'Zählerstraße, Berlin'],
     ['a number that the street lacks', 'Zählerstraße 78'],
     ['the same street in a town far away', 'Zählerstraße 12, Hamburg'],

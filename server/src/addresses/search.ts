@@ -3,7 +3,7 @@ import type { Db } from '../storage/database';
 import { type Address, formatAddress } from './address';
 import { isSameBuilding, numberKey } from './houseNumber';
 import { localityMatcher } from './locality';
-import { findHouses, findStreets } from './store';
+import { findHouses, findHousesAtPostcode, findStreets } from './store';
 import { compareSpellings, hashesOf, spellingsOfStreet } from './streetName';
 import { type NumberGuess, type StreetGuess, guessStreets } from './typedAddress';
 import { wordsOf } from './words';
@@ -15,6 +15,9 @@ const PENALTY = { typo: 0.4, otherDoor: 0.3, abroad: 0.05 };
 
 /** A match this far behind the best one is not offered. */
 const MOST_POINTS_BEHIND = 0.6;
+
+/** A whole Dutch or British postcode, which can stand in for the street. */
+const FINE_POSTCODE = /^(\d{4}|[a-z]{1,2}\d[a-z\d]?\d)[a-z]{2}$/;
 
 interface Match {
   house: Address;
@@ -49,6 +52,11 @@ async function matchStreet(db: Db, street: string, guesses: StreetGuess[]): Prom
   return fitting.flatMap(({ number, score }) => matchNumber(number, houses, score));
 }
 
+async function matchPostcode(db: Db, { key, wordCount, numbers }: StreetGuess): Promise<Match[]> {
+  const houses = await findHousesAtPostcode(db, key);
+  return numbers.flatMap((number) => matchNumber(number, houses, wordCount));
+}
+
 export async function searchAddresses(db: Db, text: string, country: Country): Promise<FoundAddress[]> {
   const guesses = guessStreets(text);
   const hashes = new Set(guesses.flatMap(({ spellings }) => hashesOf(spellings)));
@@ -56,6 +64,8 @@ export async function searchAddresses(db: Db, text: string, country: Country): P
   const matches: Match[][] = [];
   for (const street of await findStreets(db, [...hashes]))
     matches.push(await matchStreet(db, street, guesses));
+  for (const guess of guesses.filter(({ key }) => FINE_POSTCODE.test(key)))
+    matches.push(await matchPostcode(db, guess));
 
   const ranked = matches
     .flat()

@@ -5,7 +5,7 @@ import type { Address } from './address';
 import { numberStem } from './houseNumber';
 import { mercatorPoint } from './mercator';
 import { hashesOf, spellingsOfStreet } from './streetName';
-import { addresses, streetSpellings } from './tables';
+import { HAS_FINE_POSTCODE, POSTCODE_KEY, addresses, streetSpellings } from './tables';
 
 /** `id` names the address in its source, so that saving it again replaces it. */
 export type AddressRow = Omit<Address, 'state'> & { id: string; state?: string };
@@ -13,14 +13,9 @@ export type AddressRow = Omit<Address, 'state'> & { id: string; state?: string }
 const ADDRESS_COLUMNS = sql`street, number, postcode, town, state, country, lat, lng`;
 const DERIVED_COLUMNS = sql`number_stem, mercator`;
 
-async function saveNewStreets(db: Db, streets: string[]): Promise<void> {
-  const unknown = await rowsOf<{ name: string }>(
-    db,
-    sql`select name from unnest(${sql.param(streets)}::text[]) as name
-        where (select true from ${addresses} where street = name limit 1) is null`,
-  );
-  const spellings = unknown.flatMap(({ name }) =>
-    hashesOf(spellingsOfStreet(name)).map((hash) => ({ hash, street: name })),
+async function saveSpellings(db: Db, streets: string[]): Promise<void> {
+  const spellings = streets.flatMap((street) =>
+    hashesOf(spellingsOfStreet(street)).map((hash) => ({ hash, street })),
   );
   await db.execute(
     sql`insert into ${streetSpellings}
@@ -29,8 +24,13 @@ async function saveNewStreets(db: Db, streets: string[]): Promise<void> {
   );
 }
 
-/** One transaction, so hand over some thousands of rows at a time. */
-export async function saveAddresses(db: Db, rows: AddressRow[]): Promise<void> {
+/** One transaction, so hand over some thousands of rows at a time. `isSpelled` spares streets saved just before. */
+export async function saveAddresses(
+  db: Db,
+  rows: AddressRow[],
+  isSpelled: (street: string) => boolean = () => false,
+): Promise<void> {
+  const streets = [...new Set(rows.map(({ street }) => street))].filter((street) => !isSpelled(street));
   const records = rows.map((row) => ({
     ...row,
     state: row.state ?? '',
@@ -38,7 +38,7 @@ export async function saveAddresses(db: Db, rows: AddressRow[]): Promise<void> {
     mercator: mercatorPoint(row),
   }));
   await db.transaction(async (tx) => {
-    await saveNewStreets(tx, [...new Set(rows.map(({ street }) => street))]);
+    await saveSpellings(tx, streets);
     await tx.execute(
       sql`insert into ${addresses} as old
           select * from json_populate_recordset(null::${addresses}, ${JSON.stringify(records)}::text::json)
@@ -73,5 +73,13 @@ export function findHouses(db: Db, street: string, stems: number[]): Promise<Add
     db,
     sql`select ${ADDRESS_COLUMNS} from ${addresses}
         where street = ${street} and number_stem = any(${sql.param(stems)}::int[]) order by id`,
+  );
+}
+
+export function findHousesAtPostcode(db: Db, key: string): Promise<Address[]> {
+  return rowsOf<Address>(
+    db,
+    sql`select ${ADDRESS_COLUMNS} from ${addresses}
+        where ${HAS_FINE_POSTCODE} and ${POSTCODE_KEY} = ${key} order by id`,
   );
 }

@@ -13,8 +13,20 @@ export function spellingsOfWords(...wordings: string[][]): Spellings {
   return { exact: new Set(exact), loose: new Set(exact.flatMap(typoForms)) };
 }
 
+const ARTICLES = new Set(['de', 'het', 'the', 'am', 'im']);
+const DUTCH_COMPOUND = /...(straat|laan|weg|plein|singel|kade|gracht|dreef|hof|pad)$/;
+
+/** People say Emmalaan for Koningin Emmalaan, and Groene Haven for De Groene Haven. */
+function shortNamesOf([first = '', ...rest]: string[]): string[] {
+  const last = rest.at(-1) ?? '';
+  return [ARTICLES.has(first) ? rest.join('') : '', DUTCH_COMPOUND.test(last) ? last : ''].filter(Boolean);
+}
+
+/** A short name counts as a typo, so a street that is really called so comes first. */
 export function spellingsOfStreet(street: string): Spellings {
-  return spellingsOfWords(...wordingsOf(street));
+  const wordings = wordingsOf(street);
+  const { exact, loose } = spellingsOfWords(...wordings);
+  return { exact, loose: new Set([...loose, ...wordings.flatMap(shortNamesOf)]) };
 }
 
 /** As 32-bit integers. A collision only fetches a street that the comparison then drops. */

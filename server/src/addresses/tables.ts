@@ -1,6 +1,11 @@
+import { sql } from 'drizzle-orm';
 import { doublePrecision, index, integer, pgTable, point, primaryKey, text } from 'drizzle-orm/pg-core';
 
 // Public data that belongs to no user, so nothing here is sealed.
+
+/** In these two countries a postcode and a house number make an address, and people type just those. */
+export const HAS_FINE_POSTCODE = sql`country in ('NL', 'GB')`;
+export const POSTCODE_KEY = sql`lower(replace(postcode, ' ', ''))`;
 
 export const addresses = pgTable(
   'addresses',
@@ -20,6 +25,7 @@ export const addresses = pgTable(
   },
   (table) => [
     index('addresses_by_street').on(table.street, table.numberStem),
+    index('addresses_by_postcode').on(POSTCODE_KEY).where(HAS_FINE_POSTCODE),
     index('addresses_by_position').using('gist', table.mercator),
   ],
 );

@@ -7,7 +7,9 @@ const MOST_STREET_WORDS = 7;
 const MOST_NUMBER_WORDS = 3;
 /** Twice what a long real address gives. Text with more is no address, and would be slow to look up. */
 const MOST_SPELLINGS = 30_000;
-const NUMBER_SIGNS = new Set(['nr', 'no']);
+const NUMBER_SIGNS = new Set(['nr', 'no', 'number', 'nummer', 'hausnummer', 'huisnummer']);
+/** 2611AB12 is a postcode and a house number. */
+const AFTER_DUTCH_POSTCODE = /(?<=\b\d{4} ?[a-z]{2})(?=\d)/i;
 
 export interface NumberGuess {
   key: string;
@@ -19,6 +21,8 @@ export interface NumberGuess {
 
 /** Some of the typed words read as a street, with each way to read a house number beside them. */
 export interface StreetGuess {
+  /** The words as typed, without spaces. */
+  key: string;
   spellings: Spellings;
   wordCount: number;
   numbers: NumberGuess[];
@@ -42,7 +46,7 @@ function numbersBeside(before: string[], after: string[]): NumberGuess[] {
 
 /** Text alone cannot tell a street from a town, so every reading is kept and the data decides. */
 export function guessStreets(text: string): StreetGuess[] {
-  const words = wordsOf(text)
+  const words = wordsOf(text.replace(AFTER_DUTCH_POSTCODE, ' '))
     .filter((word, index, all) => !(NUMBER_SIGNS.has(word) && hasDigit(all[index + 1])))
     .slice(0, MOST_WORDS);
 
@@ -56,7 +60,7 @@ export function guessStreets(text: string): StreetGuess[] {
       const spellings = spellingsOfWords(street);
       spellingCount += spellings.loose.size;
       if (spellingCount > MOST_SPELLINGS) return [];
-      guesses.push({ spellings, wordCount: street.length, numbers });
+      guesses.push({ key: street.join(''), spellings, wordCount: street.length, numbers });
     }
   }
   return guesses;

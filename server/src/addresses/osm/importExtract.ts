@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { OperatorError } from '../../operatorError';
 import type { Db } from '../../storage/database';
 import { type AddressRow, saveAddresses } from '../store';
@@ -6,6 +7,7 @@ import { readExtract } from './extractFile';
 import { Locator } from './locator';
 
 const BATCH_SIZE = 5000;
+const STREETS_REMEMBERED = 200_000;
 
 export interface ImportProgress {
   bytesRead: number;
@@ -23,8 +25,10 @@ export async function importExtract(
 ): Promise<ImportProgress> {
   const progress = { bytesRead: 0, saved: 0, skipped: 0 };
   const batch = new Map<string, AddressRow>();
+  const spelled = new LRUCache<string, true>({ max: STREETS_REMEMBERED });
   const saveBatch = async (): Promise<void> => {
-    await saveAddresses(db, [...batch.values()]);
+    await saveAddresses(db, [...batch.values()], (street) => spelled.has(street));
+    for (const { street } of batch.values()) spelled.set(street, true);
     progress.saved += batch.size;
     batch.clear();
   };

@@ -1,0 +1,1 @@
+CREATE INDEX "addresses_by_postcode" ON "addresses" USING btree (lower(replace(postcode, ' ', ''))) WHERE country in ('NL', 'GB');

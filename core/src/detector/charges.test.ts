@@ -102,6 +102,36 @@ describe('a charge session', () => {
   });
 });
 
+describe('a charge that is noticed late', () => {
+  const night = [waiting(0, 0), ...asleep(15, 390)];
+  const startOf = (...parameters: Parameters<typeof logOf>) => {
+    const { startAt, timesEstimated } = logOf(...parameters, complete(500, 20)).charges[0]!;
+    return [(startAt - minute(0)) / 60_000, timesEstimated];
+  };
+
+  it('starts as long before as its energy took at least, as an estimate', () => {
+    expect(startOf(night, charging(404, 1.85, { chargerKw: 7 }), charging(450, 8))).toEqual([392, true]);
+  });
+
+  it('may have begun while the car had no signal', () => {
+    const found = charging(450, 8.25, { chargerKw: 7 });
+    expect(startOf(waiting(0, 0), check('offline', 440), found)).toEqual([390, true]);
+  });
+
+  it.each([
+    { cause: 'the power is unknown', more: { chargerKw: null } },
+    { cause: 'the power is 0', more: { chargerKw: 0 } },
+    { cause: 'it is at a fast charger', more: { chargerKw: 50, fastCharger: true } },
+    { cause: 'the car would have charged in its sleep', more: { chargerKw: 2 } },
+  ])('starts at its first reading if $cause', ({ more }) => {
+    expect(startOf(night, charging(404, 1.85, more), charging(450, 8))).toEqual([404, true]);
+  });
+
+  it('is not moved by a test charge at the plug-in', () => {
+    expect(startOf(night, charging(404, 0.2, { chargerKw: 7 }), charging(450, 8))).toEqual([404, false]);
+  });
+});
+
 describe('the baseline', () => {
   it('is its own value on the first reading ever', () => {
     expect(logOf(charging(0, 29.8), complete(30, 37.8)).kwh).toEqual([8]);

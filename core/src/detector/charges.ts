@@ -1,6 +1,6 @@
 import { millisecondsInHour as HOUR, millisecondsInMinute as MINUTE } from 'date-fns/constants';
-import type { Position } from '../schemas';
 import { metresBetween } from '../units';
+import { likelyChargeStart } from './chargeStart';
 import {
   CLEAR_CHANGE_WH,
   type Meter,
@@ -12,23 +12,12 @@ import {
   zeroed,
 } from './meter';
 import { SHORTEST_TRIP_M } from './motion';
-import type { ChargingState, Observation } from './observation';
+import type { Observation } from './observation';
 import type { DetectedCharge, DetectorRecord } from './records';
+import type { ChargeSample } from './sample';
 
 const SILENT_MS = HOUR;
 const UNBROKEN_MS = 15 * MINUTE;
-
-/** What a reading says about charging. */
-export interface ChargeSample {
-  at: number;
-  state: ChargingState | null;
-  counterWh: number | null;
-  batteryPercent: number | null;
-  fastCharger: boolean;
-  position: Position | null;
-  /** The odometer rose. */
-  drove: boolean;
-}
 
 type Session = Omit<DetectedCharge, 'kind' | 'energyWh'>;
 
@@ -45,6 +34,8 @@ export interface ChargeTracker {
   meter: Meter | null;
   since: SinceCounter;
   session: Session | null;
+  /** When the car was last seen asleep, and so not charging. */
+  asleepAt?: number;
 }
 
 const isCharging = ({ state }: ChargeSample): boolean => state === 'Starting' || state === 'Charging';
@@ -52,10 +43,11 @@ const isPluggedIn = ({ state }: ChargeSample): boolean => state !== null && stat
 
 /** Sleep or a long silence ends a session. `offline` may be a weak signal, so it counts as silence. */
 export function passChargeTime(
-  tracker: ChargeTracker,
+  previous: ChargeTracker,
   { kind, at }: Observation,
   records: DetectorRecord[],
 ): ChargeTracker {
+  const tracker = kind === 'asleep' ? { ...previous, asleepAt: at } : previous;
   const { session } = tracker;
   if (!session || (kind !== 'asleep' && at - session.endAt < SILENT_MS)) return tracker;
   return close(tracker, session, records);
@@ -149,7 +141,18 @@ function watchForSession(
     position,
     fastCharger,
   };
-  if (isCharging(sample)) return { ...tracker, meter, session: seen };
+  if (isCharging(sample)) {
+    const startAt = likelyChargeStart(
+      sample,
+      addedWh,
+      Math.max(tracker.meter?.at ?? at, tracker.asleepAt ?? 0),
+    );
+    return {
+      ...tracker,
+      meter,
+      session: { ...seen, startAt, timesEstimated: seen.timesEstimated || startAt < at },
+    };
+  }
   if (!tracker.meter || !showsUnseenSession(tracker.meter, tracker.since, sample)) {
     return { ...tracker, meter: meter && zeroed(meter) };
   }

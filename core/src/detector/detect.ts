@@ -41,7 +41,8 @@ export function detect(
 
 /** Null for a reading that says nothing new. */
 function sampleOf(reading: Reading, { mileage, readingAt }: DetectorState): Sample | null {
-  const odometerM = reading.odometerM !== null && reading.odometerM > 0 ? reading.odometerM : null;
+  const shownM = reading.odometerM ?? 0;
+  const odometerM = shownM > 0 ? shownM + (mileage?.offset?.metres ?? 0) : null;
   if (mileage && odometerM !== null && isOldReply(mileage.odometer, odometerM, reading.stampedAt))
     return null;
   const rose = odometerM !== null && (mileage === null || isRise(mileage.odometer, odometerM));
@@ -58,7 +59,7 @@ function followReading(
   sample: Sample,
   context: TripContext,
 ): DetectorState {
-  const stampedAt = reading.stampedAt === null ? null : Math.min(reading.stampedAt, reading.at);
+  const stampedAt = Math.min(reading.stampedAt ?? reading.at, reading.at);
   const { mileage, trusted } = followMileage(previous.mileage, sample, stampedAt, context);
   const measured = trusted.odometerM !== null;
   const state = {
@@ -71,6 +72,7 @@ function followReading(
     at: sample.at,
     state: reading.chargingState,
     counterWh: reading.energyAddedWh,
+    chargerKw: reading.chargerKw ?? null,
     batteryPercent: reading.batteryPercent,
     fastCharger: reading.fastCharger,
     position: sample.position ?? (measured ? parkedPosition(state) : null),

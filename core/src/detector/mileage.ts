@@ -1,7 +1,8 @@
 import { millisecondsInDay as DAY } from 'date-fns/constants';
 import { type Odometer, judge, odometerFrom } from './odometer';
+import { NO_OFFSET, type Offset, applyOffset, offsetAfterFall, offsetAfterReturn } from './reset';
 import { retract, startOver } from './retraction';
-import { type MeasuredSample, type Sample, isMeasured } from './sample';
+import { type MeasuredSample, type MeasuredSamples, type Sample, isMeasured } from './sample';
 import { type TripContext, type TripTracker, followSample, startChain } from './trips';
 
 /** After a lone first reading, a leap this large shows that reading to be wrong, not merely old. */
@@ -13,6 +14,8 @@ export interface Mileage {
   trips: TripTracker;
   /** The UTC day of the last value that was kept for the graph. */
   keptDay: number | null;
+  /** Every value above includes it. */
+  offset?: Offset;
 }
 
 export interface MileageStep {
@@ -26,7 +29,7 @@ const dayOf = (at: number): number => Math.floor(at / DAY);
 export function followMileage(
   mileage: Mileage | null,
   sample: Sample,
-  stampedAt: number | null,
+  stampedAt: number,
   context: TripContext,
 ): MileageStep {
   if (!isMeasured(sample)) return mileage ? follow(mileage, sample, context) : { mileage, trusted: sample };
@@ -38,15 +41,26 @@ export function followMileage(
     return begin(startOver(sample, context.records), sample, stampedAt, context);
   }
 
-  const rewound = verdict.disproof && retract(mileage.trips, verdict.disproof[0], context.records);
-  if (verdict.disproof && rewound) return followAgain(rewound, verdict.disproof, stampedAt, context);
+  const { odometer, offset = NO_OFFSET } = mileage;
+  const returned = riseM > 0 && offsetAfterReturn(offset, odometer, sample);
+  if (returned) return reset(mileage, returned, [sample], stampedAt, context);
+
+  const lows = verdict.disproof;
+  if (lows) {
+    const rewound = retract(mileage.trips, lows[0], context.records);
+    if (rewound) return followAgain({ ...mileage, trips: rewound }, lows, stampedAt, context);
+    // A value that is merely stuck loses no trip. One that counts on is the car's odometer from now on.
+    if (sample.odometerM > lows[0].odometerM) {
+      return reset(mileage, offsetAfterFall(offset, odometer, lows[0]), lows, stampedAt, context);
+    }
+  }
   return follow({ ...mileage, odometer: verdict.odometer }, verdict.sample, context);
 }
 
 function begin(
   trips: TripTracker,
   first: MeasuredSample,
-  stampedAt: number | null,
+  stampedAt: number,
   context: TripContext,
 ): MileageStep {
   return follow(
@@ -56,30 +70,44 @@ function begin(
   );
 }
 
-function follow({ odometer, trips, keptDay }: Mileage, sample: Sample, context: TripContext): MileageStep {
-  const followed = followSample(trips, sample, context);
-  const keeps = isMeasured(sample) && dayOf(sample.at) !== keptDay;
+function follow(mileage: Mileage, sample: Sample, context: TripContext): MileageStep {
+  const trips = followSample(mileage.trips, sample, context);
+  const keeps = isMeasured(sample) && dayOf(sample.at) !== mileage.keptDay;
   if (keeps)
     context.records.push({ kind: 'reading', reason: 'daily', at: sample.at, odometerM: sample.odometerM });
   return {
-    mileage: { odometer, trips: followed, keptDay: keeps ? dayOf(sample.at) : keptDay },
+    mileage: { ...mileage, trips, keptDay: keeps ? dayOf(sample.at) : mileage.keptDay },
     trusted: sample,
   };
 }
 
-/** The readings that disproved a glitch were held back, and now count. */
-function followAgain(
-  rewound: TripTracker,
-  lows: [MeasuredSample, ...MeasuredSample[]],
-  stampedAt: number | null,
+function reset(
+  mileage: Mileage,
+  offset: Offset,
+  samples: MeasuredSamples,
+  stampedAt: number,
   context: TripContext,
 ): MileageStep {
-  let trips = rewound;
-  let sample = lows[0];
-  for (const low of lows) {
-    sample = { ...low, odometerM: Math.max(low.odometerM, (trips.open ?? trips.rest).odometerM) };
+  const moved = applyOffset(mileage.offset ?? NO_OFFSET, offset, samples, context.records);
+  const trips = { ...mileage.trips, provenM: moved[0].odometerM };
+  return followAgain({ ...mileage, offset, trips }, moved, stampedAt, context);
+}
+
+/** Readings that were held back, and now count. */
+function followAgain(
+  mileage: Mileage,
+  held: MeasuredSamples,
+  stampedAt: number,
+  context: TripContext,
+): MileageStep {
+  let { trips } = mileage;
+  let sample = held[0];
+  for (const next of held) {
+    // Without their odometer they may already have ended a trip.
+    const at = Math.max(next.at, trips.rest.at);
+    sample = { ...next, at, odometerM: Math.max(next.odometerM, (trips.open ?? trips.rest).odometerM) };
     trips = followSample(trips, sample, context);
   }
   const odometer = { ...odometerFrom(sample, stampedAt), corroborated: true };
-  return { mileage: { odometer, trips, keptDay: null }, trusted: sample };
+  return { mileage: { ...mileage, odometer, trips, keptDay: null }, trusted: sample };
 }

@@ -17,6 +17,8 @@ export interface Reading {
   position: Position | null;
   chargingState: ChargingState | null;
   energyAddedWh: number | null;
+  /** Whole kW, at the wall. */
+  chargerKw?: number | null;
   batteryPercent: number | null;
   fastCharger: boolean;
   /** Somebody inside, or Sentry Mode on. */

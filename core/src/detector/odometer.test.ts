@@ -21,6 +21,19 @@ describe('the odometer', () => {
     expect([latestOdometerM(log.state), parkedPosition(log.state)]).toEqual([5_000_000, HOME]);
   });
 
+  it('that is up to 1 km too high lends those metres to one trip, and takes them from the next', () => {
+    const log = logOf(
+      parked(0, 100),
+      parked(10, 100.9),
+      parked(20, 100),
+      driving(30, 100.2),
+      driving(35, 103),
+      arrival(40, 106),
+    );
+    expect(log.spans).toEqual(['100-100.9 reconstructed', '100.9-106 live']);
+    expect(log.trips[1]!.start.position).toEqual(HOME);
+  });
+
   it('takes a rise of 300 km/h plus 1 km, and holds back a metre more', () => {
     expect(logOf(parked(0, 100), parked(10, 151)).spans).toEqual(['100-151 reconstructed']);
     expect(latestOdometerM(logOf(parked(0, 100), parked(10, 151.001)).state)).toBe(100_000);

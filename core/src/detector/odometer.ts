@@ -1,6 +1,6 @@
 import { millisecondsInWeek as WEEK } from 'date-fns/constants';
 import { SHORTEST_TRIP_M, SLACK_M, isPossibleRise } from './motion';
-import type { MeasuredSample, Sample } from './sample';
+import type { MeasuredSample, MeasuredSamples, Sample } from './sample';
 
 const LOWS_THAT_PROVE_A_GLITCH = 3;
 
@@ -13,7 +13,7 @@ export interface Odometer {
   /** The highest accepted value, and when it was last seen. */
   highest: Value;
   roseAt: number | null;
-  /** The car's own stamp on the reading that first showed `highest`. */
+  /** The car's own stamp on the reading that first showed `highest`, or else the call's time. */
   stampedAt: number | null;
   /** Whether a second reading has agreed with the first. */
   corroborated: boolean;
@@ -28,7 +28,7 @@ export interface Verdict {
   /** The sample, less what cannot be trusted. */
   sample: Sample;
   /** The readings that show `highest` to be a glitch, once there are enough. */
-  disproof?: [MeasuredSample, ...MeasuredSample[]];
+  disproof?: MeasuredSamples;
 }
 
 export function odometerFrom({ at, odometerM }: Value, stampedAt: number | null): Odometer {

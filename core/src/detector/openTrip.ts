@@ -14,6 +14,8 @@ export interface OpenTrip {
   /** The odometer when it set off. `start` lies lower by the small moves before it. */
   fromM: number;
   odometerM: number;
+  /** The odometer before its last rise. The car counted on from there, so that value was no glitch. */
+  beforeRiseM?: number;
   movedAt: number;
   readingAt: number;
   /** The first reading out of gear since the car last moved. */
@@ -51,6 +53,7 @@ export function extendTrip(trip: OpenTrip, sample: Sample): OpenTrip {
     start: checksStart ? checkStart(trip.start, position, odometerM - trip.fromM) : trip.start,
     fromM: trip.fromM,
     odometerM,
+    beforeRiseM: moved ? trip.odometerM : trip.beforeRiseM,
     movedAt: moved ? at : trip.movedAt,
     readingAt: at,
     parkedAt: inGear ? null : moved ? at : (trip.parkedAt ?? at),

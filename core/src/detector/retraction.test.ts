@@ -100,19 +100,23 @@ describe('wrong low readings', () => {
     expect([log.trips.length, log.voided, latestOdometerM(log.state)]).toEqual([5, [], 5_050_000]);
   });
 
-  it('that void a true trip lose no metre once the odometer is back', () => {
+  it('that void a round trip nobody watched lose no metre once the odometer is back', () => {
     const log = logOf(parked(0, 100), parked(60, 120), thrice(70, 110), parked(100, 120));
     expect(log.spans).toEqual(['100-110 reconstructed', '110-120 reconstructed']);
   });
 
-  it('void nothing when they are an old reply, served again and again', () => {
-    const old = driving(5, 102);
-    const log = logOf(
-      parked(0, 100),
-      old,
-      arrival(10, 110),
-      every(10, 30, 90, (at) => ({ ...old, at: minute(at) })),
-    );
-    expect([log.spans, log.voided, parkedPosition(log.state)]).toEqual([['100-110 live'], [], WORK]);
-  });
+  it.each([{}, { stampedAt: null }])(
+    'void nothing when they are an old reply, after a reading with %o',
+    (more) => {
+      const old = driving(5, 102);
+      const log = logOf(
+        parked(0, 100),
+        old,
+        parked(10, 110, WORK, more),
+        parked(15, 110, WORK),
+        every(10, 30, 90, (at) => ({ ...old, at: minute(at) })),
+      );
+      expect([log.spans, log.voided, parkedPosition(log.state)]).toEqual([['100-110 live'], [], WORK]);
+    },
+  );
 });

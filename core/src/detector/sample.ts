@@ -1,4 +1,5 @@
 import type { Position } from '../schemas';
+import type { ChargingState } from './observation';
 
 /** What a reading says about driving, at the time that it speaks of. */
 export interface Sample {
@@ -12,6 +13,21 @@ export interface MeasuredSample extends Sample {
   odometerM: number;
 }
 
+export type MeasuredSamples = [MeasuredSample, ...MeasuredSample[]];
+
 export function isMeasured(sample: Sample): sample is MeasuredSample {
   return sample.odometerM !== null;
+}
+
+/** What a reading says about charging. */
+export interface ChargeSample {
+  at: number;
+  state: ChargingState | null;
+  counterWh: number | null;
+  chargerKw: number | null;
+  batteryPercent: number | null;
+  fastCharger: boolean;
+  position: Position | null;
+  /** The odometer rose. */
+  drove: boolean;
 }

@@ -26,6 +26,8 @@ export interface TripTracker {
   /** Left in gear for so long that the gear alone starts no trip. */
   stalled: boolean;
   recent: DetectedTrip[];
+  /** The car was watched driving up to here, so no lower value can void a trip. */
+  provenM?: number;
 }
 
 export interface TripContext {
@@ -37,14 +39,13 @@ export interface TripContext {
 
 export function startChain(first: MeasuredSample, records: DetectorRecord[]): TripTracker {
   records.push({ kind: 'reading', reason: 'first', at: first.at, odometerM: first.odometerM });
-  return restingAt(first, first.odometerM, []);
+  return restingAt(first, { firstM: first.odometerM, recent: [] });
 }
 
 /** A car that stands at the end of its chain. */
 export function restingAt(
   { at, odometerM, position }: Rest,
-  firstM: number,
-  recent: DetectedTrip[],
+  { firstM, recent, provenM }: Pick<TripTracker, 'firstM' | 'recent' | 'provenM'>,
 ): TripTracker {
   return {
     firstM,
@@ -53,6 +54,7 @@ export function restingAt(
     open: null,
     stalled: false,
     recent,
+    provenM,
   };
 }
 
@@ -74,6 +76,7 @@ export function passTime(
     ...closed,
     rest: unmeasured ? tracker.rest : { ...closed.rest, at: open.readingAt },
     stalled: cause === 'stalled',
+    provenM: closed.loggedM > tracker.loggedM ? (open.beforeRiseM ?? open.fromM) : tracker.provenM,
   };
 }
 
@@ -110,7 +113,7 @@ export function logTrip(tracker: TripTracker, trip: DetectedTrip, records: Detec
     return { ...tracker, rest: restAt(tracker.rest, trip.end), open: null, stalled: false };
   }
   records.push(trip, { kind: 'reading', reason: 'trip_end', at, odometerM });
-  return restingAt(trip.end, tracker.firstM, [...tracker.recent, trip].slice(-REVOCABLE_TRIPS));
+  return restingAt(trip.end, { ...tracker, recent: [...tracker.recent, trip].slice(-REVOCABLE_TRIPS) });
 }
 
 /** A car that has hardly moved is still at its known place. */

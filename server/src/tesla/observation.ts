@@ -32,6 +32,7 @@ function toReading(
     position: lat === null || lng === null || (lat === 0 && lng === 0) ? null : { lat, lng },
     chargingState: charge?.charging_state ?? null,
     energyAddedWh: kwh === null ? null : Math.round(kwh * WH_PER_KWH),
+    chargerKw: charge?.charger_power ?? null,
     batteryPercent: charge?.battery_level ?? null,
     fastCharger: charge?.fast_charger_present === true,
     keptAwake: car?.is_user_present === true || car?.sentry_mode === true,

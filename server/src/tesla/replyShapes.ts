@@ -7,6 +7,7 @@ const orNull = <T extends z.ZodType>(schema: T): z.ZodCatch<z.ZodDefault<z.ZodNu
 
 const MOST_MILES = 6_000_000;
 const MOST_KWH = 1000;
+const MOST_KW = 2000;
 const YEAR_2000 = 946_684_800_000;
 
 const flag = orNull(z.boolean());
@@ -45,6 +46,7 @@ export const carReplySchema = z.object({
           z.enum(['Disconnected', 'NoPower', 'Starting', 'Charging', 'Stopped', 'Complete']),
         ),
         charge_energy_added: orNull(z.number().min(0).max(MOST_KWH)),
+        charger_power: orNull(z.number().min(0).max(MOST_KW)),
         battery_level: orNull(z.number().min(0).max(100)),
         fast_charger_present: flag,
       }),

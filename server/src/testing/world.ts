@@ -15,9 +15,13 @@ export interface LinkOptions extends CarOptions {
   region?: Account['region'];
 }
 
+interface WorldOptions extends TestServerOptions {
+  teslaStateFile?: string;
+}
+
 /** The real server and poller, and a simulated Tesla, all on one clock that only the test moves. */
-export async function startWorld({ clock = manualClock(), ...options }: TestServerOptions = {}) {
-  const tesla = await startTeslaSimulator({ clock });
+export async function startWorld({ clock = manualClock(), teslaStateFile, ...options }: WorldOptions = {}) {
+  const tesla = await startTeslaSimulator({ clock, stateFile: teslaStateFile });
   const server = await startTestServer({ ...options, clock, env: { ...tesla.env, ...options.env } });
   tesla.application.redirectUris.push(server.services.config.PUBLIC_URL + CALLBACK_PATH);
   const poller = createPoller(server.services, { random: NO_JITTER });

@@ -4,7 +4,7 @@ import { type Scope, ownedBy } from '../storage/scope';
 import { type Fault, type FaultKind, isFault } from '../tesla/faults';
 import type { Access } from '../tesla/fleetApi';
 import { otherRegion } from '../tesla/regions';
-import { REFRESH_PENDING, refreshLink } from './refresh';
+import { pendingRefresh, refreshLink } from './refresh';
 import { type LinkRow, links } from './tables';
 
 type LinkAccess = Access & { locationGranted: boolean };
@@ -40,7 +40,8 @@ export async function withAccess<T extends object>(
 ): Promise<T | Fault> {
   const now = scope.services.clock.now();
   // A refresh ends the stored access token, and a refused data call is billed.
-  if (link.refreshLeaseUntil > now) return REFRESH_PENDING;
+  const pending = pendingRefresh(scope, link);
+  if (pending) return pending;
   const current = link.accessExpiresAt - now > millisecondsInMinute ? link : await refreshLink(scope, link);
   if (isFault(current)) return current;
 

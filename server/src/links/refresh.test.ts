@@ -2,7 +2,6 @@ import { rateLimited } from '@mileage/simulator/tesla';
 import { PLACES } from '@mileage/simulator/town';
 import { millisecondsInHour as HOUR, millisecondsInMinute as MINUTE } from 'date-fns/constants';
 import { describe, expect, it } from 'vitest';
-import { createPoller } from '../polling/poller';
 import { worldPerFile } from '../testing/worldPerFile';
 
 const world = await worldPerFile();
@@ -46,7 +45,7 @@ describe('tokens', () => {
     const polling = world.poller.pollDue();
     await refresh.arrived;
     clock.advance(10_000);
-    await createPoller(world.services).pollDue();
+    await world.newWorker().pollDue();
     expect(world.takeCalls()).toEqual(['refresh 200']);
 
     refresh.release();
@@ -58,7 +57,7 @@ describe('tokens', () => {
   it('recover when a worker receives a new pair and never stores it', async () => {
     const { status } = await driverAtExpiry();
     const refresh = tesla.hold({ calls: ['refresh'] });
-    const stuck = createPoller(world.services).pollDue();
+    const stuck = world.newWorker().pollDue();
     await refresh.arrived;
     await world.runFor(2 * MINUTE);
     expect(world.takeCalls()).toEqual(['refresh 200', 'refresh 200', 'state 200', 'data 200']);
@@ -92,6 +91,30 @@ describe('tokens', () => {
     await world.runFor(30 * MINUTE);
     const [refused, granted] = refreshes();
     expect(granted!.at - refused!.at).toBeGreaterThanOrEqual(120_000);
+  });
+
+  it('leave the other cars of an account alone through a long 429', async () => {
+    const { user, account } = await world.driver();
+    await world.linkCar(user, { account });
+    clock.advance(8 * HOUR);
+    tesla.inject(rateLimited(3600), { calls: ['refresh'] });
+    await world.runFor(10_000);
+    expect((await world.nextPollAt()) - clock.now()).toBeGreaterThan(55 * MINUTE);
+  });
+
+  it('that run out together are renewed at no more than 20 a second, over all workers', async () => {
+    const user = await world.signIn();
+    for (let count = 0; count < 30; count++) await world.linkCar(user, { asleep: true });
+    clock.advance(9 * HOUR);
+    world.takeCalls();
+    await Promise.all([world.poller.pollDue(), world.newWorker().pollDue()]);
+    await world.runFor(5000);
+
+    const times = refreshes().map(({ at }) => at);
+    expect(times).toHaveLength(30);
+    expect(times.slice(20).filter((at, index) => at - times[index]! < 1000)).toEqual([]);
+    expect(world.takeCalls().filter((call) => call === 'state 200')).toHaveLength(30);
+    expect(await world.metric('mileage_refreshes_queued_total')).toBeGreaterThan(0);
   });
 });
 

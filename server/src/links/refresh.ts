@@ -4,13 +4,23 @@ import { type Scope, ownedBy, writing } from '../storage/scope';
 import { type Fault, isFault } from '../tesla/faults';
 import { disconnectVehicles } from '../vehicles/connection';
 import { vehicles } from '../vehicles/tables';
+import { mayRefresh } from './refreshPace';
 import { findLink, tokenColumns } from './store';
 import { type LinkRow, links } from './tables';
 
-export const REFRESH_PENDING: Fault = { fault: 'refresh_pending' };
+const REFRESH_PENDING: Fault = { fault: 'refresh_pending' };
 
 /** Twice the longest call, so that a lease runs out only on a worker that has died. */
 const LEASE_TIMEOUTS = 2;
+
+const leaseMs = ({ services }: Scope): number =>
+  LEASE_TIMEOUTS * services.config.TESLA_TIMEOUT_SECONDS * millisecondsInSecond;
+
+/** Null unless a refresh is under way, or Tesla has asked for a wait before the next. */
+export function pendingRefresh(scope: Scope, link: LinkRow): Fault | null {
+  const heldMs = link.refreshLeaseUntil - scope.services.clock.now();
+  return heldMs > 0 ? { ...REFRESH_PENDING, waitMs: heldMs - leaseMs(scope) } : null;
+}
 
 async function endLink(
   scope: Scope,
@@ -34,10 +44,11 @@ async function endLink(
  * 24 hours: the next holder of the lease simply repeats the call.
  */
 export async function refreshLink(scope: Scope, link: LinkRow): Promise<LinkRow | Fault> {
-  const { clock, config, tesla } = scope.services;
+  const { clock, tesla } = scope.services;
   const { tokens } = scope.vault.open(links, link);
+  if (!(await mayRefresh(scope.services))) return { fault: 'refresh_queued' };
   const now = clock.now();
-  const leaseUntil = now + LEASE_TIMEOUTS * config.TESLA_TIMEOUT_SECONDS * millisecondsInSecond;
+  const leaseUntil = now + leaseMs(scope);
   const unchanged = (lease: SQL): SQL =>
     ownedBy(scope, links, eq(links.id, link.id), eq(links.generation, link.generation), lease);
 

@@ -10,6 +10,7 @@ export interface PollMetrics {
   lateness: Histogram;
   calls: Counter<'call'>;
   billedCalls: Counter;
+  queuedRefreshes: Counter;
   errors: Counter<'kind'>;
 }
 
@@ -18,7 +19,7 @@ export function createPollMetrics({ db, clock }: Services): PollMetrics {
   const registers = [registry];
   new Gauge({
     name: 'mileage_fleet_paused',
-    help: '1 while Tesla refuses the application and no car is polled',
+    help: '1 while Tesla refuses the application',
     labelNames: ['reason'],
     registers,
     async collect() {
@@ -45,6 +46,11 @@ export function createPollMetrics({ db, clock }: Services): PollMetrics {
     billedCalls: new Counter({
       name: 'mileage_billed_calls_total',
       help: 'Calls that Tesla bills',
+      registers,
+    }),
+    queuedRefreshes: new Counter({
+      name: 'mileage_refreshes_queued_total',
+      help: "Polls put off to keep within Tesla's limit on token calls",
       registers,
     }),
     errors: new Counter({

@@ -1,7 +1,7 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
-import { type SQL, gt, sql } from 'drizzle-orm';
+import { type SQL, and, gt, inArray, sql } from 'drizzle-orm';
 import type { Services } from '../services';
-import type { OperatorFault } from '../tesla/faults';
+import type { FaultKind, OperatorFault } from '../tesla/faults';
 import { fleetPauses } from './tables';
 
 /** After this the cars are tried again, and the first refusal renews the pause. */
@@ -18,20 +18,27 @@ const REMEDIES: Record<OperatorFault, string> = {
   credentials: 'Tesla refuses the application. Check TESLA_CLIENT_ID and TESLA_CLIENT_SECRET.',
 };
 
+/** A registration holds for one region, so its loss stops only the cars that are refused. */
+const FLEET_WIDE: OperatorFault[] = ['billing', 'credentials'];
+
+export const stopsFleet = (fault: FaultKind): boolean => FLEET_WIDE.some((reason) => reason === fault);
+
 export function fleetIsPaused(now: number): SQL<boolean> {
-  return sql<boolean>`exists (select from ${fleetPauses} where ${gt(fleetPauses.until, now)})`;
+  const holds = and(gt(fleetPauses.until, now), inArray(fleetPauses.reason, FLEET_WIDE));
+  return sql<boolean>`exists (select from ${fleetPauses} where ${holds})`;
 }
 
 async function alertOperator({ config, log, mailer }: Services, reason: OperatorFault): Promise<void> {
-  log.error({ reason, remedy: REMEDIES[reason] }, 'polling is paused for all cars');
+  log.error({ reason, remedy: REMEDIES[reason] }, 'polling is paused');
   if (!config.OPERATOR_EMAIL) return;
-  const text = `${REMEDIES[reason]}\n\nNo car on ${config.PUBLIC_URL} is polled until then. Polling is tried again every ${PAUSE_MS / millisecondsInMinute} minutes and resumes by itself. Distance driven meanwhile becomes reconstructed trips.`;
+  const cars = stopsFleet(reason) ? 'No car' : 'No car of that region';
+  const text = `${REMEDIES[reason]}\n\n${cars} on ${config.PUBLIC_URL} is read until then. Polling is tried again every ${PAUSE_MS / millisecondsInMinute} minutes and resumes by itself. Distance driven meanwhile becomes reconstructed trips.`;
   await mailer
     .send({ to: config.OPERATOR_EMAIL, subject: 'Tesla Mileage Log: polling is paused', text })
     .catch((err: unknown) => log.error({ err }, 'the alert could not be mailed'));
 }
 
-/** Stops all workers. However many cars are refused, the operator hears of an incident once. */
+/** Starts or renews a pause. However many cars are refused, the operator hears of an incident once. */
 export async function pauseFleet(services: Services, reason: OperatorFault): Promise<void> {
   const now = services.clock.now();
   const until = now + PAUSE_MS;

@@ -3,6 +3,7 @@ import { type PollCall, type PollSettings, type ScheduleState, planNextPoll } fr
 import { Refusal } from '@mileage/core/schemas';
 import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
 import { and, eq, sql } from 'drizzle-orm';
+import { createRefreshQueue } from '../links/refreshPace';
 import type { Services } from '../services';
 import { type Scope, scopeOf } from '../storage/scope';
 import { type FaultKind, isFault, isOperatorFault } from '../tesla/faults';
@@ -12,7 +13,14 @@ import type { ClaimedCar } from './claim';
 import type { PollMetrics } from './metrics';
 import { pauseFleet } from './pause';
 import { createPollWriter } from './pollWriter';
-import { type Retry, type Step, respondToAnswer, respondToFault, respondToLapse } from './responses';
+import {
+  type Retry,
+  type Step,
+  respondToAnswer,
+  respondToBacklog,
+  respondToFault,
+  respondToLapse,
+} from './responses';
 import { pollSettingsOf } from './settings';
 
 /** No car falls asleep sooner. */
@@ -42,6 +50,7 @@ export function createCarPoll(
   const { clock, db, log } = services;
   const settings = pollSettingsOf(services.config);
   const write = createPollWriter(services);
+  const nextRefreshTurn = createRefreshQueue();
 
   async function consult(
     scope: Scope,
@@ -55,6 +64,10 @@ export function createCarPoll(
     if (!isFault(result)) return { response: respondToAnswer(result, vehicle, settings), billed };
 
     const { fault } = result;
+    if (fault === 'refresh_queued') {
+      metrics.queuedRefreshes.inc();
+      return { response: respondToBacklog(vehicle, nextRefreshTurn, clock.now()), billed };
+    }
     if (fault !== 'refresh_pending') metrics.errors.inc({ kind: fault });
     log[ALARMS.includes(fault) ? 'error' : 'info']({ fault, call, vehicleId: vehicle.id }, 'car not read');
     if (isOperatorFault(fault)) await pauseFleet(services, fault);

@@ -26,7 +26,7 @@ async function pollInFlight() {
   driver.car.script.drive({ at: clock.now(), to: PLACES.work, km: 42 });
   clock.advance(2 * HOUR);
   const reply = tesla.hold({ calls: ['data'] });
-  const polling = createPoller(services).pollDue();
+  const polling = world.newWorker().pollDue();
   await reply.arrived;
   return { ...driver, land: () => (reply.release(), polling) };
 }
@@ -96,7 +96,7 @@ describe('workers', () => {
     clock.advance(HOUR);
     const slowReply = tesla.hold({ vin: slow.car.vin });
     const quickData = tesla.hold({ vin: quick.car.vin, calls: ['data'] });
-    const worker = createPoller(services);
+    const worker = world.newWorker();
     worker.start();
     await Promise.all([slowReply.arrived, quickData.arrived]);
 

@@ -3,7 +3,6 @@ import { PLACES } from '@mileage/simulator/town';
 import { millisecondsInHour as HOUR, millisecondsInMinute as MINUTE } from 'date-fns/constants';
 import { describe, expect, it } from 'vitest';
 import { worldPerFile } from '../testing/worldPerFile';
-import { createPoller } from './poller';
 
 const world = await worldPerFile({ env: { OPERATOR_EMAIL: 'operator@example.com' } });
 const { tesla, clock } = world;
@@ -128,7 +127,7 @@ it('waits out a 429 in mid-trip, across a restart and a new consent', async () =
 
   await world.consent(user, account);
   world.takeCalls();
-  const restarted = createPoller(world.services);
+  const restarted = world.newWorker();
   clock.advance(HOUR - 1);
   await restarted.pollDue();
   expect(world.takeCalls()).toEqual([]);
@@ -142,15 +141,14 @@ describe('a refusal of our own application', () => {
   it.each([
     ['billing_limit', 'billing', 'billing limit'],
     ['payment_required', 'billing', 'payment method'],
-    ['not_registered', 'registration', 'tesla register'],
   ] as const)('%s pauses all cars, alerts once, and blames no driver', async (reply, reason, remedy) => {
     const drivers = [await world.driver({ sentry: true }), await world.driver(), await world.driver()];
     const mend = tesla.inject(reply, LASTING);
     clock.advance(HOUR);
-    await Promise.all([world.poller.pollDue(), createPoller(world.services).pollDue()]);
+    await Promise.all([world.poller.pollDue(), world.newWorker().pollDue()]);
     world.takeCalls();
     clock.advance(14 * MINUTE);
-    await createPoller(world.services).pollDue();
+    await world.newWorker().pollDue();
     expect(world.takeCalls()).toEqual([]);
 
     await world.runFor(5 * HOUR);
@@ -178,6 +176,24 @@ describe('a refusal of our own application', () => {
     tesla.inject(reply);
     await world.pollNext();
     expect(world.mails).toHaveLength(2);
+  });
+
+  it('in one region alerts once, and stops no car of the other', async () => {
+    const american = await world.driver({ region: 'na', sentry: true });
+    const european = await world.driver();
+    tesla.application.registeredIn = ['eu'];
+    european.car.script.drive({ at: clock.now() + HOUR, to: PLACES.work, km: 30 });
+    await world.runFor(3 * HOUR);
+    tesla.application.registeredIn = ['eu', 'na'];
+
+    expect(await european.trips()).toMatchObject([{ distanceKm: 30, reconstructed: false }]);
+    expect(await european.status()).toMatchObject({ notice: null });
+    expect(await american.status()).toMatchObject({ pollState: 'parked', notice: 'service_paused' });
+    expect(world.mails).toMatchObject([{ text: expect.stringContaining('tesla register') }]);
+    expect(await world.metric('mileage_fleet_paused{reason="registration"}')).toBe(1);
+    expect(world.takeCalls()).not.toContain('data 412');
+    await world.runFor(15 * MINUTE);
+    expect(await american.status()).toMatchObject({ notice: null });
   });
 
   it('at the token endpoint ends no link', async () => {

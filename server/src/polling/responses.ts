@@ -1,9 +1,10 @@
 import type { PollOutcome, PollSettings } from '@mileage/core/schedule';
 import type { VehicleNotice } from '@mileage/core/schemas';
 import { millisecondsInHour, millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
-import { type Fault, type FaultKind, isOperatorFault } from '../tesla/faults';
+import type { Fault, FaultKind } from '../tesla/faults';
 import type { CarAnswer } from '../tesla/observation';
 import type { VehicleRow } from '../vehicles/tables';
+import { stopsFleet } from './pause';
 
 /** The detector and the schedule take a step. */
 export type Step = Omit<PollOutcome, 'billed'> & { notice: VehicleNotice | null };
@@ -13,11 +14,13 @@ export type Retry = Pick<VehicleRow, 'nextPollAt'> & Partial<Pick<VehicleRow, 'n
 
 const LONG_PAUSE_MS = 6 * millisecondsInHour;
 const REFRESH_WAIT_MS = 3 * millisecondsInSecond;
+const ON_ROAD_MS = 15 * millisecondsInMinute;
 /** Short, because Tesla sometimes refuses by mistake, and trips would lose their addresses. */
 const FIRST_LOCATION_PAUSE_MS = 5 * millisecondsInMinute;
 
 /** Refusals with a cause that the driver is told. They are no errors. The rest of `FaultKind` are. */
 const KNOWN_CAUSES: Partial<Record<FaultKind, [VehicleNotice, 'usual' | 'slow' | 'long']>> = {
+  registration: ['service_paused', 'usual'],
   in_service: ['in_service', 'usual'],
   remote_access_off: ['remote_access_off', 'slow'],
   unknown_user: ['tesla_app_sign_in_needed', 'slow'],
@@ -44,8 +47,8 @@ export function respondToFault(
   at: number,
 ): Step | Retry {
   // The fleet's pause holds the car back, and it keeps its place in the queue.
-  if (isOperatorFault(fault)) return { nextPollAt };
-  if (fault === 'refresh_pending') return { nextPollAt: at + REFRESH_WAIT_MS };
+  if (stopsFleet(fault)) return { nextPollAt };
+  if (fault === 'refresh_pending') return { nextPollAt: at + Math.max(waitMs ?? 0, REFRESH_WAIT_MS) };
   if (fault === 'location_refused') {
     const pauseMs = notice === 'location_missing' ? LONG_PAUSE_MS : FIRST_LOCATION_PAUSE_MS;
     return { nextPollAt: at, notice: 'location_missing', locationRetryAt: at + pauseMs };
@@ -57,6 +60,16 @@ export function respondToFault(
   if (!known) return { observation, notice: OUTLAST_A_STATE_CHECK.includes(notice) ? notice : null };
   const pauses = { usual: settings.asleepMs, slow: settings.maxBackoffMs, long: LONG_PAUSE_MS };
   return { observation, notice: known[0], pauseMs: pauses[known[1]] };
+}
+
+/** A car that is on the road now does not queue, as its trip would be cut. */
+export function respondToBacklog(
+  { pollState, lastPollAt }: VehicleRow,
+  nextTurn: (now: number) => number,
+  at: number,
+): Retry {
+  const onRoad = pollState === 'driving' && at - (lastPollAt ?? 0) < ON_ROAD_MS;
+  return { nextPollAt: onRoad ? at + REFRESH_WAIT_MS : nextTurn(at) };
 }
 
 /** No call is made. Time still passes, so that an open trip ends. */

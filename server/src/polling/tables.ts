@@ -4,7 +4,7 @@ import { OPERATOR_FAULTS } from '../tesla/faults';
 
 export const pauseReason = pgEnum('pause_reason', OPERATOR_FAULTS);
 
-/** While a row's time has not come, no worker polls any car. */
+/** Tesla's refusals of the application. Each is taken to hold until its time has come. */
 export const fleetPauses = pgTable('fleet_pauses', {
   reason: pauseReason().primaryKey(),
   since: instantColumn().notNull(),

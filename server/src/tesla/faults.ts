@@ -12,6 +12,7 @@ export type FaultKind =
   | 'revoked'
   | 'code_refused'
   | 'refresh_pending'
+  | 'refresh_queued'
   | 'scope_missing'
   | 'location_refused'
   | 'remote_access_off'
@@ -29,7 +30,7 @@ export type FaultKind =
   | 'malformed'
   | 'unavailable';
 
-/** Why a call gave no answer. `waitMs` comes with `rate_limited`. */
+/** Why a call gave no answer. `waitMs` says how long a new try would be in vain. */
 export interface Fault {
   fault: FaultKind;
   waitMs?: number;

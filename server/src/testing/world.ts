@@ -8,6 +8,7 @@ import { manualClock } from './manualClock';
 import { type TestServerOptions, type TestUser, startTestServer } from './testServer';
 
 export interface LinkOptions extends CarOptions {
+  asleep?: boolean;
   /** A car made earlier, in place of a new one. */
   car?: Car;
   /** An account made earlier, in place of a new one. The car is added to it. */
@@ -24,7 +25,8 @@ export async function startWorld({ clock = manualClock(), teslaStateFile, ...opt
   const tesla = await startTeslaSimulator({ clock, stateFile: teslaStateFile });
   const server = await startTestServer({ ...options, clock, env: { ...tesla.env, ...options.env } });
   tesla.application.redirectUris.push(server.services.config.PUBLIC_URL + CALLBACK_PATH);
-  const poller = createPoller(server.services, { random: NO_JITTER });
+  const newWorker = () => createPoller(server.services, { random: NO_JITTER });
+  const poller = newWorker();
   let carsMade = 0;
 
   /** A car with a VIN of its own. It is awake now, unless `asleep` or it has a life of its own. */
@@ -44,7 +46,7 @@ export async function startWorld({ clock = manualClock(), teslaStateFile, ...opt
   async function nextPollAt() {
     const [next] = await rowsOf<{ at: number }>(
       server.services.db,
-      sql`select greatest(min(greatest(next_poll_at, lease_until)), (select max(until) from fleet_pauses))::float8 as at
+      sql`select greatest(min(greatest(next_poll_at, lease_until)), (select max(until) from fleet_pauses where reason <> 'registration'))::float8 as at
           from vehicles where link_id is not null having count(*) > 0`,
     );
     return next?.at ?? Infinity;
@@ -68,6 +70,7 @@ export async function startWorld({ clock = manualClock(), teslaStateFile, ...opt
     ...server,
     tesla,
     poller,
+    newWorker,
     newCar,
     consent,
     nextPollAt,
@@ -100,4 +103,3 @@ export async function startWorld({ clock = manualClock(), teslaStateFile, ...opt
 }
 
 export type World = Awaited<ReturnType<typeof startWorld>>;
-export type LinkedCar = Awaited<ReturnType<World['linkCar']>>;

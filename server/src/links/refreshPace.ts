@@ -1,0 +1,24 @@
+import { RateLimited, spend } from '../http/rateLimit';
+import type { Services } from '../services';
+
+/** Tesla allows an application 20 token calls a second. Short windows keep every second within that. */
+const REFRESHES = { name: 'tesla_refreshes', max: 4, windowMs: 250 };
+/** A little slower than the limit, so that a car is seldom turned away twice. */
+const QUEUE_STEP_MS = 75;
+
+/** Counts one refresh, over all processes. */
+export async function mayRefresh(services: Services): Promise<boolean> {
+  try {
+    await spend(services, REFRESHES, 'all');
+    return true;
+  } catch (error) {
+    if (error instanceof RateLimited) return false;
+    throw error;
+  }
+}
+
+/** Gives each car that was turned away its own time to come back, so that a backlog is not polled over and over. */
+export function createRefreshQueue(): (now: number) => number {
+  let lastTurn = 0;
+  return (now) => (lastTurn = Math.max(lastTurn + QUEUE_STEP_MS, now + REFRESHES.windowMs));
+}

@@ -1,14 +1,15 @@
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { toMetres } from '@mileage/core/units';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { afterAll, expect, it } from 'vitest';
 import { readConfig } from '../config/config';
+import { OperatorError } from '../operatorError';
 import { freePort } from '../testing/freePort';
 import { manualClock } from '../testing/manualClock';
 import { createTestDatabase } from '../testing/postgres';
-import { startTestServer } from '../testing/testServer';
+import { type TestUser, startTestServer } from '../testing/testServer';
 import { PAST_MS } from './pastPolls';
 import { createLocalCar, startSimulatedTesla } from './simulatedTesla';
 
@@ -37,14 +38,18 @@ afterAll(async () => {
   rmSync(env.DATA_DIR, { recursive: true });
 });
 
-async function newDriver() {
-  const { call } = await local.signIn();
-  await call('updateProfile', { body: { country: 'DE', timeZone: 'Europe/Berlin' } });
+async function consent(call: TestUser['call']) {
   const { url } = await call('startCarLink', { body: { app: 'web' } });
   const body = new URLSearchParams({ decision: 'allow' });
   const allowed = await fetch(url, { method: 'POST', body, redirect: 'manual' });
   const { code, state } = Object.fromEntries(new URL(allowed.headers.get('location')!).searchParams);
-  const { linkId, cars } = await call('finishCarLink', { body: { code: code!, state: state! } });
+  return call('finishCarLink', { body: { code: code!, state: state! } });
+}
+
+async function newDriver() {
+  const { call } = await local.signIn();
+  await call('updateProfile', { body: { country: 'DE', timeZone: 'Europe/Berlin' } });
+  const { linkId, cars } = await consent(call);
   const [vehicle] = await call('addVehicles', { body: { linkId, vins: [cars[0]!.vin] } });
   return {
     call,
@@ -105,6 +110,29 @@ it("gives a later user a past too, once started, and leaves the first user's alo
 
   expect(Date.parse((await bob.trips())[0]!.endAt)).toBeLessThan(clock.now() - millisecondsInDay);
   expect(await ann.trips()).toEqual(before);
+});
+
+it.each(['', '{"consents":[', '{"consents":[],"grants":[null]}'])(
+  'says what to do about a state file that holds %j',
+  async (text) => {
+    writeFileSync(join(env.DATA_DIR, 'simulator', 'tesla.json'), text);
+    const starting = startSimulatedTesla(readConfig(env), clock);
+    await expect(starting).rejects.toThrow(OperatorError);
+    await expect(starting).rejects.toThrow(/tesla.json is damaged: delete it/);
+  },
+);
+
+it('keeps the trips when that file is deleted and the car reconnected', async () => {
+  await local.close();
+  rmSync(join(env.DATA_DIR, 'simulator', 'tesla.json'));
+  clock.advance(millisecondsInHour);
+  local = await start();
+  const before = await ann.trips();
+  await local.poller.pollDue();
+  expect(await ann.call('listVehicles')).toMatchObject([{ linkState: 'token_expired' }]);
+  await consent(ann.call);
+  expect(await ann.call('listVehicles')).toMatchObject([{ id: ann.vehicle.id, linkState: 'linked' }]);
+  expect(await ann.trips()).toEqual(expect.arrayContaining(before));
 });
 
 it('keeps the odometer that existing logs were made from', () => {

@@ -2,7 +2,7 @@ import type { FastifyRequest, RouteHandlerMethod } from 'fastify';
 import { type Car, answerStateCheck } from '../cars';
 import { type Fields, type Listener, type Reply, listen } from '../http/loopback';
 import type { Clock } from '../time';
-import type { Grant } from './grants';
+import type { Grant } from './grantFile';
 import { PartnerAccount } from './partnerAccounts';
 import { REPLIES, notRegistered, wrongRegion } from './replies';
 import type { Account, Region, TeslaState } from './state';

@@ -1,40 +1,18 @@
-import { existsSync, mkdirSync, readFileSync } from 'node:fs';
-import { dirname } from 'node:path';
 import { UnsecuredJWT } from 'jose';
-import writeFileAtomic from 'write-file-atomic';
 import { hashOf, newSecret } from '../http/secrets';
 import { type Clock, DAY, HOUR, SECOND } from '../time';
+import { type Grant, type HeldToken, readGrantFile, writeGrantFile } from './grantFile';
 import type { Account, Region } from './state';
 
 const ACCESS_TOKEN_LIFE = 8 * HOUR;
 const REFRESH_TOKEN_LIFE = 90 * DAY;
 const REFRESH_GRACE = DAY;
 
-interface HeldToken {
-  hash: string;
-  expiresAt: number;
-}
-
-/** The line of tokens that began with one consent. A partner token's has no account. */
-export interface Grant {
-  accountId?: string;
-  scopes: string[];
-  access?: HeldToken;
-  refresh?: HeldToken;
-  usedRefresh?: HeldToken;
-  revoked?: boolean;
-}
-
 export interface Tokens {
   access_token: string;
   refresh_token?: string;
   expires_in: number;
   token_type: 'Bearer';
-}
-
-interface Saved {
-  consents: [accountId: string, scopes: string[]][];
-  grants: Grant[];
 }
 
 const tokensOf = (grant: Grant): HeldToken[] =>
@@ -51,7 +29,7 @@ export class Grants {
   constructor(clock: Clock, file?: string) {
     this.#clock = clock;
     this.#file = file;
-    const saved = file && existsSync(file) ? (JSON.parse(readFileSync(file, 'utf8')) as Saved) : undefined;
+    const saved = file ? readGrantFile(file) : undefined;
     this.#consents = new Map(saved?.consents);
     this.#grants = new Set(saved?.grants);
     for (const grant of this.#grants) this.#index(grant);
@@ -145,9 +123,6 @@ export class Grants {
   }
 
   #save(): void {
-    if (!this.#file) return;
-    const saved: Saved = { consents: [...this.#consents], grants: [...this.#grants] };
-    mkdirSync(dirname(this.#file), { recursive: true, mode: 0o700 });
-    writeFileAtomic.sync(this.#file, JSON.stringify(saved), { mode: 0o600 });
+    if (this.#file) writeGrantFile(this.#file, { consents: [...this.#consents], grants: [...this.#grants] });
   }
 }

@@ -1,17 +1,15 @@
-import { seedLog } from '@mileage/server/testing/seedLog';
-import { expect, test } from './support';
-import { WEEK, storedPurposes, tripsScreen } from './support/tripsScreen';
+import { trips as tripRows } from '@mileage/server/log/tables';
+import { eq } from 'drizzle-orm';
+import { expect, expectAccessible } from './support';
+import { WEEK, storedPurposes, test } from './support/tripsScreen';
 
 test('check 8: an offline edit shows at once and syncs after reconnecting', async ({
   app,
-  page,
   context,
-  world,
+  trips,
+  openLog,
 }) => {
-  const trips = tripsScreen(page);
-  const user = await world.signIn();
-  await seedLog(user, { trips: WEEK });
-  await app.open(user);
+  const { user } = await openLog();
   await expect(trips.total('business')).toHaveText('40.0 km');
 
   await context.setOffline(true);
@@ -30,11 +28,10 @@ test('a queued edit survives a reload and a 401, and an uncached year shows no t
   app,
   page,
   world,
+  trips,
+  openLog,
 }) => {
-  const trips = tripsScreen(page);
-  const user = await world.signIn();
-  await seedLog(user, { trips: [{ startAt: '2023-06-01T08:00:00Z', km: 23 }, ...WEEK] });
-  await app.open(user);
+  const { user } = await openLog({ trips: [{ startAt: '2023-06-01T08:00:00Z', km: 23 }, ...WEEK] });
   await expect(trips.claim).toBeVisible();
 
   // The page itself must still load, as an installed app would.
@@ -57,4 +54,34 @@ test('a queued edit survives a reload and a 401, and an uncached year shows no t
   expect((await storedPurposes(again)).at(-1)).toBe('unclassified');
   await app.open(again);
   await expect.poll(async () => (await storedPurposes(again)).at(-1)).toBe('business');
+});
+
+test('an edit that fails waits, and one that is refused is quoted until it is dismissed', async ({
+  app,
+  page,
+  world,
+  trips,
+  openLog,
+}) => {
+  const { user, logged } = await openLog();
+  await page.route('**/api/changes', (route) =>
+    route.request().postData()!.includes('Poison')
+      ? route.fulfill({ status: 500, json: { code: 'internal', message: '' } })
+      : route.continue(),
+  );
+  await trips.open('7.0 km');
+  await app.field('Reason or note').fill('Poison');
+  await app.button('Save').click();
+  await app.button('Back').click();
+  await trips.chip('8.0 km').click();
+  await expect.poll(async () => (await storedPurposes(user)).at(-1)).toBe('business');
+  await expect(app.text(/Last synced .* 1 change is waiting/)).toBeVisible();
+
+  await world.services.db.delete(tripRows).where(eq(tripRows.id, logged[2]!.id));
+  await page.unroute('**/api/changes');
+  await page.reload();
+  await expect(app.text('Reason or note: Poison')).toBeVisible();
+  await expectAccessible(page);
+  await app.button('Dismiss').click();
+  await expect(app.text('1 change was not accepted')).toBeHidden();
 });

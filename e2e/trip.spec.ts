@@ -1,16 +1,15 @@
-import { SPOTS, seedLog } from '@mileage/server/testing/seedLog';
-import { expect, expectAccessible, test } from './support';
-import { WEEK, tripsScreen } from './support/tripsScreen';
+import { SPOTS } from '@mileage/server/testing/seedLog';
+import { expect, expectAccessible } from './support';
+import { WEEK, test } from './support/tripsScreen';
 
 test('a note, a client and a corrected address are saved, with their history', async ({
   app,
   page,
-  world,
+  trips,
+  openLog,
 }) => {
-  const trips = tripsScreen(page);
-  const user = await world.signIn();
-  const { id } = (await seedLog(user, { trips: WEEK })).trips[3]!;
-  await app.open(user);
+  const { user, logged } = await openLog();
+  const { id } = logged[3]!;
   await trips.open('8.0 km');
   await expect(page.getByRole('img', { name: /Map/ })).toContainText('StartEnd');
   await expect(page.getByTestId('trip-start')).toContainText('12:00 · Odometer 10,063.0 km');
@@ -18,10 +17,10 @@ test('a note, a client and a corrected address are saved, with their history', a
   await expect(app.text('30 min')).toBeVisible();
   await expect(app.button('Split')).toBeHidden();
 
-  await app.field('Note').fill('x'.repeat(501));
+  await app.field('Reason or note').fill('x'.repeat(501));
   await app.button('Save').click();
   await expect(app.text('too long')).toBeVisible();
-  await app.field('Note').fill('  Fetched the <b>plans</b> ');
+  await app.field('Reason or note').fill('  Fetched the <b>plans</b> ');
   await app.field('Client or project').fill('Kranich Bau');
   await app.button('Back').click();
   await app.button('Keep editing').click();
@@ -56,17 +55,16 @@ test('a note, a client and a corrected address are saved, with their history', a
 test("a reconstructed trip is split in the driver's unit, on the day and at the place given", async ({
   app,
   page,
-  world,
+  trips,
+  openLog,
 }) => {
-  const trips = tripsScreen(page);
-  const user = await world.signIn();
-  await seedLog(user, {
+  const { user } = await openLog({
     profile: { country: 'GB', timeZone: 'Europe/London' },
     startOdoKm: 16_093.44,
     trips: [{ startAt: '2026-03-02T08:00:00Z', minutes: 3 * 24 * 60, km: 160.934, reconstructed: true }],
   });
   await user.call('createPlace', { body: { ...SPOTS.client, label: 'Site' } });
-  await app.open(user);
+  await page.reload();
   await trips.open('100.0 mi');
   await app.button('Split').click();
   const confirm = page.getByRole('dialog').getByRole('button', { name: 'Split' });
@@ -88,10 +86,9 @@ test("a reconstructed trip is split in the driver's unit, on the day and at the 
   await expect(app.heading(/4 Mar 2026/)).toContainText('70.0 mi');
 });
 
-test('a trip gives its end to a place, and itself to a rule', async ({ app, world }) => {
-  const user = await world.signIn();
-  const { id } = (await seedLog(user, { trips: WEEK })).trips[1]!;
-  await app.open(user, `/trip/${id}`);
+test('a trip gives its end to a place, and itself to a rule', async ({ app, trips, openLog }) => {
+  const { user } = await openLog();
+  await trips.open('40.0 km');
   await app.button('Edit the start').click();
   await app.button('Home').click();
   await app.button('Save').click();
@@ -100,4 +97,28 @@ test('a trip gives its end to a place, and itself to a rule', async ({ app, worl
   await app.button(/Make a rule from this trip/).click();
   await app.button('Save').click();
   await expect.poll(() => user.call('listRules')).toMatchObject([{ fromPlace: 'home', purpose: 'business' }]);
+});
+
+test.describe('on a device in another zone', () => {
+  test.use({ startsAt: '2026-03-30T10:00:00Z', timezoneId: 'America/New_York' });
+
+  test("times are the driver's own, across a clock change and across midnight", async ({
+    app,
+    page,
+    trips,
+    openLog,
+  }) => {
+    await openLog({
+      trips: [
+        { startAt: '2026-03-27T22:40:00Z', minutes: 45, km: 31 },
+        { startAt: '2026-03-29T00:40:00Z', minutes: 45, km: 32 },
+      ],
+    });
+    await expect(trips.row('31.0 km')).toContainText(/23:40.*28\/03\/2026 00:25/);
+    await expect(trips.row('32.0 km')).toContainText(/01:40.*03:25/);
+    await trips.open('32.0 km');
+    await expect(app.text('45 min')).toBeVisible();
+    await app.radio('Business').click();
+    await expect(page.getByTestId('history-entry')).toContainText('30/03/2026 12:00');
+  });
 });

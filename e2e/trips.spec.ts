@@ -2,10 +2,15 @@ import { SPOTS, seedLog } from '@mileage/server/testing/seedLog';
 import { subscribe } from '@mileage/server/testing/subscribe';
 import type { TestUser } from '@mileage/server/testing/testServer';
 import { PLACES } from '@mileage/simulator/town';
-import { expect, expectAccessible, test } from './support';
-import { WEEK, storedPurposes, tripsScreen } from './support/tripsScreen';
+import { expect, expectAccessible } from './support';
+import { WEEK, storedPurposes, test } from './support/tripsScreen';
 
 const HOUR = 3_600_000;
+/** Of 1 to 60 km. */
+const HOURLY = Array.from({ length: 60 }, (_, at) => ({
+  startAt: Date.parse('2026-03-01') + at * HOUR,
+  km: at + 1,
+}));
 
 async function addCommuteRule(user: TestUser) {
   const add = async (label: string, { lat, lng }: typeof PLACES.home) =>
@@ -20,9 +25,8 @@ async function addCommuteRule(user: TestUser) {
 for (const asleep of [false, true]) {
   test(`check 2: a drive from home to work is a commute by rule${asleep ? ', from a sleeping car' : ''}`, async ({
     app,
-    page,
+    trips,
   }) => {
-    const trips = tripsScreen(page);
     const { user, car, status } = await app.linkedUser();
     await addCommuteRule(user);
     await app.open(user);
@@ -42,9 +46,8 @@ for (const asleep of [false, true]) {
 
 test('check 3: one tap makes a commute business, and Undo gives it back to its rule', async ({
   app,
-  page,
+  trips,
 }) => {
-  const trips = tripsScreen(page);
   const { user, car } = await app.linkedUser();
   await addCommuteRule(user);
   await app.open(user);
@@ -70,6 +73,7 @@ test('check 4: missed polls give a 42 km reconstructed trip and no mismatch', as
   app,
   page,
   world,
+  trips,
 }) => {
   const { user, car, vehicleId } = await app.linkedUser();
   await app.open(user);
@@ -78,7 +82,7 @@ test('check 4: missed polls give a 42 km reconstructed trip and no mismatch', as
   car.script.wake(world.clock.now());
   await app.runUntil(world.clock.now() + HOUR / 4);
 
-  await expect(tripsScreen(page).row('42.0 km')).toContainText('Reconstructed');
+  await expect(trips.row('42.0 km')).toContainText('Reconstructed');
   expect(await user.call('getReconciliation', { params: { id: vehicleId }, query: {} })).toMatchObject({
     startOdoKm: 10_000,
     endOdoKm: 10_042,
@@ -91,8 +95,8 @@ test('check 4: missed polls give a 42 km reconstructed trip and no mismatch', as
 test('check 10: the sample shows trips, blocks edits with a notice, and asks the server nothing', async ({
   app,
   page,
+  trips,
 }) => {
-  const trips = tripsScreen(page);
   const asked: string[] = [];
   page.on('request', (request) => void (request.url().includes('/api/') && asked.push(request.url())));
   await page.goto('/');
@@ -128,12 +132,10 @@ test('the empty list leads to linking a car, and then says that the car sleeps',
 test('the unclassified count leads to its trips, which are marked together and undone together', async ({
   app,
   page,
-  world,
+  trips,
+  openLog,
 }) => {
-  const trips = tripsScreen(page);
-  const user = await world.signIn();
-  await seedLog(user, { trips: WEEK });
-  await app.open(user);
+  const { user } = await openLog();
   await app.button(/2 trips to classify/).click();
   await expect(trips.rows).toHaveCount(2);
   await expectAccessible(page);
@@ -157,20 +159,19 @@ test('the unclassified count leads to its trips, which are marked together and u
 test('filters narrow the list and the totals, and reach back to older years', async ({
   app,
   page,
-  world,
+  trips,
+  openLog,
 }) => {
-  const trips = tripsScreen(page);
-  const user = await world.signIn();
   const earlier = [
     { startAt: '2023-06-01T08:00:00Z', km: 23, purpose: 'business' as const },
     { startAt: '2025-12-31T22:30:00Z', km: 25, minutes: 20, purpose: 'business' as const },
   ];
-  await seedLog(user, { trips: [...earlier, ...WEEK] });
+  const { user } = await openLog({ trips: [...earlier, ...WEEK] });
   await seedLog(user, {
     displayName: 'Model Y',
     trips: [{ startAt: '2026-03-06T08:00:00Z', km: 60, to: SPOTS.client, purpose: 'business' }],
   });
-  await app.open(user);
+  await page.reload();
   const choose = (name: string) => page.getByRole('dialog').getByRole('radio', { name }).click();
   await expect(trips.claim).toHaveText('€30.00');
   await trips.claim.click();
@@ -199,26 +200,37 @@ test('filters narrow the list and the totals, and reach back to older years', as
   await expect(trips.rows).toHaveCount(2);
 });
 
-test('the list comes back from a trip where it was left, with only the rows in view', async ({
+test('the list holds only the rows in view, in reading order, and comes back from a trip where it was left', async ({
   app,
   page,
-  world,
+  trips,
+  openLog,
 }) => {
-  const trips = tripsScreen(page);
-  const user = await world.signIn();
-  const lengths = Array.from({ length: 60 }, (_, at) => at + 1);
-  await seedLog(user, {
-    trips: lengths.map((km) => ({ startAt: Date.parse('2026-03-01') + km * HOUR, km })),
-  });
-  await app.open(user);
+  await openLog({ trips: HOURLY });
   await trips.row('60.0 km').hover();
   await page.mouse.wheel(0, 2000);
   await trips.row('39.0 km').scrollIntoViewIfNeeded();
   const top = async () => Math.round((await trips.row('39.0 km').boundingBox())!.y);
   const before = await top();
+  const tops = await trips.rows.evaluateAll((rows) => rows.map((row) => row.getBoundingClientRect().top));
+  expect(tops).toEqual(tops.toSorted((a, b) => a - b));
 
   await trips.open('39.0 km');
   await app.button('Back').click();
   await expect.poll(top).toBe(before);
   expect(await trips.rows.count()).toBeLessThan(30);
+});
+
+test('the Tab key goes from trip to trip, while their rows are recycled', async ({
+  page,
+  trips,
+  openLog,
+}) => {
+  await openLog({ trips: HOURLY });
+  await trips.chip('60.0 km').focus();
+  for (let km = 59; km > 35; km--) {
+    await page.keyboard.press('Tab');
+    await page.keyboard.press('Tab');
+    await expect(trips.chip(`${km}.0 km`)).toBeFocused();
+  }
 });

@@ -1,9 +1,11 @@
-import { type GivenTrip, SPOTS } from '@mileage/server/testing/seedLog';
+import { type GivenTrip, SPOTS, type SeedOptions, seedLog } from '@mileage/server/testing/seedLog';
 import type { TestUser } from '@mileage/server/testing/testServer';
+import type { Trip } from '@mileage/core/schemas';
 import type { Page } from '@playwright/test';
+import { test as base } from './fixtures';
 
-/** Rows are recycled, so their order in the document means nothing: a row is found by its distance. */
-export function tripsScreen(page: Page) {
+/** A row is found by its distance. */
+function tripsScreen(page: Page) {
   const rows = page.getByTestId('trip');
   const row = (distance: string) => rows.filter({ has: page.getByText(distance, { exact: true }) });
   return {
@@ -22,6 +24,23 @@ export const WEEK: GivenTrip[] = [
   { startAt: '2026-03-05T09:00:00Z', km: 7, to: SPOTS.shop },
   { startAt: '2026-03-05T11:00:00Z', km: 8, from: SPOTS.shop, to: SPOTS.home },
 ];
+
+interface Fixtures {
+  trips: ReturnType<typeof tripsScreen>;
+  /** Opens a page for a new German user, who drove `WEEK` unless told otherwise. */
+  openLog(log?: SeedOptions, path?: string): Promise<{ user: TestUser; logged: Trip[] }>;
+}
+
+export const test = base.extend<Fixtures>({
+  trips: ({ page }, use) => use(tripsScreen(page)),
+  openLog: ({ app, world }, use) =>
+    use(async (log, path) => {
+      const user = await world.signIn();
+      const { trips: logged } = await seedLog(user, { trips: WEEK, ...log });
+      await app.open(user, path);
+      return { user, logged };
+    }),
+});
 
 /** The purposes that the server holds, oldest first. */
 export async function storedPurposes(user: TestUser) {

@@ -1,10 +1,11 @@
 import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useCarName } from '../components/cars/useCarName';
 import { CarYear } from '../components/odometer/CarYear';
 import { MonthsNotice, SyncStatus } from '../components/sync';
-import { Choices, Column, EmptyState, Page } from '../components/ui';
+import { Choices, EmptyState, Page } from '../components/ui';
 import { YearChoice } from '../components/years/YearChoice';
 import { useMonths, useOverview, useTaxYear } from '../hooks/data';
 
@@ -19,7 +20,10 @@ export function OdometerPage(): ReactElement | null {
   if (!overview || !years) return null;
 
   const { vehicles, today } = overview;
-  const vehicle = vehicles.find(({ id }) => id === vehicleId) ?? vehicles[0];
+  const vehicle =
+    vehicles.find(({ id }) => id === vehicleId) ??
+    vehicles.find(({ linkState }) => linkState !== 'unlinked') ??
+    vehicles[0];
   if (!vehicle) {
     const action = { label: t('odometer.linkCar'), onPress: () => router.push('/link-car') };
     return (
@@ -32,7 +36,7 @@ export function OdometerPage(): ReactElement | null {
   return (
     <Page title={t('common.tabs.odometer')}>
       <SyncStatus />
-      <Column gap="xs">
+      <View>
         <YearChoice choice={years} />
         {vehicles.length > 1 && (
           <Choices
@@ -43,9 +47,9 @@ export function OdometerPage(): ReactElement | null {
             onChange={setVehicleId}
           />
         )}
-      </Column>
+      </View>
       <MonthsNotice log={log} />
-      {log.status === 'complete' && <CarYear vehicle={vehicle} range={years.range} today={today} log={log} />}
+      {log.status === 'complete' && <CarYear vehicle={vehicle} taxYear={years} today={today} log={log} />}
     </Page>
   );
 }

@@ -10,7 +10,7 @@ export function TripPage(): ReactElement | null {
   const { t } = useTranslation();
   const { id, month } = useLocalSearchParams<{ id: string; month?: string }>();
   const overview = useOverview();
-  const { trip, status } = useTrip(id, month);
+  const { trip, status, damaged } = useTrip(id, month);
   if (!overview) return null;
   if (trip) return <TripDetail key={trip.id} trip={trip} overview={overview} />;
   return (
@@ -19,7 +19,7 @@ export function TripPage(): ReactElement | null {
       {status === 'complete' && (
         <EmptyState
           icon="search-outline"
-          title={t('trip.missing')}
+          title={t(damaged ? 'errors.failures.record_damaged' : 'trip.missing')}
           action={{ label: t('trip.toTrips'), onPress: () => router.dismissTo('/trips') }}
         />
       )}

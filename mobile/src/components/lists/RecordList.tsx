@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, useRef } from 'react';
 import { Platform } from 'react-native';
+import { readingOrderOf } from './readingOrder';
 
 /** Otherwise a new record would be added above the top edge, out of sight. */
 const STAY_AT_TOP = { disabled: true };
@@ -26,11 +27,13 @@ export function RecordList<Item>(props: FlashListProps<Item>): ReactElement | nu
   return (
     <FlashList
       ref={list}
+      keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={STAY_AT_TOP}
       onScroll={({ nativeEvent }) => notePosition(nativeEvent.contentOffset.y)}
       onLoad={() =>
         void (leftAt.current && list.current?.scrollToIndex({ ...leftAt.current, animated: false }))
       }
+      {...readingOrderOf(list)}
       {...props}
     />
   );

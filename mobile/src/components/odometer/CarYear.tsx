@@ -1,27 +1,28 @@
-import { monthOf } from '@mileage/core/calendar';
-import type { DateRange, Trip, Vehicle } from '@mileage/core/schemas';
+import type { Vehicle } from '@mileage/core/schemas';
 import { reconcile } from '@mileage/core/totals';
 import { matchesFilter } from '@mileage/core/trips';
-import { useRouter } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LoadedMonths } from '../../hooks/data/useMonths';
-import { Card, EmptyState, Section } from '../ui';
+import { View } from 'react-native';
+import type { LoadedMonths, TaxYearChoice } from '../../hooks/data';
+import { useFormat } from '../../i18n';
+import { Banner, Card, EmptyState, Section, Text } from '../ui';
 import { GapList } from './GapList';
-import { odometerCurve } from './odometerCurve';
+import { firstReadingDay, odometerCurve } from './odometerCurve';
 import { OdometerGraph } from './OdometerGraph';
 import { ReconciliationCard } from './ReconciliationCard';
 
 interface CarYearProps {
   vehicle: Vehicle;
-  range: DateRange;
+  taxYear: TaxYearChoice;
   today: string;
   log: LoadedMonths;
 }
 
-export function CarYear({ vehicle, range, today, log: { trips, readings } }: CarYearProps): ReactElement {
+export function CarYear({ vehicle, taxYear, today, log: { trips, readings } }: CarYearProps): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
+  const format = useFormat();
+  const { range } = taxYear;
   const year = useMemo(() => {
     const reconciliation = reconcile({ range, today, vehicle, readings, trips });
     if (!reconciliation) return null;
@@ -30,6 +31,7 @@ export function CarYear({ vehicle, range, today, log: { trips, readings } }: Car
       reconciliation,
       driven,
       gaps: driven.filter((trip) => trip.reconstructed),
+      firstReadOn: firstReadingDay(readings, vehicle.id, range),
       curve: odometerCurve(readings, vehicle.id, range, reconciliation.startOdoKm),
     };
   }, [range, today, vehicle, readings, trips]);
@@ -38,16 +40,27 @@ export function CarYear({ vehicle, range, today, log: { trips, readings } }: Car
     return (
       <EmptyState icon="speedometer-outline" title={t('odometer.empty')} text={t('odometer.emptyText')} />
     );
-  const open = (gap: Trip): void => router.push(`/trip/${gap.id}?month=${monthOf(gap.logDate)}`);
+  const { reconciliation, driven, gaps, curve, firstReadOn } = year;
+  const reconciles = reconciliation.mismatchKm === 0;
   return (
     <>
       <Card>
-        <OdometerGraph range={range} curve={year.curve} gaps={year.gaps} onOpenGap={open} />
+        <View>
+          <Text tone="muted">{t('odometer.driven', { year: taxYear.labelOf(taxYear.year) })}</Text>
+          <Text variant="headlineLarge" figures>
+            {format.distance(reconciliation.differenceKm)}
+          </Text>
+        </View>
+        <Banner
+          tone={reconciles ? 'success' : 'error'}
+          text={t(reconciles ? 'odometer.reconciles' : 'odometer.mismatch')}
+        />
+        <OdometerGraph range={range} curve={curve} gaps={gaps} />
       </Card>
       <Section title={t('odometer.reconciliation')}>
-        <ReconciliationCard reconciliation={year.reconciliation} trips={year.driven} />
+        <ReconciliationCard reconciliation={reconciliation} trips={driven} firstReadOn={firstReadOn} />
       </Section>
-      {year.gaps.length > 0 && <GapList gaps={year.gaps} onOpen={open} />}
+      {gaps.length > 0 && <GapList gaps={gaps} />}
     </>
   );
 }

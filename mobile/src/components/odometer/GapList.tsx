@@ -1,13 +1,16 @@
 import type { Trip } from '@mileage/core/schemas';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../../i18n';
-import { addressText } from '../places/addressText';
-import { Button, Card, Row, Section, Text } from '../ui';
+import { space } from '../../theme';
+import { openTrip } from '../trips/openTrip';
+import { RouteLines } from '../trips/RouteLines';
+import { Button, Card, Icon, Inline, Section, Text, Touchable } from '../ui';
 
 const PAGE_SIZE = 20;
 
-export function GapList({ gaps, onOpen }: { gaps: Trip[]; onOpen: (gap: Trip) => void }): ReactElement {
+export function GapList({ gaps }: { gaps: Trip[] }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const [shown, setShown] = useState(PAGE_SIZE);
@@ -19,13 +22,18 @@ export function GapList({ gaps, onOpen }: { gaps: Trip[]; onOpen: (gap: Trip) =>
           .slice(-shown)
           .reverse()
           .map((gap) => (
-            <Row
-              key={gap.id}
-              title={format.day(gap.logDate)}
-              detail={`${addressText(gap.startAddress, gap.startAddressSource)} → ${addressText(gap.endAddress, gap.endAddressSource)}`}
-              value={format.distance(gap.distanceKm)}
-              onPress={() => onOpen(gap)}
-            />
+            <Touchable key={gap.id} onPress={() => openTrip(gap)} style={styles.gap}>
+              <Inline>
+                <Text variant="titleSmall" style={styles.day}>
+                  {format.day(gap.logDate)}
+                </Text>
+                <Text variant="titleSmall" figures>
+                  {format.distance(gap.distanceKm)}
+                </Text>
+                <Icon name="chevron-forward" size={16} />
+              </Inline>
+              <RouteLines trip={gap} />
+            </Touchable>
           ))}
       </Card>
       {gaps.length > shown && (
@@ -34,3 +42,8 @@ export function GapList({ gaps, onOpen }: { gaps: Trip[]; onOpen: (gap: Trip) =>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  gap: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.sm + space.xs },
+  day: { flex: 1 },
+});

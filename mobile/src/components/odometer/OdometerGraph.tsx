@@ -8,22 +8,25 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Line, Path, Text as SvgText } from 'react-native-svg';
 import { useFormat } from '../../i18n';
 import { TOUCH_TARGET, useAppTheme, useTone } from '../../theme';
+import { openTrip } from '../trips/openTrip';
 import { Touchable } from '../ui';
+import { spreadMarkers } from './markers';
 import type { CurvePoint } from './odometerCurve';
 
-const HEIGHT = 220;
-const MARGIN = { top: 22, right: 12, bottom: 28, left: 56 };
+const HEIGHT = 190;
+const MARGIN = { top: 12, right: 8, bottom: 28, left: 56 };
 const MONTH_LABEL_WIDTH = 44;
 const LEAST_SPAN = 10;
+/** Every gap gets a tick on the axis, since only the longest have room for a marker. */
+const GAP_TICK = 6;
 
 interface OdometerGraphProps {
   range: DateRange;
   curve: CurvePoint[];
   gaps: Trip[];
-  onOpenGap: (gap: Trip) => void;
 }
 
-export function OdometerGraph({ range, curve, gaps, onOpenGap }: OdometerGraphProps): ReactElement {
+export function OdometerGraph({ range, curve, gaps }: OdometerGraphProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { colors, fonts } = useAppTheme();
@@ -51,6 +54,8 @@ export function OdometerGraph({ range, curve, gaps, onOpenGap }: OdometerGraphPr
   const months = monthsIn(range)
     .slice(0, 12)
     .filter((_month, index) => index % monthStep === 0);
+  const markers = gaps.map((gap) => ({ gap, x: x(gap.logDate), y: y(gap.endOdoKm) }));
+  const targets = spreadMarkers(markers, TOUCH_TARGET);
   const label = {
     fill: colors.onSurfaceVariant,
     fontSize: fonts.bodySmall.fontSize,
@@ -79,12 +84,15 @@ export function OdometerGraph({ range, curve, gaps, onOpenGap }: OdometerGraphPr
               ))}
               <Path d={area} fill={accent.fill} fillOpacity={0.7} />
               <Path d={line} fill="none" stroke={accent.color} strokeWidth={2} strokeLinejoin="round" />
-              {gaps.map(({ id, logDate, endOdoKm }) => (
+              {markers.map(({ gap, x: at }) => (
+                <Line key={gap.id} x1={at} x2={at} y1={floor - GAP_TICK} y2={floor} stroke={warning.color} />
+              ))}
+              {targets.map((marker) => (
                 <Circle
-                  key={id}
-                  cx={x(logDate)}
-                  cy={y(endOdoKm)}
-                  r={5}
+                  key={marker.gap.id}
+                  cx={marker.x}
+                  cy={marker.y}
+                  r={6}
                   fill={warning.color}
                   stroke={colors.surface}
                   strokeWidth={2}
@@ -92,15 +100,15 @@ export function OdometerGraph({ range, curve, gaps, onOpenGap }: OdometerGraphPr
               ))}
             </Svg>
           </View>
-          {gaps.map((gap) => (
+          {targets.map(({ gap, ...at }) => (
             <Touchable
               key={gap.id}
               aria-label={t('odometer.marker', {
                 date: format.date(gap.logDate),
                 distance: format.distance(gap.distanceKm),
               })}
-              onPress={() => onOpenGap(gap)}
-              style={[styles.marker, { left: x(gap.logDate), top: y(gap.endOdoKm) }]}
+              onPress={() => openTrip(gap)}
+              style={[styles.marker, { left: at.x, top: at.y }]}
             />
           ))}
         </>

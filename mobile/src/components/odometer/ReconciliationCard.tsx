@@ -2,47 +2,84 @@ import { PRINTED_DECIMALS, reconciliationSteps, stepsToDecimal } from '@mileage/
 import type { Reconciliation, Trip } from '@mileage/core/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../../i18n';
+import { type Tone, space } from '../../theme';
 import { Banner, Card, Column, Inline, Text } from '../ui';
 
 const LINES = ['startOdoKm', 'endOdoKm', 'differenceKm', 'tripsKm', 'pendingKm', 'mismatchKm'] as const;
+type Line = (typeof LINES)[number];
 
 interface ReconciliationCardProps {
   reconciliation: Reconciliation;
   trips: Trip[];
+  /** Given in the year in which the log began, whose opening reading is not the year's. */
+  firstReadOn: string | undefined;
 }
 
 /** The same figures as in the PDF, so that the arithmetic is exact as shown, in miles too. */
-export function ReconciliationCard({ reconciliation, trips }: ReconciliationCardProps): ReactElement {
+export function ReconciliationCard({
+  reconciliation,
+  trips,
+  firstReadOn,
+}: ReconciliationCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const steps = reconciliationSteps(reconciliation, trips, format.unit);
-  const reconciles = reconciliation.mismatchKm === 0;
+  const { pendingKm, mismatchKm, resets } = reconciliation;
+
+  function row(line: Line, tone: Tone = 'plain'): ReactElement {
+    const figure = format.number(stepsToDecimal(steps[LINES.indexOf(line)] ?? 0), PRINTED_DECIMALS);
+    const isResult = line === 'differenceKm' || line === 'mismatchKm';
+    const variant = isResult ? 'titleSmall' : 'bodyMedium';
+    return (
+      <Inline testID={line}>
+        <Text variant={variant} tone={isResult ? tone : 'muted'} style={styles.label}>
+          {line === 'startOdoKm' && firstReadOn
+            ? t('odometer.firstReading', { date: format.date(firstReadOn) })
+            : t(`odometer.lines.${line}`)}
+        </Text>
+        <Text variant={variant} tone={tone} figures>
+          {figure.slice(0, -PRINTED_DECIMALS)}
+          {/* Smaller, so that three decimals are not read as thousands. */}
+          <Text variant="bodySmall" tone="muted" figures>
+            {`${figure.slice(-PRINTED_DECIMALS)}\u00a0${format.unit}`}
+          </Text>
+        </Text>
+      </Inline>
+    );
+  }
 
   return (
-    <Card>
-      <Column gap="sm">
-        {LINES.map((line, index) => {
-          if (line === 'pendingKm' && reconciliation.pendingKm === 0) return null;
-          const variant = line === 'mismatchKm' ? 'titleSmall' : 'bodyMedium';
-          return (
-            <Inline key={line} testID={line} spread>
-              <Column grow>
-                <Text variant={variant} tone={line === 'mismatchKm' ? 'plain' : 'muted'}>
-                  {t(`odometer.lines.${line}`)}
-                </Text>
-              </Column>
-              <Text variant={variant} figures>
-                {format.number(stepsToDecimal(steps[index] ?? 0), PRINTED_DECIMALS)}&nbsp;{format.unit}
-              </Text>
-            </Inline>
-          );
-        })}
-      </Column>
-      <Banner
-        tone={reconciles ? 'success' : 'error'}
-        text={t(reconciles ? 'odometer.reconciles' : 'odometer.mismatch')}
-      />
-    </Card>
+    <>
+      <Card flush>
+        <Column gap="sm" style={styles.sum}>
+          {row('startOdoKm')}
+          {row('endOdoKm')}
+          {row('differenceKm')}
+        </Column>
+        <Column gap="sm" style={styles.sum}>
+          {row('tripsKm')}
+          {pendingKm !== 0 && row('pendingKm')}
+          {row('mismatchKm', mismatchKm === 0 ? 'success' : 'error')}
+        </Column>
+      </Card>
+      {resets.map(({ logDate, odometerKm, shownKm }, at) => (
+        <Banner
+          key={at}
+          tone="muted"
+          text={t(odometerKm === shownKm ? 'odometer.resetUndone' : 'odometer.reset', {
+            date: format.date(logDate),
+            shown: format.odometer(shownKm),
+            odometer: format.odometer(odometerKm),
+          })}
+        />
+      ))}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  sum: { paddingHorizontal: space.md, paddingVertical: space.sm + space.xs },
+  label: { flex: 1 },
+});

@@ -6,6 +6,17 @@ export interface CurvePoint {
   km: number;
 }
 
+/** The day on which the car's log began, if that lies in the period. */
+export const firstReadingDay = (
+  readings: readonly OdometerReading[],
+  vehicleId: string,
+  range: DateRange,
+): string | undefined =>
+  readings.find(
+    (reading) =>
+      reading.kind === 'first' && reading.vehicleId === vehicleId && isInRange(reading.logDate, range),
+  )?.logDate;
+
 /** One car's highest reading of each day, after the reading that the period opens at. */
 export function odometerCurve(
   readings: readonly OdometerReading[],
@@ -20,7 +31,7 @@ export function odometerCurve(
   for (const { logDate, odometerKm } of own)
     highest.set(logDate, Math.max(highest.get(logDate) ?? 0, odometerKm));
 
-  const opening = { date: own.find(({ kind }) => kind === 'first')?.logDate ?? range.from, km: openingKm };
+  const opening = { date: firstReadingDay(readings, vehicleId, range) ?? range.from, km: openingKm };
   // A gap is dated by its start, so its end can stand above the readings of the days that follow.
   let km = openingKm;
   const days = [...highest].sort(([a], [b]) => a.localeCompare(b));

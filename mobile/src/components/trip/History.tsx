@@ -1,8 +1,10 @@
-import { type HistoryEntry, type Trip, UNKNOWN_ADDRESS, purposeSchema } from '@mileage/core/schemas';
+import { utcOffsetOfEntry } from '@mileage/core/calendar';
+import type { Trip } from '@mileage/core/schemas';
 import { changesOf } from '@mileage/core/trips';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useValueWords } from '../../hooks/trips/useValueWords';
 import { useFormat } from '../../i18n';
 import { space } from '../../theme';
 import { Card, Section, Text } from '../ui';
@@ -10,16 +12,9 @@ import { Card, Section, Text } from '../ui';
 export function History({ trip }: { trip: Trip }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
+  const inWords = useValueWords();
   const entries = changesOf(trip).reverse();
   if (entries.length === 0) return null;
-
-  function inWords(field: HistoryEntry['field'], value: string | null): string {
-    if (!value) return t('trip.history.empty');
-    if (field === 'purpose') return t(`common.purposes.${purposeSchema.parse(value)}`);
-    if (field === 'split' || field === 'voided')
-      return value.split('-').map(Number).map(format.odometer).join(' – ');
-    return field.endsWith('Address') && value === UNKNOWN_ADDRESS ? t('common.unknownAddress') : value;
-  }
 
   return (
     <Section title={t('trip.history.title')}>
@@ -35,7 +30,7 @@ export function History({ trip }: { trip: Trip }): ReactElement | null {
             </Text>
             <Text variant="bodySmall" tone="muted">
               {t(`trip.history.by.${entry.by}`, {
-                time: format.deviceDateTime(entry.at),
+                time: format.dateTime(entry.at, utcOffsetOfEntry(trip, entry)),
                 rule: entry.ruleName ?? '',
               })}
             </Text>

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { monthOf } from '@mileage/core/calendar';
 import { type Overview, type Trip, clientSchema, noteSchema } from '@mileage/core/schemas';
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -10,11 +10,10 @@ import { useEdits } from '../../hooks/data';
 import { useFormat } from '../../i18n';
 import { showNotice } from '../../services/notices';
 import { SyncStatus } from '../sync';
-import { Banner, Button, Card, DiscardGuard, Page, Row, TextField, useSubmit } from '../ui';
+import { Button, Card, DiscardGuard, Page, Row, TextField, useSubmit } from '../ui';
 import { History } from './History';
 import { PurposeChoice } from './PurposeChoice';
 import { RouteCard } from './RouteCard';
-import { SplitDialog } from './SplitDialog';
 
 const reasonSchema = z.object({ note: noteSchema, client: clientSchema });
 
@@ -22,7 +21,6 @@ export function TripDetail({ trip, overview }: { trip: Trip; overview: Overview 
   const { t } = useTranslation();
   const format = useFormat();
   const { editTrips } = useEdits();
-  const [splitting, setSplitting] = useState(false);
   const stored = { note: trip.note ?? '', client: trip.client ?? '' };
   // A sync may bring new values at any moment. They never replace what is being typed.
   const form = useForm({
@@ -50,15 +48,7 @@ export function TripDetail({ trip, overview }: { trip: Trip; overview: Overview 
       footer={unsaved && <Button label={t('common.save')} onPress={save} />}
     >
       <SyncStatus />
-      <RouteCard trip={trip} vehicle={overview.vehicles.find(({ id }) => id === trip.vehicleId)} />
-      {trip.reconstructed && (
-        <Banner
-          icon="git-compare-outline"
-          title={t('trips.reconstructed')}
-          text={t('trip.reconstructed')}
-          action={{ label: t('trip.split.action'), onPress: () => setSplitting(true) }}
-        />
-      )}
+      <RouteCard trip={trip} overview={overview} />
       <PurposeChoice trip={trip} />
       <TextField
         control={form.control}
@@ -77,7 +67,6 @@ export function TripDetail({ trip, overview }: { trip: Trip; overview: Overview 
         />
       </Card>
       <History trip={trip} />
-      {splitting && <SplitDialog trip={trip} places={overview.places} onClose={() => setSplitting(false)} />}
       <DiscardGuard when={unsaved} />
     </Page>
   );

@@ -5,7 +5,7 @@ import Svg, { Circle, G, Line, Path, Text as SvgText } from 'react-native-svg';
 import { space, useAppTheme } from '../../theme';
 import { type Pin, frameOf } from './pins';
 
-export const MAP_HEIGHT = 160;
+export const MAP_HEIGHT = 144;
 const MARGIN = 44;
 
 function gridOf(width: number): string {

@@ -1,4 +1,3 @@
-import { monthOf } from '@mileage/core/calendar';
 import type { Overview } from '@mileage/core/schemas';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -15,7 +14,7 @@ interface EmptyListProps {
 
 export function EmptyList({ list, taxYear, overview }: EmptyListProps): ReactElement | null {
   const { t } = useTranslation();
-  const { year, currentYear, range, labelOf, setYear } = taxYear;
+  const { year, years, currentYear, labelOf, setYear } = taxYear;
   if (list.log.status !== 'complete') return null;
 
   if (Object.values(list.narrowing).some(Boolean)) {
@@ -29,7 +28,7 @@ export function EmptyList({ list, taxYear, overview }: EmptyListProps): ReactEle
       />
     );
   }
-  if (year !== currentYear || overview.months.some(({ month }) => month < monthOf(range.from))) {
+  if (years.length > 1) {
     const other = year === currentYear ? year - 1 : currentYear;
     return (
       <EmptyState

@@ -10,6 +10,7 @@ import { CarBanners } from '../cars/CarBanners';
 import { useCarName } from '../cars/useCarName';
 import { MonthsNotice, SyncStatus } from '../sync';
 import { Banner, Choices, Column, Inline, Pill } from '../ui';
+import { DamagedSetup } from './DamagedSetup';
 import { FilterDialog } from './FilterDialog';
 import { TotalsCard } from './TotalsCard';
 
@@ -55,8 +56,8 @@ export function ListHeader({ list, taxYear, vehicles }: ListHeaderProps): ReactE
   const carName = useCarName();
   const [filtering, setFiltering] = useState(false);
   const { narrowing, narrow, totals, log } = list;
-  const { year, currentYear, labelOf } = taxYear;
-  const offeredYears = [...new Set([currentYear, currentYear - 1, year])];
+  const { year, years, labelOf } = taxYear;
+  const offeredYears = [...new Set([...years.slice(0, 2), year])];
   const driving = vehicles.filter(
     ({ linkState, pollState }) => linkState === 'linked' && pollState === 'driving',
   );
@@ -70,6 +71,7 @@ export function ListHeader({ list, taxYear, vehicles }: ListHeaderProps): ReactE
     <Column gap="sm" style={styles.header}>
       <CarBanners />
       <SyncStatus />
+      <DamagedSetup />
       {driving.map((vehicle) => (
         <Banner
           key={vehicle.id}

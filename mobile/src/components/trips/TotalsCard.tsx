@@ -81,7 +81,7 @@ export function TotalsCard({ totals, onShow }: TotalsCardProps): ReactElement {
           accessibilityHint={t('trips.showBands')}
           onPress={() => setOpen(!open)}
         >
-          <Inline spread>
+          <Inline wrap spread style={styles.purposes}>
             <Text tone="muted">{t('trips.claimable')}</Text>
             <Text tone="muted" figures>
               {t('trips.driven', { distance: format.distance(totals.totalKm) })}

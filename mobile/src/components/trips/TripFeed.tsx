@@ -1,7 +1,5 @@
-import { monthOf } from '@mileage/core/calendar';
 import type { Trip, Vehicle } from '@mileage/core/schemas';
 import { nextPurpose } from '@mileage/core/trips';
-import { router } from 'expo-router';
 import { type ReactElement, useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ListItem } from '../../hooks/trips/listItems';
@@ -27,8 +25,6 @@ interface TripFeedProps {
 
 const keyOf = (item: ListItem): string => item.key;
 const kindOf = (item: ListItem): string => item.kind;
-
-const open = ({ id, logDate }: Trip): void => router.push(`/trip/${id}?month=${monthOf(logDate)}`);
 
 export function TripFeed({
   list: { items, keep },
@@ -59,7 +55,6 @@ export function TripFeed({
         last={item.last}
         carName={vehicle && carName(vehicle)}
         selected={ids?.has(item.key)}
-        onOpen={open}
         onCycle={cycle}
         onToggle={toggle}
       />
@@ -74,7 +69,6 @@ export function TripFeed({
       getItemType={kindOf}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
-      keyboardShouldPersistTaps="handled"
       refreshing={pull.busy}
       onRefresh={pull.run}
       contentContainerStyle={styles.content}

@@ -1,14 +1,15 @@
 import type { Trip } from '@mileage/core/schemas';
-import { TRIP_SIDES, nextPurpose } from '@mileage/core/trips';
+import { nextPurpose } from '@mileage/core/trips';
 import { type ReactElement, memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useTripEnds } from '../../hooks/trips/useTripEnds';
 import { useFormat } from '../../i18n';
 import { PURPOSE_LOOK, TOUCH_TARGET, radius, space, useAppTheme } from '../../theme';
 import { Badge, Icon, Pill, Text, Touchable } from '../ui';
 import { CheckMark } from './CheckMark';
-import { EndMark } from './EndMark';
+import { END_MARK_SIZE } from './EndMark';
+import { openTrip } from './openTrip';
+import { RouteLines } from './RouteLines';
 
 interface TripRowProps {
   trip: Trip;
@@ -18,21 +19,19 @@ interface TripRowProps {
   carName: string | undefined;
   /** Undefined unless the driver is selecting. */
   selected: boolean | undefined;
-  onOpen(trip: Trip): void;
   onCycle(trip: Trip): void;
   onToggle(trips: Trip[]): void;
 }
 
 export const TripRow = memo(function TripRow(props: TripRowProps): ReactElement {
-  const { trip, first, last, carName, selected, onOpen, onCycle, onToggle } = props;
+  const { trip, first, last, carName, selected, onCycle, onToggle } = props;
   const { t } = useTranslation();
   const format = useFormat();
   const { colors } = useAppTheme();
-  const ends = useTripEnds(trip);
   const selecting = selected !== undefined;
-  const aside = [carName, trip.client ?? trip.note].filter(Boolean).join(' · ');
+  const reason = [trip.client, trip.note].filter(Boolean).join(' · ');
   const touch = {
-    onPress: () => (selecting ? onToggle([trip]) : onOpen(trip)),
+    onPress: () => (selecting ? onToggle([trip]) : openTrip(trip)),
     onLongPress: () => onToggle([trip]),
   };
   const look = {
@@ -63,31 +62,23 @@ export const TripRow = memo(function TripRow(props: TripRowProps): ReactElement 
           style={styles.route}
           {...touch}
         >
-          {TRIP_SIDES.map((side) => (
-            <View key={side} style={styles.line}>
-              <EndMark side={side} />
-              <Text numberOfLines={1} tone={ends[side].place ? 'muted' : 'plain'} style={styles.fill}>
-                {!!ends[side].place && <Text variant="titleSmall">{`${ends[side].place}  `}</Text>}
-                {ends[side].address}
-              </Text>
-              <Text variant="bodySmall" tone="muted" figures>
-                {ends[side].time}
+          <RouteLines trip={trip} />
+          {(trip.reconstructed || !!reason) && (
+            <View style={[styles.line, styles.reason]}>
+              {trip.reconstructed && <Badge label={t('trips.reconstructed')} />}
+              <Text variant="bodySmall" tone="muted" excerpt={1} style={styles.fill}>
+                {reason}
               </Text>
             </View>
-          ))}
+          )}
         </Touchable>
         <View style={[styles.line, styles.foot]}>
-          <View style={styles.facts}>
-            <Text variant="titleMedium" figures>
-              {format.distance(trip.distanceKm)}
-            </Text>
-            {trip.reconstructed && <Badge label={t('trips.reconstructed')} />}
-            {!!aside && (
-              <Text variant="bodySmall" tone="muted" numberOfLines={1} style={styles.aside}>
-                {aside}
-              </Text>
-            )}
-          </View>
+          <Text variant="titleMedium" figures>
+            {format.distance(trip.distanceKm)}
+          </Text>
+          <Text variant="bodySmall" tone="muted" excerpt={1} style={styles.fill}>
+            {carName}
+          </Text>
           {trip.purposeSource === 'rule' && (
             <View accessible role="img" aria-label={t('trips.byRule')}>
               <Icon name="git-branch-outline" size={14} />
@@ -128,6 +119,5 @@ const styles = StyleSheet.create({
   route: { gap: space.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   foot: { minHeight: TOUCH_TARGET },
-  facts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-  aside: { flexGrow: 1, flexBasis: space.xxl },
+  reason: { marginLeft: END_MARK_SIZE + space.sm },
 });

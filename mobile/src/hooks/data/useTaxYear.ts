@@ -6,7 +6,7 @@ import { useAppSelector } from '../../store/hooks';
 export interface TaxYearChoice {
   year: number;
   setYear(year: number): void;
-  /** Newest first, back to the first record, and always with last year. */
+  /** Newest first, back to the first record. */
   years: number[];
   currentYear: number;
   range: DateRange;
@@ -25,7 +25,7 @@ export function useTaxYear(): TaxYearChoice | null {
     if (!today || !country) return null;
     const currentYear = taxYearOf(today, country);
     const firstYear = Math.min(
-      currentYear - 1,
+      currentYear,
       taxYearOf(firstMonth ? monthRange(firstMonth).from : today, country),
     );
     const year = chosen ?? currentYear;

@@ -5,11 +5,17 @@ import { type MonthsStatus, selectMonths } from '../../store/selectors';
 import { useMonths } from './useMonths';
 import { useTaxYear } from './useTaxYear';
 
+interface FoundTrip {
+  trip: Trip | null;
+  status: MonthsStatus;
+  damaged: boolean;
+}
+
 /** A trip by its id. `month` is where to fetch it from, if it is older than last year. */
-export function useTrip(id: string | undefined, month?: string): { trip: Trip | null; status: MonthsStatus } {
+export function useTrip(id: string | undefined, month?: string): FoundTrip {
   const { data: knownMonth } = monthSchema.safeParse(month);
   const thisYear = useTaxYear()?.range;
-  const { status } = useMonths(knownMonth ? monthRange(knownMonth) : (thisYear ?? null));
+  const { status, damagedIds } = useMonths(knownMonth ? monthRange(knownMonth) : (thisYear ?? null));
   const trip = useAppSelector((state) => {
     for (const { trips } of Object.values(selectMonths(state))) {
       const found = trips.find((candidate) => candidate.id === id);
@@ -17,5 +23,5 @@ export function useTrip(id: string | undefined, month?: string): { trip: Trip | 
     }
     return null;
   });
-  return { trip, status };
+  return { trip, status, damaged: damagedIds.some((lost) => lost === id) };
 }

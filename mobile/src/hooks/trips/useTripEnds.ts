@@ -1,3 +1,4 @@
+import { localDate, utcOffsetOf } from '@mileage/core/calendar';
 import type { Trip } from '@mileage/core/schemas';
 import { type TripSide, placeAt, positionOf } from '@mileage/core/trips';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ export interface TripEnd {
   /** The name of the driver's own place there. */
   place: string | undefined;
   address: string;
+  /** With its date, if that is not the trip's own. */
   time: string;
 }
 
@@ -22,7 +24,8 @@ export function useTripEnds(trip: Trip): Record<TripSide, TripEnd> {
     const source = trip[`${side}AddressSource`];
     const address = addressText(trip[`${side}Address`], source);
     const place = placeAt(positionOf(trip, side), places);
-    const time = format.time(trip[`${side}At`], trip.utcOffsetMin);
+    const moment = [trip[`${side}At`], utcOffsetOf(trip, side)] as const;
+    const time = localDate(...moment) === trip.logDate ? format.time(...moment) : format.dateTime(...moment);
     return {
       // A corrected address says that the stop was not at the place nearby.
       place: source !== 'user' || place?.address === address ? place?.label : undefined,

@@ -40,7 +40,7 @@ export function useTripList(taxYear: TaxYearChoice): TripList {
     [log.trips, from, to, vehicleId, purpose, keptIds],
   );
   const items = useMemo(() => listItems(trips), [trips]);
-  const keep = useCallback(({ id }: Trip) => setKeptIds((ids) => new Set(ids).add(id)), []);
+  const keep = useCallback(({ id }: Trip) => purpose && setKeptIds((ids) => new Set(ids).add(id)), [purpose]);
 
   function narrow(next: Narrowing): void {
     setNarrowing(next);

@@ -55,5 +55,3 @@ export async function startRelay(target: string) {
     },
   });
 }
-
-export type Relay = Awaited<ReturnType<typeof startRelay>>;

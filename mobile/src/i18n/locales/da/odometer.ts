@@ -7,6 +7,7 @@ export const odometer: Dictionary['odometer'] = {
   linkCar: 'Forbind din bil',
   empty: 'Ingen aflæsninger dette år',
   emptyText: 'En nyforbundet bil aflæses første gang, når den vågner.',
+  driven: 'Kørt i {{year}}',
   graph: 'Graf over kilometerstanden fra {{from}} til {{to}}',
   marker: 'Hul den {{date}}: {{distance}}',
   reconciliation: 'Afstemning',
@@ -18,8 +19,12 @@ export const odometer: Dictionary['odometer'] = {
     pendingKm: 'Endnu ikke i en tur',
     mismatchKm: 'Afvigelse',
   },
+  firstReading: 'Første aflæsning, {{date}}',
   reconciles: 'Turene stemmer med kilometerstanden.',
   mismatch: 'Turene stemmer ikke med kilometerstanden. Meld fejlen, før du indberetter.',
+  reset:
+    'Den {{date}} blev bilens kilometertæller sat til {{shown}}. Kørebogen tæller videre fra {{odometer}}.',
+  resetUndone: 'Siden {{date}} stemmer bilens kilometertæller igen med kørebogen.',
   gaps_one: '{{count}} hul',
   gaps_other: '{{count}} huller',
   gapsText:

@@ -14,8 +14,6 @@ export const trips: Dictionary['trips'] = {
   changeRate: 'Skift sats',
   toClassify_one: '{{count}} tur uden kategori',
   toClassify_other: '{{count}} ture uden kategori',
-  count_one: '{{count}} tur',
-  count_other: '{{count}} ture',
   reconstructed: 'Rekonstrueret',
   byRule: 'Valgt af en regel',
   estimated: '≈ {{time}}',
@@ -24,6 +22,9 @@ export const trips: Dictionary['trips'] = {
   marked_other: '{{count}} ture markeret som ”{{purpose}}”',
   undo: 'Fortryd',
   driving: '{{car}} er ude at køre. Turen vises her, når bilen er parkeret.',
+  damagedSetup:
+    'Et gemt sted eller en regel er beskadiget. Nye ture, der afhænger af det, får ingen kategori.',
+  mend: 'Ret det',
   select: {
     start: 'Vælg',
     stop: 'Afslut valg',

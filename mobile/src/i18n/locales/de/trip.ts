@@ -6,15 +6,12 @@ export const trip: Dictionary['trip'] = {
   toTrips: 'Zu den Fahrten',
   side: { start: 'Start', end: 'Ziel' },
   map: 'Karte mit Start und Ziel der Fahrt',
-  distance: 'Strecke',
-  duration: 'Dauer',
   minutes: '{{minutes}} min',
+  hours: '{{hours}} h',
   hoursMinutes: '{{hours}} h {{minutes}} min',
-  car: 'Fahrzeug',
   odometer: 'Kilometerstand {{reading}}',
   estimatedTimes: '≈ steht für eine Schätzung: Das Fahrzeug wurde in diesem Moment nicht ausgelesen.',
-  reconstructed:
-    'Während dieser Fahrt wurde das Fahrzeug nicht ausgelesen. Die Strecke ist genau, denn sie stammt vom Kilometerzähler. Waren es mehrere Fahrten, teilen Sie sie auf.',
+  reconstructed: 'Genaue Strecke laut Kilometerzähler. Mehrere Fahrten? Teilen Sie sie auf.',
   purpose: 'Fahrtart',
   source: {
     user: 'Von Ihnen zugeordnet',

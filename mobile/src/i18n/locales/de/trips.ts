@@ -14,8 +14,6 @@ export const trips: Dictionary['trips'] = {
   changeRate: 'Satz ändern',
   toClassify_one: '{{count}} Fahrt zuordnen',
   toClassify_other: '{{count}} Fahrten zuordnen',
-  count_one: '{{count}} Fahrt',
-  count_other: '{{count}} Fahrten',
   reconstructed: 'Rekonstruiert',
   byRule: 'Per Regel zugeordnet',
   estimated: '≈ {{time}}',
@@ -24,6 +22,9 @@ export const trips: Dictionary['trips'] = {
   marked_other: '{{count}} Fahrten als „{{purpose}}“ markiert',
   undo: 'Rückgängig',
   driving: '{{car}} ist unterwegs. Die Fahrt erscheint hier nach dem Parken.',
+  damagedSetup:
+    'Ein gespeicherter Ort oder eine Regel ist beschädigt. Neue Fahrten, die davon abhängen, werden nicht zugeordnet.',
+  mend: 'Reparieren',
   select: {
     start: 'Auswählen',
     stop: 'Auswahl beenden',

@@ -4,15 +4,12 @@ export const trip = {
   toTrips: 'Go to Trips',
   side: { start: 'Start', end: 'End' },
   map: 'Map of the start and end of the trip',
-  distance: 'Distance',
-  duration: 'Duration',
   minutes: '{{minutes}} min',
+  hours: '{{hours}} h',
   hoursMinutes: '{{hours}} h {{minutes}} min',
-  car: 'Car',
   odometer: 'Odometer {{reading}}',
   estimatedTimes: '≈ marks an estimate: the car was not read at that moment.',
-  reconstructed:
-    'The car was not read during this drive. The distance is exact, since it comes from the odometer. If it was several journeys, split it.',
+  reconstructed: 'Exact distance, from the odometer. Several journeys? Split it.',
   purpose: 'Purpose',
   source: {
     user: 'Set by you',
@@ -21,7 +18,7 @@ export const trip = {
   },
   makeRule: 'Make a rule from this trip',
   makeRuleHint: 'Classify trips like this one automatically',
-  note: 'Note',
+  note: 'Reason or note',
   notePlaceholder: 'What was the trip for?',
   client: 'Client or project',
   address: {
@@ -50,7 +47,7 @@ export const trip = {
     title: 'History',
     field: {
       purpose: 'Purpose',
-      note: 'Note',
+      note: 'Reason or note',
       client: 'Client or project',
       startAddress: 'Start address',
       endAddress: 'End address',

@@ -12,8 +12,6 @@ export const trips = {
   changeRate: 'Change the rate',
   toClassify_one: '{{count}} trip to classify',
   toClassify_other: '{{count}} trips to classify',
-  count_one: '{{count}} trip',
-  count_other: '{{count}} trips',
   reconstructed: 'Reconstructed',
   byRule: 'Set by a rule',
   estimated: '≈ {{time}}',
@@ -22,6 +20,8 @@ export const trips = {
   marked_other: '{{count}} trips marked as {{purpose}}',
   undo: 'Undo',
   driving: '{{car}} is on the road. The trip appears here once it has parked.',
+  damagedSetup: 'A saved place or rule is damaged. New trips that depend on it stay unclassified.',
+  mend: 'Fix it',
   select: {
     start: 'Select',
     stop: 'Stop selecting',

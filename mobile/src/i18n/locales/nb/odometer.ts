@@ -7,6 +7,7 @@ export const odometer: Dictionary['odometer'] = {
   linkCar: 'Koble til bilen',
   empty: 'Ingen avlesninger dette året',
   emptyText: 'En nylig tilkoblet bil leses av første gang når den våkner.',
+  driven: 'Kjørt i {{year}}',
   graph: 'Graf over kilometerstanden, fra {{from}} til {{to}}',
   marker: 'Hull {{date}}: {{distance}}',
   reconciliation: 'Avstemming',
@@ -18,8 +19,12 @@ export const odometer: Dictionary['odometer'] = {
     pendingKm: 'Ennå ikke i en tur',
     mismatchKm: 'Avvik',
   },
+  firstReading: 'Første avlesning, {{date}}',
   reconciles: 'Turene stemmer med kilometerstanden.',
   mismatch: 'Turene stemmer ikke med kilometerstanden. Meld fra om dette før du leverer.',
+  reset:
+    'Den {{date}} ble bilens kilometerteller satt til {{shown}}. Kjøreboken teller videre fra {{odometer}}.',
+  resetUndone: 'Siden {{date}} stemmer bilens kilometerteller med kjøreboken igjen.',
   gaps_one: '{{count}} hull',
   gaps_other: '{{count}} hull',
   gapsText:

@@ -14,8 +14,6 @@ export const trips: Dictionary['trips'] = {
   changeRate: 'Endre satsen',
   toClassify_one: '{{count}} tur å klassifisere',
   toClassify_other: '{{count}} turer å klassifisere',
-  count_one: '{{count}} tur',
-  count_other: '{{count}} turer',
   reconstructed: 'Rekonstruert',
   byRule: 'Valgt av en regel',
   estimated: '≈ {{time}}',
@@ -24,6 +22,9 @@ export const trips: Dictionary['trips'] = {
   marked_other: '{{count}} turer er merket som «{{purpose}}»',
   undo: 'Angre',
   driving: '{{car}} er ute og kjører. Turen vises her når bilen er parkert.',
+  damagedSetup:
+    'Et lagret sted eller en regel er skadet. Nye turer som avhenger av det, blir ikke klassifisert.',
+  mend: 'Rett opp',
   select: {
     start: 'Velg',
     stop: 'Avslutt valg',

@@ -7,6 +7,7 @@ export const odometer: Dictionary['odometer'] = {
   linkCar: 'Koppel je auto',
   empty: 'Geen standen in dit jaar',
   emptyText: 'Een pas gekoppelde auto geeft zijn eerste stand door zodra hij wakker wordt.',
+  driven: 'Gereden in {{year}}',
   graph: 'Grafiek van de kilometerstand, van {{from}} tot {{to}}',
   marker: 'Gat op {{date}}: {{distance}}',
   reconciliation: 'Aansluiting',
@@ -18,8 +19,12 @@ export const odometer: Dictionary['odometer'] = {
     pendingKm: 'Nog niet in een rit',
     mismatchKm: 'Afwijking',
   },
+  firstReading: 'Eerste stand, {{date}}',
   reconciles: 'De ritten sluiten aan op de kilometerstand.',
   mismatch: 'De ritten sluiten niet aan op de kilometerstand. Meld dit voordat je aangifte doet.',
+  reset:
+    'Op {{date}} is de kilometerteller van de auto op {{shown}} gezet. De registratie telt door vanaf {{odometer}}.',
+  resetUndone: 'Sinds {{date}} komt de kilometerteller van de auto weer overeen met de registratie.',
   gaps_one: '{{count}} gat',
   gaps_other: '{{count}} gaten',
   gapsText:

@@ -6,15 +6,12 @@ export const trip: Dictionary['trip'] = {
   toTrips: 'Naar Ritten',
   side: { start: 'Vertrek', end: 'Aankomst' },
   map: 'Kaart met vertrek en aankomst van de rit',
-  distance: 'Afstand',
-  duration: 'Duur',
   minutes: '{{minutes}} min',
+  hours: '{{hours}} u',
   hoursMinutes: '{{hours}} u {{minutes}} min',
-  car: 'Auto',
   odometer: 'Kilometerstand {{reading}}',
   estimatedTimes: '≈ staat voor een schatting: de auto is op dat moment niet uitgelezen.',
-  reconstructed:
-    'De auto is tijdens deze rit niet uitgelezen. De afstand is exact, want die komt van de kilometerteller. Waren het meerdere ritten? Splits hem dan.',
+  reconstructed: 'Exacte afstand, van de kilometerteller. Meerdere ritten? Splits hem.',
   purpose: 'Rittype',
   source: {
     user: 'Door jou ingedeeld',

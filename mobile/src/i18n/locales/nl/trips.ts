@@ -14,8 +14,6 @@ export const trips: Dictionary['trips'] = {
   changeRate: 'Tarief wijzigen',
   toClassify_one: '{{count}} rit in te delen',
   toClassify_other: '{{count}} ritten in te delen',
-  count_one: '{{count}} rit',
-  count_other: '{{count}} ritten',
   reconstructed: 'Gereconstrueerd',
   byRule: 'Ingedeeld door een regel',
   estimated: '≈ {{time}}',
@@ -24,6 +22,9 @@ export const trips: Dictionary['trips'] = {
   marked_other: '{{count}} ritten gemarkeerd als ‘{{purpose}}’',
   undo: 'Herstel',
   driving: '{{car}} is onderweg. De rit verschijnt hier na het parkeren.',
+  damagedSetup:
+    'Een opgeslagen locatie of regel is beschadigd. Nieuwe ritten die ervan afhangen, worden niet ingedeeld.',
+  mend: 'Herstellen',
   select: {
     start: 'Selecteren',
     stop: 'Stop met selecteren',

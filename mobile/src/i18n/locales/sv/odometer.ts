@@ -7,6 +7,7 @@ export const odometer: Dictionary['odometer'] = {
   linkCar: 'Anslut din bil',
   empty: 'Inga avläsningar det här året',
   emptyText: 'En nyansluten bil läses av första gången när den vaknar.',
+  driven: 'Kört {{year}}',
   graph: 'Diagram över mätarställningen, från {{from}} till {{to}}',
   marker: 'Lucka {{date}}: {{distance}}',
   reconciliation: 'Avstämning',
@@ -18,8 +19,12 @@ export const odometer: Dictionary['odometer'] = {
     pendingKm: 'Inte i någon resa än',
     mismatchKm: 'Avvikelse',
   },
+  firstReading: 'Första avläsning, {{date}}',
   reconciles: 'Resorna stämmer med mätarställningen.',
   mismatch: 'Resorna stämmer inte med mätarställningen. Rapportera det innan du deklarerar.',
+  reset:
+    '{{date}} ställdes bilens vägmätare om till {{shown}}. Körjournalen räknar vidare från {{odometer}}.',
+  resetUndone: 'Sedan {{date}} stämmer bilens vägmätare med körjournalen igen.',
   gaps_one: '{{count}} lucka',
   gaps_other: '{{count}} luckor',
   gapsText:

@@ -14,8 +14,6 @@ export const trips: Dictionary['trips'] = {
   changeRate: 'Ändra ersättningen',
   toClassify_one: '{{count}} resa att klassificera',
   toClassify_other: '{{count}} resor att klassificera',
-  count_one: '{{count}} resa',
-  count_other: '{{count}} resor',
   reconstructed: 'Rekonstruerad',
   byRule: 'Vald av en regel',
   estimated: '≈ {{time}}',
@@ -24,6 +22,8 @@ export const trips: Dictionary['trips'] = {
   marked_other: '{{count}} resor markerades som ”{{purpose}}”',
   undo: 'Ångra',
   driving: '{{car}} är ute och kör. Resan visas här när bilen har parkerats.',
+  damagedSetup: 'En sparad plats eller regel är skadad. Nya resor som beror på den klassificeras inte.',
+  mend: 'Åtgärda',
   select: {
     start: 'Välj',
     stop: 'Sluta välja',

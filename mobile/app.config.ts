@@ -3,13 +3,13 @@ import { APP_SCHEME, languageSchema } from '@mileage/core/schemas';
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 import { darkPalette, lightPalette } from './src/theme/palettes';
+import { serverOrigin } from './src/utils/serverOrigin';
 
-const {
-  APP_ID = 'app.teslamileagelog',
-  EXPO_PUBLIC_API_URL,
-  GOOGLE_MAPS_ANDROID_KEY,
-  GOOGLE_MAPS_IOS_KEY,
-} = process.env;
+const { EXPO_PUBLIC_API_URL, GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY } = process.env;
+const APP_ID = process.env.APP_ID || 'app.teslamileagelog';
+/** The stores take each number once. */
+const BUILD_NUMBER = process.env.BUILD_NUMBER || '1';
+if (!/^[1-9]\d{0,8}$/.test(BUILD_NUMBER)) throw new Error('BUILD_NUMBER must be a whole number above 0.');
 
 const config: ExpoConfig = {
   name: 'Tesla Mileage Log',
@@ -18,12 +18,22 @@ const config: ExpoConfig = {
   scheme: APP_SCHEME,
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber: BUILD_NUMBER,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APP_ID,
+    versionCode: Number(BUILD_NUMBER),
     // A backup would copy the cached trips to Google.
     allowBackup: false,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: lightPalette.secondary },
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: lightPalette.secondary,
+    },
     blockedPermissions: [
       'ACCESS_COARSE_LOCATION',
       'ACCESS_FINE_LOCATION',
@@ -33,7 +43,8 @@ const config: ExpoConfig = {
     ].map((name) => `android.permission.${name}`),
   },
   extra: {
-    apiUrl: EXPO_PUBLIC_API_URL,
+    // metro.config.js refuses a phone bundle without it.
+    apiUrl: serverOrigin(EXPO_PUBLIC_API_URL, { allowHttp: true }),
     hasMapsKey: { android: !!GOOGLE_MAPS_ANDROID_KEY, ios: !!GOOGLE_MAPS_IOS_KEY },
   },
   web: { output: 'single', favicon: './assets/badge.png' },

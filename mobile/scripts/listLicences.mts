@@ -14,7 +14,9 @@ const readJson = (path: string) => JSON.parse(readFileSync(path, 'utf8'));
 function bundledFolders(): string[] {
   const output = mkdtempSync(join(tmpdir(), 'licences-'));
   const options = ['--source-maps', '--no-bytecode', '--no-minify', '--output-dir', output];
-  execFileSync('npx', ['expo', 'export', ...options], { cwd: APP, stdio: 'inherit' });
+  // These bundles are only read, so any address will do.
+  const env = { ...process.env, EXPO_PUBLIC_API_URL: 'https://log.example.com' };
+  execFileSync('npx', ['expo', 'export', ...options], { cwd: APP, env, stdio: 'inherit' });
   const sources = readdirSync(output, { recursive: true, encoding: 'utf8' })
     .filter((file) => file.endsWith('.js.map'))
     .flatMap((file): string[] => readJson(join(output, file)).sources);

@@ -1,4 +1,5 @@
 import { expect, expectAccessible, test } from './support';
+import { layoutFaults } from './support/layoutFaults';
 
 test('a signed-out visitor is led to Welcome from any page of the log', async ({ page, app }) => {
   await page.goto('/rules');
@@ -43,6 +44,42 @@ test('a first start that cannot reach the server keeps its address and can be re
   await context.unrouteAll();
   await app.button('Try again').click();
   await expect(app.heading('Settings')).toBeVisible();
+});
+
+test('a page that fails to draw leaves Settings in reach, and can be tried again', async ({ page, app }) => {
+  const { user } = await app.linkedUser();
+  await page.addInitScript(() => {
+    const format = Object.getOwnPropertyDescriptor(Intl.NumberFormat.prototype, 'format')!;
+    Object.defineProperty(Intl.NumberFormat.prototype, 'format', {
+      get() {
+        if (!sessionStorage.mended) throw new Error('No numbers today');
+        return format.get!.call(this);
+      },
+    });
+  });
+  await app.open(user, '/odometer');
+  await expect(app.text('This page could not be shown')).toBeVisible();
+  await expectAccessible(page);
+  await app.openTab('Settings');
+  await expect(app.button('Delete my data')).toBeVisible();
+
+  await app.openTab('Odometer');
+  await page.sessionStorage.setItem('mended', 'yes');
+  await app.button('Try again').click();
+  await expect(app.heading('Odometer')).toBeVisible();
+});
+
+test('the tab labels fit a small phone in every language', async ({ page, app }) => {
+  const user = await app.setUpUser();
+  await page.setViewportSize({ width: 360, height: 640 });
+  await app.open(user, '/settings');
+  const languages = page.getByRole('radiogroup').last().getByRole('radio');
+  await expect(languages).toHaveCount(7);
+  for (const language of await languages.all()) {
+    await language.click();
+    await expect(language).toBeChecked();
+    expect(await page.evaluate(layoutFaults)).toEqual([]);
+  }
 });
 
 test('the sample has a banner and a way out', async ({ page, app }) => {

@@ -31,6 +31,8 @@ test('a failed purchase leaves the log locked, and can be retried', async ({ app
   const user = await app.setUpUser();
   await world.linkCar(user);
   await app.open(user);
+  await expect(app.text('both plans cost nothing')).toBeVisible();
+  await expect(app.radio(/^(Weekly|Yearly) 7 days free/)).toHaveCount(2);
   await app.button('Restore purchase').click();
   await expect(app.text('There is no purchase to restore')).toBeVisible();
 

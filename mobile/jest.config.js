@@ -18,11 +18,11 @@ const ES_MODULES = [
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/src/**/*.native.test.tsx'],
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: { '\\.m[jt]s$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES.join('|')})`],
   // The preset would follow tsconfig.json to the declaration file.
   moduleNameMapper: { '^toastify-react-native$': require.resolve('toastify-react-native') },
-  setupFilesAfterEnv: ['<rootDir>/src/testing/nativeModules.ts'],
+  setupFilesAfterEnv: ['<rootDir>/src/testing/hermes.ts', '<rootDir>/src/testing/nativeModules.ts'],
 });
 
 module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };

@@ -47,12 +47,13 @@ export function layoutFaults(): string[] {
 
   function checkText(text: Text, holder: Element) {
     const range = document.createRange();
+    const holdsAddress = /@|:\/\//.test(text.data);
     // Word by word, since the space at the end of a wrapped line hangs outside its box.
     for (const { 0: word, index } of text.data.matchAll(/[\p{L}\p{N}]+/gu)) {
       range.setStart(text, index);
       range.setEnd(text, index + word.length);
       const lines = [...range.getClientRects()].filter(({ width }) => width > 0);
-      const isWord = /^\p{L}{2,30}$|^\p{N}{2,9}$/u.test(word);
+      const isWord = !holdsAddress && /^\p{L}{2,30}$|^\p{N}{2,9}$/u.test(word);
       if (isWord && lines.some(({ top }) => top !== lines[0]!.top)) report(`broken word "${word}"`, holder);
       for (const line of lines) {
         checkFit(line, holder, 'left', 'right');

@@ -1,1 +1,1 @@
-export { NotFoundPage as default } from '../src/pages/NotFoundPage';
+export { UnknownRoutePage as default } from '../src/pages/UnknownRoutePage';

@@ -1,2 +1,2 @@
-export { RootLayout as default } from '../src/components/frame/RootLayout';
-export { ErrorPage as ErrorBoundary } from '../src/pages/ErrorPage';
+export { AppRoot as default } from '../src/components/frame/AppRoot';
+export { CrashedRoot as ErrorBoundary } from '../src/components/frame/CrashedRoot';

@@ -1,1 +1,1 @@
-export { PrivacyPage as default } from '../src/pages/PrivacyPage';
+export { YourDataPage as default } from '../src/pages/YourDataPage';

@@ -24,7 +24,7 @@ export function SignInPage(): ReactElement {
           onOtherAddress={() => setRequest({ email, sent: false })}
         />
       ) : (
-        <EmailStep lastEmail={email} offersGoogle={!!service.value?.googleSignIn} onSent={onSent} />
+        <EmailStep lastEmail={email} service={service} onSent={onSent} />
       )}
     </Page>
   );

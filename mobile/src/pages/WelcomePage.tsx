@@ -8,13 +8,13 @@ import { DeletedNotice } from '../components/welcome/DeletedNotice';
 import { RouteDrawing } from '../components/welcome/RouteDrawing';
 import { useSessionActions } from '../hooks/data';
 
-/** On a shorter screen the drawing would push the buttons out of view. */
+/** On a shorter screen, or with enlarged text, the drawing would push the buttons out of view. */
 const ROOM_FOR_DRAWING = 720;
 
 export function WelcomePage(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const sample = useAction(useSessionActions().enterSample);
   return (
     <Page
@@ -31,7 +31,7 @@ export function WelcomePage(): ReactElement {
     >
       <DeletedNotice />
       <Column gap="lg" style={styles.pitch}>
-        {height >= ROOM_FOR_DRAWING && <RouteDrawing />}
+        {fontScale <= 1 && height >= ROOM_FOR_DRAWING && <RouteDrawing />}
         <Column>
           <Text role="heading" aria-level={2} variant="displaySmall">
             <Trans

@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import { Toast } from 'toastify-react-native';
 import { errorText } from '../i18n/errorText';
 
@@ -11,6 +12,8 @@ const GLANCE_MS = 3500;
 const READ_AND_ACT_MS = 7000;
 
 function show(notice: Notice): void {
+  // A phone's screen reader ignores the role `alert`.
+  AccessibilityInfo.announceForAccessibility(notice.text);
   Toast.show({ props: notice, visibilityTime: notice.failed || notice.action ? READ_AND_ACT_MS : GLANCE_MS });
 }
 

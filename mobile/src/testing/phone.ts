@@ -1,8 +1,9 @@
 import type { CallApi, OperationName } from '@mileage/core/api';
+import { APP_SCHEME } from '@mileage/core/schemas';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import * as WebBrowser from 'expo-web-browser';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { createApiClient } from '../services/apiClient';
 import { createSampleApi } from '../services/sampleApi';
 import { saveToken } from '../services/tokenStore';
@@ -49,7 +50,7 @@ export async function press(name: string | RegExp) {
   await settle(() => void fireEvent.press(button));
 }
 
-/** Mounts the whole app at an address, with a stand-in for the server. */
+/** Mounts the whole app as if started by a link to an address, with a stand-in for the server. */
 export async function openApp(url: string, { signedIn = true, answers }: Start = {}) {
   const known: Start['answers'] = { getService: () => SERVICE, ...answers };
   const call = async (name: OperationName, input: never) =>
@@ -59,7 +60,11 @@ export async function openApp(url: string, { signedIn = true, answers }: Start =
 
   const listening = jest.spyOn(jest.requireMock('expo-linking'), 'addEventListener');
   const deliver = (link: string) => (listening.mock.lastCall![1] as (event: object) => void)({ url: link });
-  renderRouter('./app', { initialUrl: url });
+  // The start comes through each system's own call, which the test renderer's `initialUrl` would bypass.
+  const link = url.replace(/^\//, `${APP_SCHEME}://`);
+  jest.requireMock('expo-linking').getLinkingURL = () => link;
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(link);
+  renderRouter('./app', { initialUrl: null as never });
   await settle();
 
   return {

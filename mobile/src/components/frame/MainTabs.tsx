@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { centredColumn, useAppTheme } from '../../theme';
+import { CrashPage } from '../../pages/CrashPage';
+import { centredColumn, space, useAppTheme } from '../../theme';
 import { Icon } from '../ui';
 
 const TABS = [
@@ -20,15 +21,18 @@ export function MainTabs(): ReactElement {
   const { t } = useTranslation();
   const { colors, fonts } = useAppTheme();
   const { bottom } = useSafeAreaInsets();
-  const margin = Math.max(0, useWindowDimensions().width - centredColumn.maxWidth) / 2;
+  const margin = Math.max(space.xs, (useWindowDimensions().width - centredColumn.maxWidth) / 2);
   return (
     <Tabs
+      unstable_screenErrorBoundary={CrashPage}
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,
         tabBarLabelPosition: 'below-icon',
         tabBarInactiveTintColor: colors.onSurfaceVariant,
-        tabBarLabelStyle: [fonts.labelSmall, styles.label],
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: fonts.labelSmall,
+        tabBarItemStyle: styles.tab,
         tabBarStyle: { height: BAR_HEIGHT + bottom, paddingHorizontal: margin },
       }}
     >
@@ -48,7 +52,5 @@ export function MainTabs(): ReactElement {
   );
 }
 
-// Five labels share 360 px, in German too.
-const styles = StyleSheet.create({
-  label: { fontSize: 11, letterSpacing: -0.2, marginHorizontal: -5, maxWidth: '120%' },
-});
+// Each tab is as wide as its label needs: a fifth of 360 px does not hold "Einstellungen".
+const styles = StyleSheet.create({ tab: { flex: undefined, flexGrow: 1, flexBasis: 'auto' } });

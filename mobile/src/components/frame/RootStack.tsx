@@ -1,6 +1,7 @@
-import { Stack } from 'expo-router';
+import { type ErrorBoundaryProps, Stack } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useStage } from '../../hooks/useStage';
+import { CrashPage } from '../../pages/CrashPage';
 import { StartPage } from '../../pages/StartPage';
 
 const READY_ROUTES = [
@@ -19,6 +20,10 @@ const READY_ROUTES = [
   'settings-rates',
 ];
 
+function CrashPageWithBack(props: ErrorBoundaryProps): ReactElement {
+  return <CrashPage {...props} back="/" />;
+}
+
 /** A closed route falls back to `index`, which leads on to the stage's own page. */
 export function RootStack(): ReactElement {
   const stage = useStage();
@@ -28,7 +33,7 @@ export function RootStack(): ReactElement {
   if (!started) return <StartPage />;
 
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={CrashPageWithBack}>
       <Stack.Screen name="index" />
       <Stack.Protected guard={stage === 'visitor' || stage === 'expired'}>
         <Stack.Screen name="welcome" />

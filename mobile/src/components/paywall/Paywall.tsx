@@ -4,7 +4,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOverview } from '../../hooks/data';
 import { usePaywall } from '../../hooks/usePaywall';
-import { useService } from '../../hooks/useService';
 import { Banner, Button, Column, ErrorState, Icon, Inline, Intro, Loading, Page, Text } from '../ui';
 import { PlanPicker } from './PlanPicker';
 
@@ -13,8 +12,8 @@ const BENEFITS = ['trips', 'totals', 'charging', 'export'] as const;
 export function Paywall({ back, onPaid }: { back?: Href; onPaid?: () => void }): ReactElement {
   const { t } = useTranslation();
   const withTrial = !useOverview()?.entitlement.trialUsed;
-  const takesNoMoney = useService().value?.billing === 'local';
   const { offers, place, pending, failure } = usePaywall(onPaid);
+  const takesNoMoney = offers.value?.every(({ price }) => price === null);
   const [plan, setPlan] = useState<Plan>('yearly');
 
   const footer = (
@@ -45,12 +44,12 @@ export function Paywall({ back, onPaid }: { back?: Href; onPaid?: () => void }):
   return (
     <Page title={t('paywall.title')} back={back} footer={footer}>
       <Intro headline={t('paywall.headline')} text={t('paywall.intro')} />
+      {takesNoMoney && <Banner icon="flask-outline" text={t('paywall.local')} />}
       {offers.value && (
         <PlanPicker offers={offers.value} withTrial={withTrial} value={plan} onChange={setPlan} />
       )}
       {!offers.value &&
         (offers.error ? <ErrorState error={offers.error} onRetry={offers.retry} /> : <Loading />)}
-      {takesNoMoney && <Banner tone="warning" icon="flask-outline" text={t('paywall.local')} />}
       <Column gap="sm">
         {BENEFITS.map((benefit) => (
           <Inline key={benefit}>

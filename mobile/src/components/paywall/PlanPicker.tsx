@@ -21,7 +21,10 @@ export function PlanPicker({ offers, withTrial, value, onChange }: PlanPickerPro
           role="radio"
           title={t(`paywall.plans.${plan}.name`)}
           detail={price ? t(`paywall.plans.${plan}.price`, { price }) : t(`paywall.plans.${plan}.period`)}
-          badge={withTrial && <Badge tone="success" label={t('paywall.trial', { count: trialDays })} />}
+          badge={
+            withTrial &&
+            trialDays > 0 && <Badge tone="success" label={t('paywall.trial', { count: trialDays })} />
+          }
           checked={plan === value}
           onPress={() => onChange(plan)}
         />

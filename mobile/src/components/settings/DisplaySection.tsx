@@ -1,11 +1,9 @@
-import { type Language, languageSchema } from '@mileage/core/schemas';
+import { languageSchema } from '@mileage/core/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePreferences } from '../../contexts/PreferencesContext';
-import { useCall, useSession } from '../../hooks/data';
 import { useAppLanguage } from '../../i18n';
 import { LANGUAGE_NAMES } from '../../i18n/languages';
-import { showError } from '../../services/notices';
 import { themeChoiceSchema } from '../../services/preferences';
 import { Card, Choices, Section } from '../ui';
 
@@ -14,14 +12,7 @@ const LANGUAGES = languageSchema.options.map((value) => ({ value, label: LANGUAG
 
 export function DisplaySection(): ReactElement {
   const { t } = useTranslation();
-  const call = useCall();
-  const { status } = useSession();
   const { theme, choose } = usePreferences();
-
-  function chooseLanguage(language: Language): void {
-    choose({ language });
-    if (status === 'signedIn') call('updateProfile', { body: { language } }).catch(showError);
-  }
 
   const themes = themeChoiceSchema.options.map((value) => ({
     value,
@@ -41,7 +32,7 @@ export function DisplaySection(): ReactElement {
           label={t('settings.display.language')}
           options={LANGUAGES}
           value={useAppLanguage()}
-          onChange={chooseLanguage}
+          onChange={(language) => choose({ language })}
         />
       </Card>
     </Section>

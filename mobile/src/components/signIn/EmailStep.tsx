@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { emailSchema } from '@mileage/core/schemas';
+import { type ServiceInfo, emailSchema } from '@mileage/core/schemas';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useSession } from '../../hooks/data';
+import type { Loaded } from '../../hooks/useLoaded';
 import { useSignIn } from '../../hooks/useSignIn';
 import { errorText } from '../../i18n';
 import { Banner, Button, FormError, Intro, TextField, useAction, useSubmit } from '../ui';
@@ -14,11 +15,11 @@ const resolver = zodResolver(z.object({ email: emailSchema }));
 
 interface EmailStepProps {
   lastEmail: string;
-  offersGoogle: boolean;
+  service: Loaded<ServiceInfo | null>;
   onSent: (email: string) => void;
 }
 
-export function EmailStep({ lastEmail, offersGoogle, onSent }: EmailStepProps): ReactElement {
+export function EmailStep({ lastEmail, service, onSent }: EmailStepProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const { expired } = useSession();
@@ -43,13 +44,20 @@ export function EmailStep({ lastEmail, offersGoogle, onSent }: EmailStepProps): 
       />
       <FormError control={form.control} />
       <Button label={t('signIn.send')} busy={form.formState.isSubmitting} onPress={submit} />
-      {offersGoogle && (
+      {service.value?.googleSignIn && (
         <Button
           kind="secondary"
           icon="logo-google"
           label={t('signIn.google')}
           busy={google.busy}
           onPress={google.run}
+        />
+      )}
+      {!!service.error && !form.formState.errors.root && (
+        <Banner
+          tone="warning"
+          text={errorText(service.error)}
+          action={{ label: t('common.retry'), onPress: service.retry }}
         />
       )}
       {!!google.error && <Banner tone="error" text={errorText(google.error)} />}

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, space, useAppTheme } from '../../theme';
 import { Icon } from './Icon';
-import { Column } from './Layout';
+import { Column, Inline } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -39,16 +39,21 @@ export function ChoiceCard({
     <Touchable aria-checked={checked} style={[styles.card, look]} {...touch}>
       <Icon name={MARKS[touch.role][checked ? 1 : 0]} tone={checked ? 'accent' : 'muted'} size={24} />
       <Column grow gap="xs">
-        <Text variant="titleMedium">{title}</Text>
+        <Inline wrap spread gap="xs">
+          <Text variant="titleMedium" style={styles.title}>
+            {title}
+          </Text>
+          {badge}
+        </Inline>
         <Text tone="muted">{detail}</Text>
         {children}
       </Column>
-      {badge}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  title: { flexShrink: 1 },
   card: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -48,12 +48,15 @@ export function DateField<Values extends FieldValues, Parsed>(
     if (date) field.onChange(format.date(lightFormat(date, 'yyyy-MM-dd')));
   }
 
+  // In words, so that a day taken for a month is seen before it is saved.
+  const hint = [typed && format.day(typed), props.hint].filter(Boolean).join('\n');
   const calendarLabel = t('common.pickDate', { field: props.label });
   return (
     <>
       <TextField
         {...props}
         kind="time"
+        hint={hint}
         trailing={
           <IconButton
             icon="calendar-outline"

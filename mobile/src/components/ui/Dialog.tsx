@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { errorText } from '../../i18n';
 import { space, useAppTheme } from '../../theme';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { Card } from './Card';
+import { FieldScroll } from './FieldScroll';
 import { Inline } from './Layout';
 import { Text } from './Text';
 import { useAction } from './useAction';
@@ -15,20 +16,32 @@ interface DialogProps {
   visible: boolean;
   title: string;
   onClose: () => void;
+  /** Stays in view above the actions: why the last one failed. */
+  failure?: ReactNode;
   actions?: ReactNode;
   children?: ReactNode;
 }
 
 /** A tap outside does not close it, since that would lose typed text. The system's back and Escape do. */
-export function Dialog({ visible, title, onClose, actions, children }: DialogProps): ReactElement | null {
+export function Dialog({
+  visible,
+  title,
+  onClose,
+  failure,
+  actions,
+  children,
+}: DialogProps): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  // Not a SafeAreaView, which finds no provider inside a modal's own window.
+  const { top, bottom } = useSafeAreaInsets();
   if (!visible) return null;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}
     >
@@ -36,25 +49,26 @@ export function Dialog({ visible, title, onClose, actions, children }: DialogPro
         behavior="padding"
         style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
       >
-        <SafeAreaView style={styles.stage}>
+        <View style={[styles.stage, { marginTop: top, marginBottom: bottom }]}>
           <Card style={styles.dialog}>
-            <Text role="heading" aria-level={2} variant="titleLarge">
-              {title}
-            </Text>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <FieldScroll tabIndex={actions ? undefined : 0} style={styles.content}>
+              <Text role="heading" aria-level={2} variant="titleLarge">
+                {title}
+              </Text>
               {children}
-            </ScrollView>
+            </FieldScroll>
+            {failure}
             <Inline wrap style={styles.actions}>
               {actions ?? <Button kind="secondary" label={t('common.close')} onPress={onClose} />}
             </Inline>
           </Card>
-        </SafeAreaView>
+        </View>
       </KeyboardAvoidingView>
     </Modal>
   );
 }
 
-interface ConfirmDialogProps extends Omit<DialogProps, 'actions'> {
+interface ConfirmDialogProps extends Omit<DialogProps, 'actions' | 'failure'> {
   text: string;
   confirmLabel: string;
   cancelLabel?: string;
@@ -87,11 +101,11 @@ function OpenConfirmDialog(props: ConfirmDialogProps): ReactElement {
       />
     </>
   );
+  const failure = !!confirm.error && <Banner tone="error" text={errorText(confirm.error)} />;
   return (
-    <Dialog {...dialog} actions={actions}>
+    <Dialog {...dialog} failure={failure} actions={actions}>
       <Text tone="muted">{text}</Text>
       {children}
-      {!!confirm.error && <Banner tone="error" text={errorText(confirm.error)} />}
     </Dialog>
   );
 }

@@ -32,8 +32,13 @@ export function FormDialog<Values extends FieldValues, Parsed>(
     </>
   );
   return (
-    <Dialog visible title={title} onClose={onClose} actions={actions}>
-      <FormError control={form.control} />
+    <Dialog
+      visible
+      title={title}
+      onClose={onClose}
+      failure={<FormError control={form.control} />}
+      actions={actions}
+    >
       {children}
     </Dialog>
   );

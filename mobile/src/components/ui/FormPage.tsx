@@ -24,7 +24,7 @@ export function FormPage<Values extends FieldValues, Parsed>(
   const { isDirty, isSubmitting } = form.formState;
   const footer = (
     <>
-      <FormError control={form.control} />
+      <FormError control={form.control} pointsToFields />
       <Button label={t('common.save')} busy={isSubmitting} onPress={onSave} />
     </>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { type TextInput as NativeInput, StyleSheet, type TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
-import { TOUCH_TARGET, space, useAppTheme } from '../../theme';
+import { TOUCH_TARGET, space, textScaleLimit, useAppTheme } from '../../theme';
 import { type LabelProps, Labelled } from './Labelled';
 import { Inline } from './Layout';
 import { Text } from './Text';
@@ -50,13 +50,14 @@ export function Input({
   trailing,
   ...input
 }: InputProps): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors, fonts } = useAppTheme();
   return (
     <Labelled label={label} hideLabel={hideLabel} hint={hint} error={error}>
       <Inline>
         <TextInput
           mode="outlined"
           dense
+          maxFontSizeMultiplier={textScaleLimit(fonts.bodyLarge.fontSize)}
           aria-label={label}
           aria-invalid={!!error}
           error={!!error}

@@ -2,10 +2,11 @@ import { type Href, useIsFocused } from 'expo-router';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { type ReactElement, type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { centredColumn, space, useAppTheme } from '../../theme';
 import { IconButton } from './Button';
+import { FieldScroll } from './FieldScroll';
 import { Text } from './Text';
 import { useGoBack } from './useGoBack';
 
@@ -56,11 +57,12 @@ export function Page({
       </View>
       <View role="main" style={styles.fill}>
         {scroll ? (
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.stretch}>
-            <View style={[styles.content, { paddingBottom: space.lg + (footer ? 0 : bottomInset) }]}>
-              {children}
-            </View>
-          </ScrollView>
+          <FieldScroll
+            tabIndex={0}
+            style={[styles.content, { paddingBottom: space.lg + (footer ? 0 : bottomInset) }]}
+          >
+            {children}
+          </FieldScroll>
         ) : (
           <View style={[styles.fill, centredColumn, { paddingBottom: footer ? 0 : bottomInset }]}>
             {children}
@@ -83,7 +85,6 @@ function BackButton({ fallback }: { fallback: Href }): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  stretch: { flexGrow: 1 },
   hidden: { display: 'none' },
   headerBar: { borderBottomWidth: 1 },
   header: {

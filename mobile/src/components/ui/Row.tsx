@@ -32,17 +32,19 @@ export function Row({
     <>
       {icon && <Icon name={icon} tone={tone} />}
       <View style={styles.words}>
-        <Text variant="titleSmall" tone={tone}>
-          {title}
-        </Text>
+        <View style={styles.firstLine}>
+          <Text variant="titleSmall" tone={tone} style={styles.wraps}>
+            {title}
+          </Text>
+          {!!value && (
+            <Text tone="muted" figures style={styles.wraps}>
+              {value}
+            </Text>
+          )}
+        </View>
         {!!detail && <Text tone="muted">{detail}</Text>}
         {!!children && <View style={styles.below}>{children}</View>}
       </View>
-      {!!value && (
-        <Text tone="muted" figures style={styles.value}>
-          {value}
-        </Text>
-      )}
     </>
   );
   return (
@@ -74,5 +76,7 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1 },
   below: { marginTop: space.xs },
-  value: { maxWidth: '55%', textAlign: 'right' },
+  // The value moves below the title where the two do not fit side by side.
+  firstLine: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
+  wraps: { flexShrink: 1 },
 });

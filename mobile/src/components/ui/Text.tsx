@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text as PaperText, type TextProps as PaperTextProps } from 'react-native-paper';
-import { type Tone, useTone } from '../../theme';
+import { type Tone, textScaleLimit, useAppTheme, useTone } from '../../theme';
 
 interface TextProps extends PaperTextProps<never> {
   tone?: Tone;
@@ -20,11 +20,13 @@ export function Text({
   ...rest
 }: TextProps): ReactElement {
   const { color } = useTone(tone);
+  const { fontSize } = useAppTheme().fonts[variant];
   // The mark tells the browser tests that this cut is meant.
   const shortened = excerpt ? { numberOfLines: excerpt, dataSet: { excerpt } } : {};
   return (
     <PaperText
       variant={variant}
+      maxFontSizeMultiplier={textScaleLimit(fontSize)}
       style={[{ color }, figures && styles.figures, style]}
       {...shortened}
       {...rest}

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { faultText } from '../../i18n';
 import { Banner } from './Banner';
 import { Choices, MultiChoices, type Option } from './Choices';
 import { Input, type InputProps } from './Input';
 import type { LabelProps } from './Labelled';
+import { Text } from './Text';
 
 export interface FieldProps<Values extends FieldValues, Parsed> extends Omit<LabelProps, 'error'> {
   control: Control<Values, unknown, Parsed>;
@@ -65,10 +67,22 @@ export function MultiChoiceField<Values extends FieldValues, Parsed>({
   );
 }
 
-/** Why the last save failed, where no field is to blame. */
+interface FormErrorProps<Values extends FieldValues, Parsed> extends Pick<
+  FieldProps<Values, Parsed>,
+  'control'
+> {
+  /** For a long form, whose field in error may be scrolled out of view. */
+  pointsToFields?: boolean;
+}
+
+/** Why the last save failed, where no field says so. */
 export function FormError<Values extends FieldValues, Parsed>({
   control,
-}: Pick<FieldProps<Values, Parsed>, 'control'>): ReactElement | null {
-  const message = useFormState({ control }).errors.root?.message;
-  return message ? <Banner tone="error" text={message} /> : null;
+  pointsToFields,
+}: FormErrorProps<Values, Parsed>): ReactElement | null {
+  const { t } = useTranslation();
+  const { root, ...fields } = useFormState({ control }).errors;
+  if (root?.message) return <Banner tone="error" text={root.message} />;
+  if (!pointsToFields || Object.keys(fields).length === 0) return null;
+  return <Text tone="error">{t('common.checkFields')}</Text>;
 }

@@ -59,7 +59,7 @@ export function Loading(): ReactElement {
 
 const styles = StyleSheet.create({
   state: { alignItems: 'center', paddingHorizontal: space.md, paddingVertical: space.xl },
-  disc: { padding: space.md, borderRadius: radius.pill },
+  disc: { width: 60, height: 60, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   words: { maxWidth: '100%' },
   centred: { textAlign: 'center' },
 });

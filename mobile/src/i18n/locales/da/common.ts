@@ -13,6 +13,7 @@ export const common: Dictionary['common'] = {
   retry: 'Prøv igen',
   loading: 'Indlæser',
   loadFailed: 'Dette kunne ikke indlæses',
+  checkFields: 'Ikke gemt. Tjek de markerede felter.',
   pickDate: 'Kalender: {{field}}',
   unknownAddress: 'Ukendt',
   discard: {

@@ -4,7 +4,7 @@ export const paywall: Dictionary['paywall'] = {
   title: 'Abonnement',
   headline: 'Lås din kørebog op',
   intro:
-    'Tegn et abonnement for at se og eksportere dine ture. Imens registreres din kørsel stadig, i op til 30 dage.',
+    'Tegn et abonnement for at se og eksportere dine ture. Uden abonnement stopper registreringen efter 30 dage.',
   benefits: {
     trips: 'Hver tur, sorteret efter dine regler',
     totals: 'Totaler, der stemmer med kilometerstanden',
@@ -22,7 +22,7 @@ export const paywall: Dictionary['paywall'] = {
   subscribe: 'Abonner',
   restore: 'Gendan køb',
   nothingToRestore: 'Der er intet køb at gendanne på denne konto.',
-  local: 'Testbetaling: Der trækkes ingen penge.',
+  local: 'Denne version opkræver ingen betaling: Begge abonnementer er gratis.',
   states: {
     none: 'Intet abonnement',
     trial: 'Gratis prøveperiode til {{date}}',

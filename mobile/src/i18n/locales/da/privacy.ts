@@ -13,7 +13,7 @@ export const privacy: Dictionary['privacy'] = {
   topics: {
     stored: {
       title: 'Det gemmer vi',
-      text: 'Din e-mailadresse, dine indstillinger, steder og regler, start og slut for hver tur, opladninger og én kilometerstand om dagen. Vi gemmer hverken din rute eller din Tesla-adgangskode.',
+      text: 'Dit navn og din e-mailadresse, indstillinger, steder, regler, priser og abonnement, bilens oplysninger og seneste position, start og slut for hver tur, opladninger og én kilometerstand om dagen. Vi gemmer dem, indtil du sletter dem. Vi gemmer hverken din rute eller din Tesla-adgangskode.',
     },
     encrypted: {
       title: 'Det er krypteret',
@@ -21,11 +21,11 @@ export const privacy: Dictionary['privacy'] = {
     },
     clear: {
       title: 'Det er ikke krypteret',
-      text: 'Tidspunkter, kilometerstande, energi og kategorier. Den, der får fat i databasen, kan se, hvornår og hvor langt en konto har kørt, men ikke hvem eller hvor. Den kørende server kan læse alt, og denne enhed har en kopi af de seneste ture, indtil du logger ud.',
+      text: 'Tidspunkter, kilometerstande, energi, kategorier, elpriser og abonnementets datoer. Den, der får fat i databasen, kan se, hvornår og hvor langt en konto har kørt, men ingen navne eller steder. Den kørende server, og dermed den, der driver den, kan læse alt. Denne enhed har en ukrypteret kopi af de seneste ture, indtil du logger ud.',
     },
     parties: {
       title: 'Hvem der ellers ser noget',
-      text: 'Tesla ser, at vi aflæser din bil. Mailserveren ser din adresse, når du beder om et link. Google ser dit login, hvis du vælger det, og på en telefon området på en turs kort. Octopus Energy ser en aftalekode, hvis du importerer en, men ikke hvis den er.',
+      text: 'Tesla ser, at vi aflæser din bil. Mailserveren ser din adresse, når du beder om et link. Google ser dit login, hvis du vælger det, og på en telefon din IP-adresse og området på en turs kort. Octopus Energy ser en aftalekode, hvis du importerer en, men ikke, hvem den tilhører.',
     },
     control: {
       title: 'Det kan du gøre',

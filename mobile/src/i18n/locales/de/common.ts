@@ -11,8 +11,9 @@ export const common: Dictionary['common'] = {
   delete: 'Löschen',
   continue: 'Weiter',
   retry: 'Erneut versuchen',
-  loading: 'Wird geladen',
-  loadFailed: 'Das Laden ist fehlgeschlagen',
+  loading: 'Einen Moment',
+  loadFailed: 'Die Daten ließen sich nicht abrufen',
+  checkFields: 'Nicht gespeichert. Prüfen Sie die markierten Felder.',
   pickDate: 'Kalender: {{field}}',
   unknownAddress: 'Unbekannt',
   discard: {

@@ -4,7 +4,7 @@ export const paywall: Dictionary['paywall'] = {
   title: 'Abo',
   headline: 'Fahrtenbuch freischalten',
   intro:
-    'Mit einem Abo sehen und exportieren Sie Ihre Fahrten. Bis dahin zeichnen wir weiter auf, höchstens 30 Tage lang.',
+    'Mit einem Abo sehen und exportieren Sie Ihre Fahrten. Ohne Abo endet die Aufzeichnung nach 30 Tagen.',
   benefits: {
     trips: 'Jede Fahrt, nach Ihren Regeln zugeordnet',
     totals: 'Summen, die zum Kilometerstand passen',
@@ -22,7 +22,7 @@ export const paywall: Dictionary['paywall'] = {
   subscribe: 'Abonnieren',
   restore: 'Kauf wiederherstellen',
   nothingToRestore: 'In diesem Konto gibt es keinen Kauf zum Wiederherstellen.',
-  local: 'Testabrechnung: Es wird nichts abgebucht.',
+  local: 'In dieser Version wird nichts abgebucht: Beide Abos kosten nichts.',
   states: {
     none: 'Kein Abo',
     trial: 'Gratis testen bis {{date}}',

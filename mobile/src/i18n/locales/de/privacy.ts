@@ -14,7 +14,7 @@ export const privacy: Dictionary['privacy'] = {
   topics: {
     stored: {
       title: 'Was wir speichern',
-      text: 'Ihre E-Mail-Adresse, Einstellungen, Orte und Regeln, Start und Ziel jeder Fahrt, Ladevorgänge und einen Kilometerstand pro Tag. Wir speichern weder Ihre Route noch Ihr Tesla-Passwort.',
+      text: 'Ihren Namen und Ihre E-Mail-Adresse, Einstellungen, Orte, Regeln, Preise und Ihr Abo, Angaben zum Fahrzeug und seine letzte Position, Start und Ziel jeder Fahrt, Ladevorgänge und einen Kilometerstand pro Tag. Das bleibt gespeichert, bis Sie es löschen. Wir speichern weder Ihre Route noch Ihr Tesla-Passwort.',
     },
     encrypted: {
       title: 'Was verschlüsselt ist',
@@ -22,11 +22,11 @@ export const privacy: Dictionary['privacy'] = {
     },
     clear: {
       title: 'Was nicht verschlüsselt ist',
-      text: 'Zeiten, Kilometerstände, Energie und Fahrtarten. Wer an die Datenbank gelangt, sieht, wann und wie weit mit einem Konto gefahren wurde, aber nicht, von wem oder wo. Der laufende Server kann alles lesen, und dieses Gerät behält eine Kopie der letzten Fahrten, bis Sie sich abmelden.',
+      text: 'Zeiten, Kilometerstände, Energie, Fahrtarten, Strompreise und die Laufzeit Ihres Abos. Wer an die Datenbank gelangt, sieht, wann und wie weit mit einem Konto gefahren wurde, aber keinen Namen und keinen Ort. Der laufende Server, und damit sein Betreiber, kann alles lesen. Dieses Gerät behält eine unverschlüsselte Kopie der letzten Fahrten, bis Sie sich abmelden.',
     },
     parties: {
       title: 'Wer sonst etwas sieht',
-      text: 'Tesla sieht, dass wir Ihr Fahrzeug auslesen. Der Mailserver sieht Ihre Adresse, wenn Sie einen Link anfordern. Google sieht Ihre Anmeldung, wenn Sie diesen Weg wählen, und auf dem Telefon den Kartenausschnitt einer Fahrt. Octopus Energy sieht einen Tarifcode, wenn Sie einen importieren, aber nicht, wem er gehört.',
+      text: 'Tesla sieht, dass wir Ihr Fahrzeug auslesen. Der Mailserver sieht Ihre Adresse, wenn Sie einen Link anfordern. Google sieht Ihre Anmeldung, wenn Sie diesen Weg wählen, und auf dem Telefon Ihre IP-Adresse und den Kartenausschnitt einer Fahrt. Octopus Energy sieht einen Tarifcode, wenn Sie einen importieren, aber nicht, wem er gehört.',
     },
     control: {
       title: 'Was Sie tun können',

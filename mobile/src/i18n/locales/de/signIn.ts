@@ -12,7 +12,7 @@ export const signIn: Dictionary['signIn'] = {
   privacy: 'So gehen wir mit Ihren Daten um',
   sent: {
     headline: 'Sehen Sie in Ihr Postfach',
-    text: 'Wir haben einen Link an {{email}} gesendet. Er gilt einmal und 15 Minuten lang.',
+    text: 'Wir haben einen Link an {{email}} gesendet. Er ist 15 Minuten lang und nur einmal gültig.',
     terminal: 'Dieser Server sendet keine E-Mails. Link und Code stehen in dem Terminal, in dem er läuft.',
     code: 'Anmeldecode',
     codeHint: 'Sie lesen die E-Mail auf einem anderen Gerät? Geben Sie den Code hier ein.',

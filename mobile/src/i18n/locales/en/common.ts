@@ -11,6 +11,7 @@ export const common = {
   retry: 'Try again',
   loading: 'Loading',
   loadFailed: 'This could not be loaded',
+  checkFields: 'Not saved. Check the marked fields.',
   pickDate: 'Calendar: {{field}}',
   unknownAddress: 'Unknown',
   discard: {

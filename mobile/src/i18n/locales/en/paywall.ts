@@ -1,7 +1,7 @@
 export const paywall = {
   title: 'Subscription',
   headline: 'Unlock your log',
-  intro: 'Subscribe to see and export your trips. Meanwhile your car is still logged, for up to 30 days.',
+  intro: 'Subscribe to see and export your trips. Without a subscription, logging stops after 30 days.',
   benefits: {
     trips: 'Every trip, sorted by your rules',
     totals: 'Totals that match the odometer',
@@ -19,7 +19,7 @@ export const paywall = {
   subscribe: 'Subscribe',
   restore: 'Restore purchase',
   nothingToRestore: 'There is no purchase to restore on this account.',
-  local: 'Test billing: no money is taken.',
+  local: 'This version takes no payment: both plans cost nothing.',
   states: {
     none: 'No subscription',
     trial: 'Free trial until {{date}}',

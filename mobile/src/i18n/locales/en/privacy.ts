@@ -11,7 +11,7 @@ export const privacy = {
   topics: {
     stored: {
       title: 'What we keep',
-      text: 'Your e-mail address, settings, places and rules; the start and end of each trip; charging sessions; and one odometer reading a day. We keep neither your route nor your Tesla password.',
+      text: "Your name and e-mail address, settings, places, rules, prices and subscription; your car's details and last position; the start and end of each trip; charging sessions; and one odometer reading a day. We keep them until you delete them. We keep neither your route nor your Tesla password.",
     },
     encrypted: {
       title: 'What is encrypted',
@@ -19,11 +19,11 @@ export const privacy = {
     },
     clear: {
       title: 'What is not encrypted',
-      text: 'Times, odometer readings, energy and purposes. Whoever gets the database can see when and how far an account drove, but not who or where. The running server can read everything, and this device holds a copy of recent trips until you sign out.',
+      text: "Times, odometer readings, energy, purposes, electricity prices and your subscription's dates. Whoever gets the database can see when and how far an account drove, but no name or place. The running server, and so its operator, can read everything. This device holds an unencrypted copy of recent trips until you sign out.",
     },
     parties: {
       title: 'Who else sees something',
-      text: "Tesla sees that we read your car. The mail server sees your address when you ask for a link. Google sees your sign-in if you choose it, and on a phone the area shown on a trip's map. Octopus Energy sees a tariff code if you import one, but not whose it is.",
+      text: "Tesla sees that we read your car. The mail server sees your address when you ask for a link. Google sees your sign-in if you choose it, and on a phone your IP address and the area shown on a trip's map. Octopus Energy sees a tariff code if you import one, but not whose it is.",
     },
     control: {
       title: 'What you can do',

@@ -13,6 +13,7 @@ export const common: Dictionary['common'] = {
   retry: 'Prøv igjen',
   loading: 'Laster inn',
   loadFailed: 'Dette kunne ikke lastes inn',
+  checkFields: 'Ikke lagret. Sjekk de merkede feltene.',
   pickDate: 'Kalender: {{field}}',
   unknownAddress: 'Ukjent',
   discard: {

@@ -3,8 +3,7 @@ import type { Dictionary } from '../../dictionary';
 export const paywall: Dictionary['paywall'] = {
   title: 'Abonnement',
   headline: 'Lås opp kjøreboken',
-  intro:
-    'Abonner for å se og eksportere turene dine. Imens registreres kjøringen fortsatt, i opptil 30 dager.',
+  intro: 'Abonner for å se og eksportere turene dine. Uten abonnement stopper registreringen etter 30 dager.',
   benefits: {
     trips: 'Hver tur, sortert etter dine regler',
     totals: 'Summer som stemmer med kilometerstanden',
@@ -22,7 +21,7 @@ export const paywall: Dictionary['paywall'] = {
   subscribe: 'Abonner',
   restore: 'Gjenopprett kjøp',
   nothingToRestore: 'Det finnes ingen kjøp å gjenopprette på denne kontoen.',
-  local: 'Testbetaling: Ingen penger trekkes.',
+  local: 'Denne versjonen tar ikke betalt: Begge abonnementene er gratis.',
   states: {
     none: 'Ikke noe abonnement',
     trial: 'Gratis prøveperiode til {{date}}',

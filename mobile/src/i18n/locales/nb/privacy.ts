@@ -13,7 +13,7 @@ export const privacy: Dictionary['privacy'] = {
   topics: {
     stored: {
       title: 'Dette lagrer vi',
-      text: 'E-postadressen din, innstillinger, steder og regler, start og slutt for hver tur, ladeøkter og én kilometerstand om dagen. Vi lagrer verken ruten din eller Tesla-passordet ditt.',
+      text: 'Navnet og e-postadressen din, innstillinger, steder, regler, priser og abonnement, bilens opplysninger og siste posisjon, start og slutt for hver tur, ladeøkter og én kilometerstand om dagen. Vi lagrer dem til du sletter dem. Vi lagrer verken ruten din eller Tesla-passordet ditt.',
     },
     encrypted: {
       title: 'Dette er kryptert',
@@ -21,11 +21,11 @@ export const privacy: Dictionary['privacy'] = {
     },
     clear: {
       title: 'Dette er ikke kryptert',
-      text: 'Tidspunkter, kilometerstander, energi og turtyper. Den som får tak i databasen, kan se når og hvor langt en konto har kjørt, men ikke hvem eller hvor. Serveren kan lese alt mens den kjører, og denne enheten har en kopi av de siste turene til du logger ut.',
+      text: 'Tidspunkter, kilometerstander, energi, turtyper, strømpriser og abonnementets datoer. Den som får tak i databasen, kan se når og hvor langt en konto har kjørt, men ingen navn eller steder. Serveren, og dermed den som drifter den, kan lese alt mens den kjører. Denne enheten har en ukryptert kopi av de siste turene til du logger ut.',
     },
     parties: {
       title: 'Hvem andre som ser noe',
-      text: 'Tesla ser at vi leser av bilen din. E-postserveren ser adressen din når du ber om en lenke. Google ser innloggingen din hvis du velger den, og på en telefon området på kartet over en tur. Octopus Energy ser en avtalekode hvis du importerer en, men ikke hvem den tilhører.',
+      text: 'Tesla ser at vi leser av bilen din. E-postserveren ser adressen din når du ber om en lenke. Google ser innloggingen din hvis du velger den, og på en telefon IP-adressen din og området på kartet over en tur. Octopus Energy ser en avtalekode hvis du importerer en, men ikke hvem den tilhører.',
     },
     control: {
       title: 'Dette kan du gjøre',

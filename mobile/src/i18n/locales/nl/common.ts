@@ -11,8 +11,9 @@ export const common: Dictionary['common'] = {
   delete: 'Verwijderen',
   continue: 'Doorgaan',
   retry: 'Opnieuw proberen',
-  loading: 'Bezig met laden',
-  loadFailed: 'Dit kon niet worden geladen',
+  loading: 'Even geduld',
+  loadFailed: 'De gegevens konden niet worden opgehaald',
+  checkFields: 'Niet opgeslagen. Controleer de gemarkeerde velden.',
   pickDate: 'Kalender: {{field}}',
   unknownAddress: 'Onbekend',
   discard: {

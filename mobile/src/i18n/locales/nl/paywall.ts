@@ -4,7 +4,7 @@ export const paywall: Dictionary['paywall'] = {
   title: 'Abonnement',
   headline: 'Ontgrendel je ritten',
   intro:
-    'Neem een abonnement om je ritten te bekijken en te exporteren. Intussen loopt de registratie nog hoogstens 30 dagen door.',
+    'Neem een abonnement om je ritten te zien en te exporteren. Zonder abonnement stopt de registratie na 30 dagen.',
   benefits: {
     trips: 'Elke rit, ingedeeld volgens jouw regels',
     totals: 'Totalen die kloppen met de kilometerstand',
@@ -22,7 +22,7 @@ export const paywall: Dictionary['paywall'] = {
   subscribe: 'Abonneren',
   restore: 'Aankoop herstellen',
   nothingToRestore: 'Dit account heeft geen aankoop om te herstellen.',
-  local: 'Testbetaling: er wordt niets afgeschreven.',
+  local: 'Deze versie vraagt geen betaling: beide abonnementen kosten niets.',
   states: {
     none: 'Geen abonnement',
     trial: 'Gratis proefperiode tot {{date}}',

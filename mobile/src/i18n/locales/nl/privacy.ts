@@ -13,7 +13,7 @@ export const privacy: Dictionary['privacy'] = {
   topics: {
     stored: {
       title: 'Wat we bewaren',
-      text: 'Je e-mailadres, instellingen, locaties en regels; het begin en einde van elke rit; laadsessies; en één kilometerstand per dag. We bewaren je route en je Tesla-wachtwoord niet.',
+      text: 'Je naam en e-mailadres, instellingen, locaties, regels, prijzen en abonnement; de gegevens en laatste positie van je auto; het begin en einde van elke rit; laadsessies; en één kilometerstand per dag. We bewaren ze tot je ze verwijdert. We bewaren je route en je Tesla-wachtwoord niet.',
     },
     encrypted: {
       title: 'Wat versleuteld is',
@@ -21,11 +21,11 @@ export const privacy: Dictionary['privacy'] = {
     },
     clear: {
       title: 'Wat niet versleuteld is',
-      text: 'Tijden, kilometerstanden, energie en rittypen. Wie de database in handen krijgt, ziet wanneer en hoe ver een account reed, maar niet wie of waar. De draaiende server kan alles lezen, en dit apparaat bewaart een kopie van recente ritten tot je uitlogt.',
+      text: 'Tijden, kilometerstanden, energie, rittypen, stroomprijzen en de datums van je abonnement. Wie de database in handen krijgt, ziet wanneer en hoe ver een account reed, maar geen naam of locatie. De draaiende server, en dus de beheerder, kan alles lezen. Dit apparaat bewaart een onversleutelde kopie van recente ritten tot je uitlogt.',
     },
     parties: {
       title: 'Wie nog meer iets ziet',
-      text: 'Tesla ziet dat we je auto uitlezen. De mailserver ziet je adres als je een link aanvraagt. Google ziet dat je inlogt als je daarvoor kiest, en op een telefoon het gebied op de kaart van een rit. Octopus Energy ziet een tariefcode als je er een importeert, maar niet van wie die is.',
+      text: 'Tesla ziet dat we je auto uitlezen. De mailserver ziet je adres als je een link aanvraagt. Google ziet dat je inlogt als je daarvoor kiest, en op een telefoon je IP-adres en het gebied op de kaart van een rit. Octopus Energy ziet een tariefcode als je er een importeert, maar niet van wie die is.',
     },
     control: {
       title: 'Wat je kunt doen',

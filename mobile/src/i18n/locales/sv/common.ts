@@ -13,6 +13,7 @@ export const common: Dictionary['common'] = {
   retry: 'Försök igen',
   loading: 'Läser in',
   loadFailed: 'Det gick inte att läsa in',
+  checkFields: 'Inte sparat. Kontrollera de markerade fälten.',
   pickDate: 'Kalender: {{field}}',
   unknownAddress: 'Okänd',
   discard: {

@@ -3,8 +3,7 @@ import type { Dictionary } from '../../dictionary';
 export const paywall: Dictionary['paywall'] = {
   title: 'Abonnemang',
   headline: 'Lås upp din körjournal',
-  intro:
-    'Abonnera för att se och exportera dina resor. Under tiden loggas bilen fortfarande, i upp till 30 dagar.',
+  intro: 'Abonnera för att se och exportera dina resor. Utan abonnemang upphör loggningen efter 30 dagar.',
   benefits: {
     trips: 'Varje resa, sorterad efter dina regler',
     totals: 'Summor som stämmer med mätaren',
@@ -22,7 +21,7 @@ export const paywall: Dictionary['paywall'] = {
   subscribe: 'Abonnera',
   restore: 'Återställ köp',
   nothingToRestore: 'Det finns inget köp att återställa på det här kontot.',
-  local: 'Testbetalning: inga pengar dras.',
+  local: 'Den här versionen tar inte betalt: båda abonnemangen är gratis.',
   states: {
     none: 'Inget abonnemang',
     trial: 'Gratis provperiod till {{date}}',

@@ -13,7 +13,7 @@ export const privacy: Dictionary['privacy'] = {
   topics: {
     stored: {
       title: 'Det här sparar vi',
-      text: 'Din e-postadress, dina inställningar, platser och regler, start och slut för varje resa, laddningar och en mätarställning om dagen. Vi sparar varken din rutt eller ditt Tesla-lösenord.',
+      text: 'Ditt namn och din e-postadress, inställningar, platser, regler, priser och abonnemang, bilens uppgifter och senaste position, start och slut för varje resa, laddningar och en mätarställning om dagen. Vi sparar dem tills du raderar dem. Vi sparar varken din rutt eller ditt Tesla-lösenord.',
     },
     encrypted: {
       title: 'Det här är krypterat',
@@ -21,11 +21,11 @@ export const privacy: Dictionary['privacy'] = {
     },
     clear: {
       title: 'Det här är inte krypterat',
-      text: 'Tider, mätarställningar, energi och restyper. Den som kommer över databasen kan se när och hur långt ett konto har kört, men inte vem eller var. Servern kan läsa allt medan den körs, och den här enheten har en kopia av de senaste resorna tills du loggar ut.',
+      text: 'Tider, mätarställningar, energi, restyper, elpriser och abonnemangets datum. Den som kommer över databasen kan se när och hur långt ett konto har kört, men inga namn eller platser. Servern, och därmed den som driver den, kan läsa allt medan den körs. Den här enheten har en okrypterad kopia av de senaste resorna tills du loggar ut.',
     },
     parties: {
       title: 'Vilka andra som ser något',
-      text: 'Tesla ser att vi läser av din bil. E-postservern ser din adress när du begär en länk. Google ser din inloggning om du väljer den, och i en telefon området på en resas karta. Octopus Energy ser en avtalskod om du importerar en, men inte vems den är.',
+      text: 'Tesla ser att vi läser av din bil. E-postservern ser din adress när du begär en länk. Google ser din inloggning om du väljer den, och i en telefon din IP-adress och området på en resas karta. Octopus Energy ser en avtalskod om du importerar en, men inte vems den är.',
     },
     control: {
       title: 'Det här kan du göra',

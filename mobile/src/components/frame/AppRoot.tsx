@@ -6,7 +6,7 @@ import { Look } from './Look';
 import { RootStack } from './RootStack';
 import { SampleBanner } from './SampleBanner';
 
-export function RootLayout(): ReactElement {
+export function AppRoot(): ReactElement {
   return (
     <Look>
       <StoreProvider>

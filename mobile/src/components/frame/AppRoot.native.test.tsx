@@ -1,42 +1,75 @@
 import { createHash } from 'node:crypto';
-import { readdirSync } from 'node:fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
 import * as SecureStore from 'expo-secure-store';
 import * as WebBrowser from 'expo-web-browser';
+import { Modal, Platform, ScrollView, TextInput } from 'react-native';
+import { DICTIONARIES } from '../../i18n/locales';
 import { TOKEN, account, keychain, openApp, press } from '../../testing/phone';
+import { VISITOR_ROUTES, pathOf, routesIn } from '../../testing/routes.mts';
 
 const expectPath = (path: string) => waitFor(() => expect(screen).toHavePathname(path));
 
 describe('every route mounts', () => {
-  const SIGNED_OUT = ['/welcome', '/sign-in'];
-  const routes = readdirSync('app', { recursive: true, encoding: 'utf8' })
-    .filter((file) => file.endsWith('.tsx') && !/_layout|^index/.test(file))
-    .map((file) => `/${file.replace(/\(tabs\)\/|(\/index)?\.tsx$/g, '').replace('+', '')}`);
-
-  it.each(routes)('%s', async (route) => {
+  it.each(routesIn('app'))('%s', async (route) => {
     const { vehicles, rules, places, months } = await account('getOverview');
     const { trips } = await account('getMonth', { params: { month: months.at(-2)!.month } });
-    const records = { car: vehicles, rule: rules, place: places, trip: trips };
-    const path = route.replace(
-      /(\w+)\/\[id]/,
-      (_, kind: keyof typeof records) => `${kind}/${records[kind][0]!.id}`,
-    );
+    const ids = { car: vehicles[0]!.id, rule: rules[0]!.id, place: places[0]!.id, trip: trips[0]!.id };
+    const path = pathOf(route, ids);
 
-    await openApp(path, { signedIn: !SIGNED_OUT.includes(route) });
+    await openApp(path, { signedIn: !VISITOR_ROUTES.includes(route) });
 
     expect(await screen.findAllByRole('heading')).not.toHaveLength(0);
     expect(screen).toHavePathname(path);
-    expect(screen.queryByLabelText('Loading')).toBeNull();
-    expect(screen.queryByText('Something went wrong')).toBeNull();
-    expect(screen.queryByText('Page not found') !== null).toBe(route === '/not-found');
+    const { common, errors } = DICTIONARIES['en-GB'];
+    expect(screen.queryByLabelText(common.loading)).toBeNull();
+    for (const failure of [common.loadFailed, errors.crash.title, errors.failures.not_found])
+      expect(screen.queryByText(failure)).toBeNull();
+    expect(screen.queryByText(errors.notFound.title) !== null).toBe(route === '/not-found');
+  });
+});
+
+describe('a dialog', () => {
+  async function openDialog() {
+    await openApp('/settings');
+    await press('Delete my data');
+    return screen.UNSAFE_getByType(Modal);
+  }
+
+  it("closes on Android's back button, and leaves the page where it was", async () => {
+    fireEvent(await openDialog(), 'requestClose');
+    expect(screen.queryByText('Delete everything')).toBeNull();
+    expect(screen).toHavePathname('/settings');
+  });
+
+  it('scrolls a field that the keyboard would cover into view, on iOS', async () => {
+    const scroller = within(await openDialog()).UNSAFE_getByType(ScrollView);
+    const field = {
+      measureLayout: (_content: unknown, found: (...box: number[]) => void) => found(0, 300, 280, 44),
+    };
+    const focused = jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(field as never);
+    const resize = (height: number) => fireEvent(scroller, 'layout', { nativeEvent: { layout: { height } } });
+    scroller.instance.scrollTo.mockClear();
+
+    resize(500);
+    resize(200);
+
+    expect(scroller.instance.scrollTo.mock.calls).toEqual(Platform.OS === 'ios' ? [[{ y: 176 }]] : []);
+    focused.mockRestore();
   });
 });
 
 describe('signing in', () => {
   const CODE = 'ABCD-2345';
 
-  async function openSignIn() {
+  /** As if a link had been asked for earlier. */
+  function keepProof() {
+    const verifier = 'v'.repeat(64);
+    keychain.set('mileage.verifier', verifier);
+    return { verifier, challenge: createHash('sha256').update(verifier).digest('base64url') };
+  }
+
+  async function openSignIn(url = '/sign-in') {
     const asked = jest.fn(() => ({ url: 'https://google.example/' }));
     const createSession = jest.fn(() => ({ token: TOKEN }));
     const answers = {
@@ -45,7 +78,7 @@ describe('signing in', () => {
       createSession,
       endSession: () => ({}),
     };
-    return { asked, createSession, ...(await openApp('/sign-in', { signedIn: false, answers })) };
+    return { asked, createSession, ...(await openApp(url, { signedIn: false, answers })) };
   }
 
   it("follows the mail's deep link, and keeps the token in the secure store until signing out", async () => {
@@ -73,6 +106,15 @@ describe('signing in', () => {
     expect(keychain.size).toBe(0);
   });
 
+  it("finishes when the mail's link starts the app afresh", async () => {
+    const { verifier, challenge } = keepProof();
+    const { createSession } = await openSignIn(
+      `teslamileagelog://sign-in/link?code=${CODE}&challenge=${challenge}`,
+    );
+    await expectPath('/trips');
+    expect(createSession.mock.calls).toEqual([[{ body: { code: CODE, verifier } }]]);
+  });
+
   it("signs into nothing with another device's link", async () => {
     const { createSession, followLink } = await openSignIn();
     await followLink(`teslamileagelog://sign-in/link?code=${CODE}&challenge=${'a'.repeat(43)}`);
@@ -81,9 +123,7 @@ describe('signing in', () => {
   });
 
   it('returns from Google and spends the code once', async () => {
-    const verifier = 'v'.repeat(64);
-    keychain.set('mileage.verifier', verifier);
-    const challenge = createHash('sha256').update(verifier).digest('base64url');
+    const { challenge } = keepProof();
     const { asked, createSession, browserReturns } = await openSignIn();
     browserReturns(`teslamileagelog://sign-in/link?via=google&code=${CODE}&challenge=${challenge}`);
 
@@ -127,8 +167,21 @@ describe('linking a car', () => {
     expect(answers.addVehicles.mock.calls).toEqual([[{ body: { linkId: 'link', vins: [car.vin] } }]]);
   });
 
+  it("finishes when the user left the consent page for another app, and Tesla's return comes later", async () => {
+    const answers = server();
+    const { browserReturns, followLink } = await openApp('/link-car', { answers });
+    browserReturns(null);
+    await press('Continue to Tesla');
+
+    await followLink(RETURN);
+
+    expect(await screen.findByRole('checkbox', { name: /Blue/ })).toBeChecked();
+    expect(screen.queryByText('Access not granted')).toBeNull();
+    expect(answers.finishCarLink).toHaveBeenCalledTimes(1);
+  });
+
   it('finishes when the return starts the app afresh', async () => {
-    await openApp(RETURN.replace('teslamileagelog:/', ''), { answers: server() });
+    await openApp(RETURN, { answers: server() });
     expect(await screen.findByRole('checkbox', { name: /Blue/ })).toBeChecked();
   });
 });

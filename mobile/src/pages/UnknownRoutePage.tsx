@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Logo } from '../components/frame/Logo';
 import { EmptyState, Page } from '../components/ui';
 
-export function NotFoundPage(): ReactElement {
+export function UnknownRoutePage(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   return (

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { DataCredits } from '../components/privacy/DataCredits';
 import { Button, Card, Intro, Page, Row } from '../components/ui';
 import { useService } from '../hooks/useService';
-import { errorText, useLanguage } from '../i18n';
+import { errorText, useAppLanguage } from '../i18n';
 import { countryName } from '../utils/countryName';
 
 const TOPICS = ['stored', 'encrypted', 'clear', 'parties', 'control'] as const;
 
 function useHostingText(): string {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const language = useAppLanguage();
   const { value: service, error } = useService();
   if (service === null) return t('privacy.hosting.sample');
   if (!service) return error ? errorText(error) : t('common.loading');
@@ -19,7 +19,7 @@ function useHostingText(): string {
   return t('privacy.hosting.country', { country: countryName(service.hostingCountry, language) });
 }
 
-export function PrivacyPage(): ReactElement {
+export function YourDataPage(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   return (

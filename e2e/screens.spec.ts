@@ -1,0 +1,48 @@
+import { manualClock } from '@mileage/server/testing/manualClock';
+import { type World, startWorld } from '@mileage/server/testing/world';
+import { VISITOR_ROUTES, pathOf, routesIn } from '../mobile/src/testing/routes.mts';
+import { test as base, expect, screenFaults } from './support';
+import { busyAccount } from './support/busyAccount';
+
+const VIEWS = [
+  { viewport: { width: 360, height: 640 }, look: { language: 'de', theme: 'dark' } },
+  { viewport: { width: 1280, height: 800 }, look: { language: 'en-GB', theme: 'light' } },
+] as const;
+
+type Shared = { world: World } & Awaited<ReturnType<typeof busyAccount>>;
+
+// The tests only read, so they share one server.
+const test = base.extend<object, { shared: Shared }>({
+  shared: [
+    async ({ browserName: _ }, use) => {
+      const world = await startWorld({ clock: manualClock('2026-03-19T16:00:00Z') });
+      await use({ world, ...(await busyAccount(world)) });
+      await world.close();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+  world: ({ shared }, use) => use(shared.world),
+});
+test.describe.configure({ mode: 'default' });
+
+for (const { viewport, look } of VIEWS) {
+  test(`every page is sound at ${viewport.width} px, in ${look.language}, ${look.theme}`, async ({
+    page,
+    app,
+    shared: { user, ids },
+  }) => {
+    await page.setViewportSize(viewport);
+    for (const route of routesIn('mobile/app')) {
+      const path = pathOf(route, ids);
+      await app.open(VISITOR_ROUTES.includes(route) ? null : user, path, look);
+      await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
+      await expect(page.getByRole('progressbar')).toHaveCount(0);
+      await expect(page).toHaveURL(path);
+      await expect(page.locator('html')).toHaveAttribute('lang', look.language);
+      await expect
+        .configure({ soft: true })
+        .poll(() => screenFaults(page), { message: route, timeout: 3000 })
+        .toEqual([]);
+    }
+  });
+}

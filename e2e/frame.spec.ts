@@ -82,6 +82,23 @@ test('the tab labels fit a small phone in every language', async ({ page, app })
   }
 });
 
+test("a date is typed or taken from the browser's calendar, and read back in words", async ({
+  page,
+  app,
+}) => {
+  await app.open(await app.setUpUser(), '/prices');
+  await app.button('Add a price').click();
+  await app.field('Valid from').fill('6/4/2025');
+  await expect(app.text(/^Sun,? 6 Apr 2025$/)).toBeVisible();
+  await expectAccessible(page);
+
+  const calendar = page.locator('input[type=date]');
+  await app.button('Calendar: Valid from').click();
+  await expect(calendar.and(page.locator(':open'))).toHaveValue('2025-04-06');
+  await calendar.fill('2025-12-31');
+  await expect(app.field('Valid from')).toHaveValue('31/12/2025');
+});
+
 test('the sample has a banner and a way out', async ({ page, app }) => {
   await page.goto('/');
   await app.button('Try with sample data').click();

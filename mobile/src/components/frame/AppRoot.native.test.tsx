@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
 import * as SecureStore from 'expo-secure-store';
 import * as WebBrowser from 'expo-web-browser';
 import { Modal, Platform, ScrollView, TextInput } from 'react-native';
@@ -57,6 +58,22 @@ describe('a dialog', () => {
     expect(scroller.instance.scrollTo.mock.calls).toEqual(Platform.OS === 'ios' ? [[{ y: 176 }]] : []);
     focused.mockRestore();
   });
+});
+
+it("fills a date field from the system's picker", async () => {
+  const opened = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => undefined);
+  await openApp('/prices');
+  await press('Add a price');
+  fireEvent.changeText(screen.getByLabelText('Valid from'), '1/2/2026');
+  await press('Calendar: Valid from');
+
+  const picker =
+    Platform.OS === 'ios' ? screen.UNSAFE_getByType(DateTimePicker).props : opened.mock.lastCall![0];
+  expect(picker.value).toEqual(new Date(2026, 1, 1));
+  act(() => picker.onValueChange({}, new Date(2026, 3, 6, 23, 59)));
+  if (Platform.OS === 'ios') await press('Continue');
+
+  expect(screen.getByLabelText('Valid from')).toHaveDisplayValue('06/04/2026');
 });
 
 describe('signing in', () => {

@@ -16,10 +16,14 @@ export function SampleBanner(): ReactElement | null {
         <Text variant="labelMedium" style={styles.text}>
           {t('common.sample.banner')}
         </Text>
-        <Button kind="quiet" label={t('common.sample.leave')} onPress={signOut} />
+        <Button kind="quiet" label={t('common.sample.leave')} onPress={signOut} style={styles.leave} />
       </Inline>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ banner: { ...centredColumn, paddingLeft: space.md }, text: { flex: 1 } });
+const styles = StyleSheet.create({
+  banner: { ...centredColumn, paddingLeft: space.md },
+  text: { flex: 1 },
+  leave: { maxWidth: '50%' },
+});

@@ -53,7 +53,7 @@ export function ChoiceCard({
 }
 
 const styles = StyleSheet.create({
-  title: { flexShrink: 1 },
+  title: { maxWidth: '100%' },
   card: {
     flexDirection: 'row',
     alignItems: 'center',

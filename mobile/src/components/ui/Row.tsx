@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
   below: { marginTop: space.xs },
   // The value moves below the title where the two do not fit side by side.
   firstLine: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
-  wraps: { flexShrink: 1 },
+  wraps: { maxWidth: '100%' },
 });

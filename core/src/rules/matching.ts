@@ -9,6 +9,7 @@ export interface RuleBook {
   rules: readonly Rule[];
   places: readonly Place[];
   profile: Pick<Profile, 'homePlaceId' | 'workPlaceId'> | null;
+  profileDamaged?: boolean;
 }
 
 /** The id that a rule's end stands for; null for "any", and for a home or work that is not set. */
@@ -16,6 +17,11 @@ export function placeIdOf(end: RulePlace, profile: RuleBook['profile']): string 
   if (end === 'home') return profile?.homePlaceId ?? null;
   if (end === 'work') return profile?.workPlaceId ?? null;
   return end === 'any' ? null : end;
+}
+
+function placeOf(end: RulePlace, { profile, places }: RuleBook): Place | undefined {
+  const placeId = placeIdOf(end, profile);
+  return places.find(({ id }) => id === placeId);
 }
 
 /** The rules that would stop working without this place, switched off or not. */
@@ -29,10 +35,16 @@ export function rulesUsingPlace(placeId: string, { rules, profile }: Omit<RuleBo
 const isLongGap = (trip: Trip): boolean =>
   trip.reconstructed && Date.parse(trip.endAt) - Date.parse(trip.startAt) > millisecondsInHour;
 
+/** Whether it is unknown where this end of a rule lies. */
+function isLost(end: RulePlace, book: RuleBook): boolean {
+  if (book.profileDamaged && (end === 'home' || end === 'work')) return true;
+  return placeOf(end, book)?.damaged === true;
+}
+
 function endTest(end: RulePlace, book: RuleBook): (position: Position | null) => boolean {
   if (end === 'any') return () => true;
-  const placeId = placeIdOf(end, book.profile);
-  const place = book.places.find(({ id }) => id === placeId);
+  if (isLost(end, book)) return (position) => position !== null;
+  const place = placeOf(end, book);
   return (position) => position !== null && place !== undefined && isWithin(position, place);
 }
 
@@ -41,16 +53,25 @@ function fitsTime({ weekdays, timeFrom, timeTo }: Rule, { startAt, utcOffsetMin 
   return !timeFrom || !timeTo || isInDailyWindow(localMinutes(startAt, utcOffsetMin), timeFrom, timeTo);
 }
 
-/** Prepares the rules once, then gives the first that may classify a trip. */
+/**
+ * Prepares the rules once, then gives the first that may classify a trip. If a damaged rule, or one
+ * about a damaged place, might have matched first, it gives none: a later rule could be the wrong one.
+ */
 export function ruleFinder(book: RuleBook): (trip: Trip) => Rule | undefined {
   const tests = book.rules
     .filter((rule) => rule.enabled)
     .sort((a, b) => a.order - b.order)
-    .map((rule) => ({ rule, isFrom: endTest(rule.fromPlace, book), isTo: endTest(rule.toPlace, book) }));
+    .map((rule) => ({
+      rule,
+      isFrom: endTest(rule.fromPlace, book),
+      isTo: endTest(rule.toPlace, book),
+      inDoubt: rule.damaged || isLost(rule.fromPlace, book) || isLost(rule.toPlace, book),
+    }));
 
   return (trip) => {
     if (trip.purposeSource !== 'none' || isLongGap(trip)) return undefined;
     const [start, end] = [positionOf(trip, 'start'), positionOf(trip, 'end')];
-    return tests.find(({ rule, isFrom, isTo }) => isFrom(start) && isTo(end) && fitsTime(rule, trip))?.rule;
+    const match = tests.find(({ rule, isFrom, isTo }) => isFrom(start) && isTo(end) && fitsTime(rule, trip));
+    return match?.inDoubt ? undefined : match?.rule;
   };
 }

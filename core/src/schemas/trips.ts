@@ -15,7 +15,6 @@ export const purposeSchema = z.enum(['unclassified', 'business', 'commute', 'per
 export type Purpose = z.infer<typeof purposeSchema>;
 
 export const purposeSourceSchema = z.enum(['user', 'rule', 'none']);
-export type PurposeSource = z.infer<typeof purposeSourceSchema>;
 
 export const noteSchema = textSchema(LIMITS.noteLength);
 export const clientSchema = textSchema(LIMITS.nameLength);

@@ -33,7 +33,7 @@ export type VehicleNotice = z.infer<typeof vehicleNoticeSchema>;
 export const vinSchema = z.string().regex(/^[A-Z0-9]{17}$/);
 
 export const vehiclePatchSchema = z
-  .object({ displayName: textSchema(LIMITS.nameLength), plate: textSchema(20) })
+  .object({ displayName: textSchema(LIMITS.nameLength), plate: textSchema(20).toUpperCase() })
   .partial();
 export type VehiclePatch = z.infer<typeof vehiclePatchSchema>;
 

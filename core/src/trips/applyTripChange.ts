@@ -2,9 +2,9 @@ import { type Instant, toInstant } from '../calendar';
 import { type Purpose, type Trip, type TripChange, type TripPatch, tripPatchSchema } from '../schemas';
 import { amend, lastUserEdit } from './history';
 
-type Field = keyof TripPatch;
+export type EditableField = keyof TripPatch;
 
-const FIELDS = tripPatchSchema.keyof().options;
+export const EDITABLE_FIELDS = tripPatchSchema.keyof().options;
 
 function purposeValues(trip: Trip, { patch, undoes }: TripChange): Partial<Trip> {
   const undone = trip.history.find((entry) => entry.oldSource && entry.changeId === undoes);
@@ -13,7 +13,7 @@ function purposeValues(trip: Trip, { patch, undoes }: TripChange): Partial<Trip>
     : { purpose: patch.purpose, purposeSource: 'user' };
 }
 
-function valuesFor(field: Field, trip: Trip, change: TripChange): Partial<Trip> {
+function valuesFor(field: EditableField, trip: Trip, change: TripChange): Partial<Trip> {
   if (field === 'purpose') return purposeValues(trip, change);
   if (field === 'note' || field === 'client') return { [field]: change.patch[field] || null };
   return { [field]: change.patch[field], [`${field}Source`]: 'user' };
@@ -28,7 +28,7 @@ export function applyTripChange(trip: Trip, change: TripChange, arrivedAt: Insta
   if (trip.history.some((entry) => entry.changeId === change.id)) return trip;
   const at = toInstant(Math.min(Date.parse(change.createdAt), new Date(arrivedAt).getTime()));
 
-  return FIELDS.reduce((edited, field) => {
+  return EDITABLE_FIELDS.reduce((edited, field) => {
     if (change.patch[field] === undefined || (lastUserEdit(edited, field)?.at ?? at) > at) return edited;
     const values = valuesFor(field, edited, change);
     return amend(edited, values, {

@@ -1,4 +1,4 @@
-import { type Instant, toInstant } from '../calendar';
+import { type Instant, type OffsetAt, toInstant } from '../calendar';
 import type { HistoryEntry, Trip } from '../schemas';
 
 /** The only way in which a logged trip changes: new values, and an entry that says so. */
@@ -14,9 +14,23 @@ export const lastUserEdit = (trip: Trip, field: HistoryEntry['field']): HistoryE
 export const changesOf = (trip: Trip): HistoryEntry[] =>
   trip.history.filter((entry) => entry.old !== entry.new);
 
+/** Gives new entries the offset of their own time, which may lie months after the trip. */
+export const withEntryOffsets = (trip: Trip, zone: OffsetAt): Trip => ({
+  ...trip,
+  history: trip.history.map((entry) =>
+    entry.utcOffsetMin === undefined ? { ...entry, utcOffsetMin: zone(Date.parse(entry.at)) } : entry,
+  ),
+});
+
 export const odometerSpan = (trip: Pick<Trip, 'startOdoKm' | 'endOdoKm'>): string =>
   `${trip.startOdoKm}-${trip.endOdoKm}`;
 
 /** Notes in the history that the trip came from an odometer glitch. */
 export const markVoided = (trip: Trip, at: Instant): Trip =>
   amend(trip, {}, { field: 'voided', old: odometerSpan(trip), new: null, by: 'system', at: toInstant(at) });
+
+export const isVoided = (trip: Trip): boolean => trip.history.some(({ field }) => field === 'voided');
+
+/** When the glitch behind a voided trip was found. */
+export const voidedAt = (trip: Trip): string =>
+  trip.history.find(({ field }) => field === 'voided')?.at ?? trip.endAt;

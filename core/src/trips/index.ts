@@ -2,6 +2,8 @@ export * from './applyTripChange';
 export * from './ends';
 export * from './filter';
 export * from './history';
+export * from './inheritEdits';
 export * from './newTrip';
 export * from './nextPurpose';
+export * from './splitParts';
 export * from './splitTrip';

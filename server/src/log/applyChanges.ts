@@ -1,13 +1,21 @@
 import { applyChargeChange } from '@mileage/core/charging';
-import { type ChangeResult, type ErrorCode, LIMITS, type PendingChange } from '@mileage/core/schemas';
-import { applyTripChange } from '@mileage/core/trips';
+import {
+  type ChangeResult,
+  type ErrorCode,
+  LIMITS,
+  type PendingChange,
+  type Trip,
+  type TripChange,
+} from '@mileage/core/schemas';
+import { applyTripChange, changesForParts, isVoided } from '@mileage/core/trips';
 import { inArray } from 'drizzle-orm';
 import { readCharges, saveChargeEdits } from '../charging/sessions';
 import { type Scope, ownedBy } from '../storage/scope';
 import type { Opened } from './openRows';
 import { appliedChanges } from './tables';
-import { readTrips } from './tripQueries';
+import { readLaterParts, readTrips } from './tripQueries';
 import { saveTripEdits } from './tripWrites';
+import { passOnEdits } from './voidedTrips';
 
 /** The records that a batch names, edited in memory so that each is read and written once. */
 class Drafts<T extends { id: string }> {
@@ -35,6 +43,29 @@ class Drafts<T extends { id: string }> {
   }
 }
 
+/** Returns why the edit was refused, if it was. */
+type EditTrip = (change: TripChange) => ErrorCode | null;
+
+/** An edit may name a trip that has been split or voided since the phone last saw it. */
+async function draftTrips(scope: Scope, ids: string[]): Promise<[Drafts<Trip>, EditTrip]> {
+  const { records, damagedIds } = await readTrips(scope, ids);
+  const parts = await readLaterParts(scope, records);
+  const drafts = new Drafts({ records: [...records, ...parts], damagedIds });
+
+  const editPart: EditTrip = (change) =>
+    drafts.edit(change.entityId, (trip) =>
+      trip.history.length < LIMITS.historyPerTrip
+        ? applyTripChange(trip, change, scope.now)
+        : 'limit_reached',
+    );
+  const edit: EditTrip = (change) => {
+    const named = records.find(({ id }) => id === change.entityId);
+    const changes = named ? changesForParts(named, change, parts) : [change];
+    return changes.map(editPart).find((refused) => refused !== null) ?? null;
+  };
+  return [drafts, edit];
+}
+
 async function readAppliedIds(scope: Scope, changes: PendingChange[]): Promise<Set<string>> {
   const isSent = inArray(
     appliedChanges.id,
@@ -52,17 +83,13 @@ export async function applyChanges(scope: Scope, changes: PendingChange[]): Prom
   const idsOf = (entity: PendingChange['entity']): string[] =>
     changes.filter((change) => change.entity === entity).map(({ entityId }) => entityId);
   const applied = await readAppliedIds(scope, changes);
-  const trips = new Drafts(await readTrips(scope, idsOf('trip')));
+  const [trips, editTrip] = await draftTrips(scope, idsOf('trip'));
   const charges = new Drafts(await readCharges(scope, idsOf('charge')));
 
   const apply = (change: PendingChange): ErrorCode | null =>
     change.entity === 'charge'
       ? charges.edit(change.entityId, (session) => applyChargeChange(session, change, scope.now))
-      : trips.edit(change.entityId, (trip) =>
-          trip.history.length < LIMITS.historyPerTrip
-            ? applyTripChange(trip, change, scope.now)
-            : 'limit_reached',
-        );
+      : editTrip(change);
   const results = changes.map((change) => {
     const refused = applied.has(change.id) ? null : apply(change);
     if (refused === null) applied.add(change.id);
@@ -70,6 +97,8 @@ export async function applyChanges(scope: Scope, changes: PendingChange[]): Prom
   });
 
   await saveTripEdits(scope, trips.edited);
+  for (const { vehicleId, startAt } of trips.edited.filter(isVoided))
+    await passOnEdits(scope, vehicleId, Date.parse(startAt));
   await saveChargeEdits(scope, charges.edited);
   if (applied.size > 0) {
     const rows = [...applied].map((id) => ({ userId: scope.userId, id }));

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { ALL_DAYS, shiftDate } from '@mileage/core/calendar';
 import { LIMITS, type PendingChange, type Purpose, purposeSchema } from '@mileage/core/schemas';
-import { applyTripChange, splitDays } from '@mileage/core/trips';
+import { applyTripChange, splitDays, withEntryOffsets } from '@mileage/core/trips';
 import { toKm, toMetres } from '@mileage/core/units';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
@@ -59,7 +59,7 @@ test('an edit is stored as the app showed it, once, and changes only its month',
   expect(await driver.submit(change, change)).toEqual([null, null]);
   expect(await driver.submit(change)).toEqual([null]);
 
-  expect(await driver.trip(trip.id)).toEqual(change.entity === 'trip' && applyTripChange(trip, change));
+  expect(await driver.trip(trip.id)).toEqual(withEntryOffsets(applyTripChange(trip, change), () => 60));
   expect(await driver.versions()).toEqual({ ...before, '2026-12': before['2026-12']! + 1 });
 });
 
@@ -152,7 +152,7 @@ test("no split, edit, rule run or sync order changes the distance or overrides a
       );
       const trip = log[pick % log.length]!;
       if (action === 'edit') {
-        sent.push(tripEdit(trip.id, { purpose }, now - age));
+        sent.push({ ...tripEdit(trip.id, { purpose }, now - age), endOdoKm: trip.endOdoKm });
         await driver.submit(sent.at(-1)!);
         if (age < (chosen.get(trip.id)?.age ?? Infinity)) chosen.set(trip.id, { age, purpose });
       } else if (action === 'resend' && sent.length > 0) {

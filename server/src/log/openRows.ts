@@ -7,21 +7,30 @@ export interface Opened<T> {
   damagedIds: string[];
 }
 
-/** Opens a list. A damaged row is left out, named and logged, so that it never hides the others. */
-export function openRows<T extends SealedTable, Row extends { id: string; sealed: Sealed<SecretsOf<T>> }, R>(
+interface Row<T extends SealedTable> {
+  id: string;
+  sealed: Sealed<SecretsOf<T>>;
+}
+
+/** Null for a damaged row, which the operator's log names. */
+export function openRow<T extends SealedTable>(scope: Scope, table: T, row: Row<T>): SecretsOf<T> | null {
+  const secrets = scope.vault.tryOpen(table, row);
+  if (secrets === null) scope.services.log.error({ userId: scope.userId, id: row.id }, 'record is damaged');
+  return secrets;
+}
+
+/** Opens a list. A damaged row is left out and named, so that it never hides the others. */
+export function openRows<T extends SealedTable, Stored extends Row<T>, R>(
   scope: Scope,
   table: T,
-  rows: Row[],
-  toRecord: (row: Row, secrets: SecretsOf<T>) => R,
+  rows: Stored[],
+  toRecord: (row: Stored, secrets: SecretsOf<T>) => R,
 ): Opened<R> {
   const opened: Opened<R> = { records: [], damagedIds: [] };
   for (const row of rows) {
-    const secrets = scope.vault.tryOpen(table, row);
+    const secrets = openRow(scope, table, row);
     if (secrets === null) opened.damagedIds.push(row.id);
     else opened.records.push(toRecord(row, secrets));
   }
-  const { damagedIds } = opened;
-  if (damagedIds.length > 0)
-    scope.services.log.error({ userId: scope.userId, damagedIds }, 'records are damaged');
   return opened;
 }

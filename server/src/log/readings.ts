@@ -1,6 +1,6 @@
 import type { DateRange, OdometerReading, Trip } from '@mileage/core/schemas';
 import { toKm, toMetres } from '@mileage/core/units';
-import { type SQL, desc, eq, gt, gte, lt, max, min, ne, sql } from 'drizzle-orm';
+import { type SQL, desc, eq, gt, gte, inArray, isNotNull, isNull, lt, lte, max, min, sql } from 'drizzle-orm';
 import { type Scope, ownedBy } from '../storage/scope';
 import { vehicles } from '../vehicles/tables';
 import { loggedIn } from './conditions';
@@ -10,12 +10,12 @@ import { odometerReadings as readings } from './tables';
 export type NewReading = Omit<typeof readings.$inferInsert, 'id' | 'userId'>;
 
 /** A first or trip-end reading: the kind at which a period opens and closes. */
-const isClosing = ne(readings.kind, 'daily');
+const isClosing = inArray(readings.kind, ['first', 'trip_end']);
 
 const ofCar = (scope: Scope, vehicleId: string, ...more: SQL[]): SQL =>
   ownedBy(scope, readings, eq(readings.vehicleId, vehicleId), ...more);
 
-/** A month carries the closing readings from before it, so one of those changes the later months too. */
+/** A month carries the closing readings and resets from before it, so one of those changes the later months too. */
 async function bumpFor(scope: Scope, changed: NewReading[]): Promise<void> {
   await bumpMonths(scope, changed);
   const [earliest] = changed
@@ -30,8 +30,9 @@ export async function insertReadings(scope: Scope, added: NewReading[]): Promise
   await bumpFor(scope, added);
 }
 
+/** A reset stays, because the detector goes on counting from it. */
 export async function dropReadingsAbove(scope: Scope, vehicleId: string, odometerM: number): Promise<void> {
-  const above = ofCar(scope, vehicleId, gt(readings.odometerM, odometerM));
+  const above = ofCar(scope, vehicleId, gt(readings.odometerM, odometerM), isNull(readings.shownM));
   await bumpFor(scope, await scope.db.delete(readings).where(above).returning());
 }
 
@@ -72,7 +73,24 @@ export async function nextClosingDate(scope: Scope, trip: Trip): Promise<string 
   return row?.logDate ?? undefined;
 }
 
-/** Each car's last closing reading before the range, then its last reading of each kind on each day. */
+/** Each car's last reset before the range, then those in it. */
+async function listResets(scope: Scope, { from, to }: DateRange): Promise<OdometerReading[]> {
+  const rows = await scope.db
+    .select()
+    .from(readings)
+    .where(ownedBy(scope, readings, isNotNull(readings.shownM), lte(readings.logDate, to)))
+    .orderBy(readings.at);
+  const carried = new Map(rows.filter((row) => row.logDate < from).map((row) => [row.vehicleId, row]));
+  return [...carried.values(), ...rows.filter((row) => row.logDate >= from)].map((row) => ({
+    vehicleId: row.vehicleId,
+    kind: row.kind,
+    logDate: row.logDate,
+    odometerKm: toKm(row.odometerM),
+    shownKm: toKm(Number(row.shownM)),
+  }));
+}
+
+/** Each car's last closing reading before the range, its last reading of each kind on each day, and its resets. */
 export async function listReadings(scope: Scope, range: DateRange): Promise<OdometerReading[]> {
   const { vehicleId, kind, logDate, odometerM } = readings;
   const opening = scope.db
@@ -98,12 +116,13 @@ export async function listReadings(scope: Scope, range: DateRange): Promise<Odom
   const during = await scope.db
     .select({ vehicleId, kind, logDate, odometerM: highestM })
     .from(readings)
-    .where(ownedBy(scope, readings, loggedIn(readings, range)))
+    .where(ownedBy(scope, readings, loggedIn(readings, range), isNull(readings.shownM)))
     .groupBy(logDate, vehicleId, kind)
     .orderBy(logDate, vehicleId, highestM, kind);
 
-  return [...before, ...during].map(({ odometerM, ...reading }) => ({
+  const taken = [...before, ...during].map(({ odometerM, ...reading }) => ({
     ...reading,
     odometerKm: toKm(odometerM),
   }));
+  return [...taken, ...(await listResets(scope, range))].sort((a, b) => a.logDate.localeCompare(b.logDate));
 }

@@ -1,61 +1,74 @@
 import { randomUUID } from 'node:crypto';
-import { localDate } from '@mileage/core/calendar';
+import { type OffsetAt, localDate } from '@mileage/core/calendar';
 import { chargeFromDetected } from '@mileage/core/charging';
-import type { DetectedCharge, DetectedTrip, DetectorRecord, KeptReading } from '@mileage/core/detector';
+import type {
+  DetectedCharge,
+  DetectedTrip,
+  DetectorRecord,
+  KeptReading,
+  OdometerReset,
+} from '@mileage/core/detector';
 import { classifier } from '@mileage/core/rules';
 import { newTrip } from '@mileage/core/trips';
 import { insertCharges } from '../charging/sessions';
 import { listPlaces } from '../places/store';
-import { utcOffsetAt } from '../profiles/localTime';
 import { readSettings } from '../profiles/store';
-import type { Settings } from '../profiles/tables';
-import { listRules } from '../rules/store';
+import { readRuleBook } from '../rules/ruleBook';
 import type { Scope } from '../storage/scope';
 import { namePosition } from './namePosition';
 import { dropReadingsAbove, insertReadings, lastClosingDate } from './readings';
-import { insertTrips, voidTripsAbove } from './tripWrites';
+import { insertTrips } from './tripWrites';
+import { passOnEdits, voidTripsAbove } from './voidedTrips';
+import { readZone } from './zone';
 
 interface Target {
   scope: Scope;
   vehicleId: string;
-  profile: Settings | null;
+  zone: OffsetAt;
 }
 
 /** Returns the day that the trip was given. */
-async function storeTrip({ scope, vehicleId, profile }: Target, detected: DetectedTrip): Promise<string> {
-  const places = await listPlaces(scope);
-  const classify = classifier({ profile, places, rules: await listRules(scope) }, scope.now);
+async function storeTrip({ scope, vehicleId, zone }: Target, detected: DetectedTrip): Promise<string> {
+  const book = await readRuleBook(scope);
+  const { start, end } = detected;
   const trip = newTrip(detected, {
     id: randomUUID(),
     vehicleId,
-    utcOffsetMin: utcOffsetAt(detected.start.at, profile),
+    utcOffsetMin: zone(start.at),
+    endUtcOffsetMin: zone(end.at),
     notBefore: await lastClosingDate(scope, vehicleId),
-    startName: await namePosition(scope, detected.start.position, places),
-    endName: await namePosition(scope, detected.end.position, places),
+    startName: await namePosition(scope, start.position, book.places),
+    endName: await namePosition(scope, end.position, book.places),
     now: scope.now,
   });
-  await insertTrips(scope, [classify(trip)]);
+  await insertTrips(scope, [classifier(book, scope.now)(trip)]);
   return trip.logDate;
 }
 
-async function storeCharge({ scope, vehicleId, profile }: Target, detected: DetectedCharge): Promise<void> {
+async function storeCharge({ scope, vehicleId, zone }: Target, detected: DetectedCharge): Promise<void> {
+  const homePlaceId = (await readSettings(scope))?.homePlaceId;
   const session = chargeFromDetected(detected, {
     id: randomUUID(),
     vehicleId,
-    utcOffsetMin: utcOffsetAt(detected.startAt, profile),
-    home: (await listPlaces(scope)).find(({ id }) => id === profile?.homePlaceId) ?? null,
+    utcOffsetMin: zone(detected.startAt),
+    endUtcOffsetMin: zone(detected.endAt),
+    home: (await listPlaces(scope)).find(({ id }) => id === homePlaceId),
   });
   await insertCharges(scope, [{ session, detected }]);
 }
 
 function storeReading(
-  { scope, vehicleId, profile }: Target,
+  { scope, vehicleId, zone }: Target,
   reading: KeptReading,
   tripDate?: string,
 ): Promise<void> {
   const { reason: kind, at, odometerM } = reading;
-  const logDate = kind === 'trip_end' && tripDate ? tripDate : localDate(at, utcOffsetAt(at, profile));
+  const logDate = kind === 'trip_end' && tripDate ? tripDate : localDate(at, zone(at));
   return insertReadings(scope, [{ vehicleId, kind, at, logDate, odometerM }]);
+}
+
+function storeReset({ scope, vehicleId, zone }: Target, reset: OdometerReset): Promise<void> {
+  return insertReadings(scope, [{ ...reset, vehicleId, logDate: localDate(reset.at, zone(reset.at)) }]);
 }
 
 /** Puts the detector's records into the log. Call it inside `writing`, with the detector's state. */
@@ -65,7 +78,7 @@ export async function storeRecords(
   records: readonly DetectorRecord[],
 ): Promise<void> {
   if (records.length === 0) return;
-  const target = { scope, vehicleId, profile: await readSettings(scope) };
+  const target = { scope, vehicleId, zone: await readZone(scope) };
   let tripDate: string | undefined;
   for (const record of records) {
     switch (record.kind) {
@@ -75,6 +88,9 @@ export async function storeRecords(
       case 'reading':
         await storeReading(target, record, tripDate);
         break;
+      case 'reset':
+        await storeReset(target, record);
+        break;
       case 'charge':
         await storeCharge(target, record);
         break;
@@ -83,4 +99,6 @@ export async function storeRecords(
         await dropReadingsAbove(scope, vehicleId, record.odometerM);
     }
   }
+  const firstTrip = records.find((record) => record.kind === 'trip');
+  if (firstTrip) await passOnEdits(scope, vehicleId, firstTrip.start.at);
 }

@@ -6,7 +6,7 @@ import { listCharges } from '../charging/sessions';
 import { readEntitlement } from '../entitlements/store';
 import { listPlaces } from '../places/store';
 import { todayFor } from '../profiles/localTime';
-import { readProfile } from '../profiles/store';
+import { isProfileDamaged, readProfile } from '../profiles/store';
 import { listRules } from '../rules/store';
 import type { Scope } from '../storage/scope';
 import { readTariff } from '../tariffs/store';
@@ -23,6 +23,7 @@ export async function readOverview(scope: Scope): Promise<Overview> {
     email: profile?.email ?? (await readAccount(scope)).email,
     today: todayFor(scope, profile),
     profile,
+    ...(!profile && (await isProfileDamaged(scope)) && { profileDamaged: true }),
     entitlement: await readEntitlement(scope),
     vehicles: await listVehicles(scope),
     places: await listPlaces(scope),

@@ -1,6 +1,8 @@
 import type { DateRange, Trip, TripFilter } from '@mileage/core/schemas';
 import type { CountedTrip } from '@mileage/core/totals';
-import { type SQL, desc, eq, inArray, not, sql } from 'drizzle-orm';
+import { wholeEndKm } from '@mileage/core/trips';
+import { toMetres } from '@mileage/core/units';
+import { type SQL, and, desc, eq, gte, inArray, lte, not, or, sql } from 'drizzle-orm';
 import { rowsOf } from '../storage/database';
 import { type Scope, found, ownedBy } from '../storage/scope';
 import { eqIfGiven, loggedIn } from './conditions';
@@ -29,14 +31,31 @@ export async function readTrip(scope: Scope, id: string): Promise<Trip> {
   return toTrip(row, scope.vault.open(trips, row));
 }
 
-export async function readTrips(scope: Scope, ids: string[]): Promise<Opened<Trip>> {
-  return openTrips(
-    scope,
-    await scope.db
-      .select()
-      .from(trips)
-      .where(liveTrips(scope, inArray(trips.id, ids))),
-  );
+/** Oldest first. Voided trips are among them unless a condition says otherwise. */
+export async function selectTrips(scope: Scope, ...conditions: (SQL | undefined)[]): Promise<Opened<Trip>> {
+  const rows = await scope.db
+    .select()
+    .from(trips)
+    .where(ownedBy(scope, trips, ...conditions))
+    .orderBy(...LOG_ORDER);
+  return openTrips(scope, rows);
+}
+
+export const readTrips = (scope: Scope, ids: string[]): Promise<Opened<Trip>> =>
+  selectTrips(scope, inArray(trips.id, ids));
+
+/** The parts that have been split off the ends of these trips. */
+export async function readLaterParts(scope: Scope, given: Trip[]): Promise<Trip[]> {
+  const spans = given
+    .filter((trip) => wholeEndKm(trip) > trip.endOdoKm)
+    .map((trip) =>
+      and(
+        eq(trips.vehicleId, trip.vehicleId),
+        gte(trips.startOdoM, toMetres(trip.endOdoKm)),
+        lte(trips.endOdoM, toMetres(wholeEndKm(trip))),
+      ),
+    );
+  return spans.length === 0 ? [] : (await selectTrips(scope, or(...spans))).records;
 }
 
 /** Oldest first, voided ones too. */

@@ -1,29 +1,33 @@
-import type { Retraction } from '@mileage/core/detector';
 import type { Trip } from '@mileage/core/schemas';
-import { markVoided } from '@mileage/core/trips';
-import { eq, gt, not, sql } from 'drizzle-orm';
+import { withEntryOffsets } from '@mileage/core/trips';
+import { eq, sql } from 'drizzle-orm';
 import { type Scope, ownedBy } from '../storage/scope';
 import { bumpMonths } from './monthVersions';
 import { trips } from './tables';
-import { openTrips, sealTrip, toTripRow } from './tripRows';
+import { sealTrip, toTripRow } from './tripRows';
+import { readZone } from './zone';
+
+async function asStored(scope: Scope, changed: Trip[]): Promise<Trip[]> {
+  const zone = await readZone(scope);
+  return changed.map((trip) => withEntryOffsets(trip, zone));
+}
 
 export async function insertTrips(scope: Scope, added: Trip[]): Promise<void> {
-  await scope.db.insert(trips).values(added.map((trip) => toTripRow(scope, trip)));
+  const rows = (await asStored(scope, added)).map((trip) => toTripRow(scope, trip));
+  await scope.db.insert(trips).values(rows);
   await bumpMonths(scope, added);
 }
 
-/** Saves every field, the odometers and times too. */
-export async function replaceTrip(scope: Scope, trip: Trip): Promise<void> {
-  await scope.db
-    .update(trips)
-    .set(toTripRow(scope, trip))
-    .where(ownedBy(scope, trips, eq(trips.id, trip.id)));
-  await bumpMonths(scope, [trip]);
+/** Puts the parts of a split in the place of their whole, whose id the first part has. */
+export async function replaceTrip(scope: Scope, parts: [Trip, Trip]): Promise<void> {
+  await scope.db.delete(trips).where(ownedBy(scope, trips, eq(trips.id, parts[0].id)));
+  await insertTrips(scope, parts);
 }
 
 /** Saves purposes and sealed fields in one statement. It cannot change a distance or a day. */
-export async function saveTripEdits(scope: Scope, edited: Trip[]): Promise<void> {
-  if (edited.length === 0) return;
+export async function saveTripEdits(scope: Scope, changed: Trip[]): Promise<void> {
+  if (changed.length === 0) return;
+  const edited = await asStored(scope, changed);
   const column = (valueOf: (trip: Trip) => unknown): unknown => sql.param(edited.map(valueOf));
   await scope.db
     .update(trips)
@@ -44,24 +48,4 @@ export async function saveTripEdits(scope: Scope, edited: Trip[]): Promise<void>
     )
     .where(ownedBy(scope, trips, eq(trips.id, sql`edit.id`)));
   await bumpMonths(scope, edited);
-}
-
-export async function voidTripsAbove(
-  scope: Scope,
-  vehicleId: string,
-  { at, odometerM }: Retraction,
-): Promise<void> {
-  const rows = await scope.db
-    .update(trips)
-    .set({ voided: true })
-    .where(
-      ownedBy(scope, trips, eq(trips.vehicleId, vehicleId), not(trips.voided), gt(trips.endOdoM, odometerM)),
-    )
-    .returning();
-  await saveTripEdits(
-    scope,
-    openTrips(scope, rows).records.map((trip) => markVoided(trip, at)),
-  );
-  // A damaged trip is voided too, though its history cannot say so.
-  await bumpMonths(scope, rows);
 }

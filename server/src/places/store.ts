@@ -1,24 +1,34 @@
 import { randomUUID } from 'node:crypto';
-import { LIMITS, type Place, type PlaceInput, Refusal } from '@mileage/core/schemas';
+import { LIMITS, LOST_TEXT, type Place, type PlaceInput, Refusal } from '@mileage/core/schemas';
 import { type SQL, eq } from 'drizzle-orm';
-import { openRows } from '../log/openRows';
+import { openRow } from '../log/openRows';
 import { type Scope, found, ownedBy } from '../storage/scope';
 import { places } from './tables';
 
 const withId = (scope: Scope, id: string): SQL => ownedBy(scope, places, eq(places.id, id));
 
+const DAMAGED: Omit<Place, 'id'> = {
+  damaged: true,
+  label: LOST_TEXT,
+  address: LOST_TEXT,
+  lat: 0,
+  lng: 0,
+  radiusM: LIMITS.defaultRadiusM,
+};
+
+const toPlace = (scope: Scope, row: typeof places.$inferSelect): Place => ({
+  id: row.id,
+  ...(openRow(scope, places, row) ?? DAMAGED),
+});
+
 /** By label. */
 export async function listPlaces(scope: Scope): Promise<Place[]> {
   const rows = await scope.db.select().from(places).where(ownedBy(scope, places)).orderBy(places.id);
-  const { records } = openRows(scope, places, rows, ({ id }, place) => ({ id, ...place }));
-  return records.sort((a, b) => a.label.localeCompare(b.label));
+  return rows.map((row) => toPlace(scope, row)).sort((a, b) => a.label.localeCompare(b.label));
 }
 
 export async function readPlace(scope: Scope, id: string): Promise<Place> {
-  return {
-    id,
-    ...scope.vault.open(places, found(await scope.db.select().from(places).where(withId(scope, id)))),
-  };
+  return toPlace(scope, found(await scope.db.select().from(places).where(withId(scope, id))));
 }
 
 export async function createPlace(scope: Scope, place: PlaceInput): Promise<Place> {

@@ -1,26 +1,37 @@
 import { tzOffset } from '@date-fns/tz';
-import { ALL_DAYS, localDate, taxYearOf, taxYearRange } from '@mileage/core/calendar';
+import { ALL_DAYS, type OffsetAt, localDate, taxYearOf, taxYearRange } from '@mileage/core/calendar';
 import { type DateRange, type Profile, Refusal, fault } from '@mileage/core/schemas';
 import type { Scope } from '../storage/scope';
 
 /** Null before a country is chosen, and in a replay: days are then UTC, and years are calendar years. */
 type Locale = Pick<Profile, 'timeZone' | 'country'> | null;
 
-export const utcOffsetAt = (at: number, profile: Pick<Profile, 'timeZone'> | null): number =>
-  profile ? tzOffset(profile.timeZone, new Date(at)) : 0;
+export const zoneNamed =
+  (timeZone: string): OffsetAt =>
+  (instant) =>
+    tzOffset(timeZone, new Date(instant));
 
 export const todayFor = ({ now }: Scope, profile: Pick<Profile, 'timeZone'> | null): string =>
-  localDate(now, utcOffsetAt(now, profile));
+  localDate(now, profile ? zoneNamed(profile.timeZone)(now) : 0);
 
-/** The zone under its own spelling, whatever the letter case. */
-export function checkTimeZone(typed: string): string {
+/** Abbreviations are refused: `BST` would mean Bangladesh, and `GMT` and `EST` have no summer time. */
+const ZONE_NAME = /^(UTC|\w+\/.+)$/i;
+
+function knownZone(name: string): string | undefined {
   try {
-    const { timeZone } = new Intl.DateTimeFormat('en', { timeZone: typed }).resolvedOptions();
-    // Intl also swaps some names for older ones, such as Kyiv for Kiev.
-    return timeZone.toLowerCase() === typed.toLowerCase() ? timeZone : typed;
+    return new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone;
   } catch {
-    throw new Refusal('invalid_input', [{ field: 'timeZone', fault: fault('time_zone_unknown') }]);
+    return undefined;
   }
+}
+
+/** The zone under its own spelling, whatever the letter case and spaces. */
+export function checkTimeZone(typed: string): string {
+  const name = typed.replace(/\s*\/\s*/g, '/').replace(/\s+/g, '_');
+  const known = ZONE_NAME.test(name) && knownZone(name);
+  if (!known) throw new Refusal('invalid_input', [{ field: 'timeZone', fault: fault('time_zone_unknown') }]);
+  // Intl also swaps some names for older ones, such as Kyiv for Kiev.
+  return known.toLowerCase() === name.toLowerCase() ? known : name;
 }
 
 /** With one date the other end is open; with none, it is this tax year. */

@@ -2,6 +2,7 @@ import { toInstant } from '@mileage/core/calendar';
 import { type Profile, Refusal } from '@mileage/core/schemas';
 import { rateOn } from '@mileage/core/totals';
 import { readAccount } from '../accounts/store';
+import { openRow } from '../log/openRows';
 import { type Scope, ownedBy } from '../storage/scope';
 import { todayFor } from './localTime';
 import { type Settings, profiles } from './tables';
@@ -10,10 +11,15 @@ async function selectProfile(scope: Scope): Promise<typeof profiles.$inferSelect
   return (await scope.db.select().from(profiles).where(ownedBy(scope, profiles)))[0];
 }
 
-/** What the user has chosen; null before a country is. */
+/** What the user has chosen; null before a country is, and while the profile is damaged. */
 export async function readSettings(scope: Scope): Promise<Settings | null> {
   const row = await selectProfile(scope);
-  return row ? scope.vault.open(profiles, row) : null;
+  return row ? openRow(scope, profiles, row) : null;
+}
+
+export async function isProfileDamaged(scope: Scope): Promise<boolean> {
+  const row = await selectProfile(scope);
+  return row !== undefined && scope.vault.tryOpen(profiles, row) === null;
 }
 
 export async function requireSettings(scope: Scope): Promise<Settings> {
@@ -33,8 +39,9 @@ export async function saveSettings(scope: Scope, settings: Settings): Promise<vo
 
 export async function readProfile(scope: Scope): Promise<Profile | null> {
   const row = await selectProfile(scope);
-  if (!row) return null;
-  const { hasHadHome, ...profile } = scope.vault.open(profiles, row);
+  const settings = row && openRow(scope, profiles, row);
+  if (!row || !settings) return null;
+  const { hasHadHome, ...profile } = settings;
   const { officialRates } = scope.services;
   return {
     ...profile,

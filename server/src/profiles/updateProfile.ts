@@ -19,7 +19,12 @@ async function checkPlaces(scope: Scope, before: Settings, patch: ProfilePatch):
   }
 }
 
-/** Creates or changes the profile. Call it inside `writing`. */
+/** Whether charge sessions have been logged with no home to hold them against. */
+async function lackedHome(scope: Scope, { hasHadHome, homePlaceId }: Settings): Promise<boolean> {
+  return !hasHadHome || (homePlaceId !== null && (await readPlace(scope, homePlaceId)).damaged === true);
+}
+
+/** Creates or changes the profile, or replaces a damaged one. Call it inside `writing`. */
 export async function updateProfile(scope: Scope, given: ProfilePatch): Promise<Profile> {
   const patch = given.timeZone ? { ...given, timeZone: checkTimeZone(given.timeZone) } : given;
   const before = (await readSettings(scope)) ?? firstSettings(patch);
@@ -27,7 +32,7 @@ export async function updateProfile(scope: Scope, given: ProfilePatch): Promise<
 
   const today = todayFor(scope, { timeZone: patch.timeZone ?? before.timeZone });
   await saveSettings(scope, patchSettings(before, patch, today));
-  if (patch.homePlaceId && !before.hasHadHome)
+  if (patch.homePlaceId && (await lackedHome(scope, before)))
     await markHomeCharges(scope, await readPlace(scope, patch.homePlaceId));
   return (await readProfile(scope)) as Profile;
 }

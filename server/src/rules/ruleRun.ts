@@ -3,21 +3,15 @@ import type { Trip } from '@mileage/core/schemas';
 import { eq } from 'drizzle-orm';
 import { trips } from '../log/tables';
 import { tripBatches } from '../log/tripQueries';
-import { listPlaces } from '../places/store';
-import { readSettings } from '../profiles/store';
 import type { Scope } from '../storage/scope';
-import { listRules } from './store';
+import { readRuleBook } from './ruleBook';
 
 /** Counts the unclassified trips that the rules change. The preview is this same run without `save`. */
 export async function runRules(
   scope: Scope,
   save?: (scope: Scope, changed: Trip[]) => Promise<void>,
 ): Promise<number> {
-  const book = {
-    rules: await listRules(scope),
-    places: await listPlaces(scope),
-    profile: await readSettings(scope),
-  };
+  const book = await readRuleBook(scope);
   if (!book.rules.some((rule) => rule.enabled)) return 0;
   const classify = classifier(book, scope.now);
   let count = 0;

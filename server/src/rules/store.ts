@@ -1,17 +1,30 @@
 import { randomUUID } from 'node:crypto';
 import { placeIdOf } from '@mileage/core/rules';
-import { LIMITS, Refusal, type Rule, type RuleInput, fault } from '@mileage/core/schemas';
+import {
+  LIMITS,
+  LOST_TEXT,
+  Refusal,
+  type Rule,
+  type RuleInput,
+  fault,
+  ruleInputSchema,
+} from '@mileage/core/schemas';
 import { type SQL, eq, inArray, sql } from 'drizzle-orm';
-import { openRows } from '../log/openRows';
+import { openRow } from '../log/openRows';
 import { readPlace } from '../places/store';
 import { type Scope, found, ownedBy } from '../storage/scope';
 import { rules } from './tables';
 
 const withId = (scope: Scope, id: string): SQL => ownedBy(scope, rules, eq(rules.id, id));
 
+const DAMAGED: Omit<Rule, 'id' | 'order'> = {
+  ...ruleInputSchema.parse({ name: LOST_TEXT, fromPlace: 'any', toPlace: 'any', purpose: 'personal' }),
+  damaged: true,
+};
+
 export async function listRules(scope: Scope): Promise<Rule[]> {
   const rows = await scope.db.select().from(rules).where(ownedBy(scope, rules)).orderBy(rules.order);
-  return openRows(scope, rules, rows, ({ id, order }, rule) => ({ id, order, ...rule })).records;
+  return rows.map((row) => ({ id: row.id, order: row.order, ...(openRow(scope, rules, row) ?? DAMAGED) }));
 }
 
 /** A custom place must be the user's own. Home and work may be set later. */

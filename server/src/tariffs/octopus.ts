@@ -1,4 +1,3 @@
-import { tzOffset } from '@date-fns/tz';
 import { laterDate, localDate, shiftDate, startOfDayIn, toInstant } from '@mileage/core/calendar';
 import { type PricePeriodInput, Refusal } from '@mileage/core/schemas';
 import {
@@ -10,6 +9,7 @@ import {
 } from '@mileage/core/tariffs';
 import { Agent, request } from 'undici';
 import type { Config } from '../config/config';
+import { zoneNamed } from '../profiles/localTime';
 
 const PAGE_SIZE = 1500;
 /** Go has two rows a day, so this is over ten years of it. */
@@ -19,7 +19,7 @@ const DAYS_AHEAD = 31;
 
 const dispatcher = new Agent({ maxResponseSize: 4 * 1024 * 1024 });
 
-const londonOffsetAt = (instant: number): number => tzOffset('Europe/London', new Date(instant));
+const londonOffsetAt = zoneNamed('Europe/London');
 
 async function fetchPage(url: URL, signal: AbortSignal): Promise<UnitRatePage> {
   try {

@@ -1,14 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { toInstant } from '@mileage/core/calendar';
-import type { PricePeriodInput, Tariff, TariffInput } from '@mileage/core/schemas';
+import { LOST_TEXT, type PricePeriodInput, type Tariff, type TariffInput } from '@mileage/core/schemas';
 import { replaceSupplierPeriods } from '../charging/pricePeriods';
+import { openRow } from '../log/openRows';
 import { type Scope, ownedBy } from '../storage/scope';
 import { tariffs } from './tables';
 
 export async function readTariff(scope: Scope): Promise<Tariff | null> {
   const [row] = await scope.db.select().from(tariffs).where(ownedBy(scope, tariffs));
   if (!row) return null;
-  return { ...scope.vault.open(tariffs, row), since: row.since, refreshedAt: toInstant(row.refreshedAt) };
+  const secrets = openRow(scope, tariffs, row) ?? { code: LOST_TEXT, damaged: true as const };
+  return { ...secrets, since: row.since, refreshedAt: toInstant(row.refreshedAt) };
 }
 
 /** Its price periods stay. */

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { localDate } from '@mileage/core/calendar';
+import { type OffsetAt, localDate } from '@mileage/core/calendar';
 import { chargeFromDetected } from '@mileage/core/charging';
 import { type DetectedCharge, type Reading, detect, initialDetectorState } from '@mileage/core/detector';
 import type { ChargeSession, FoundAddress, Position, ProfilePatch, Trip } from '@mileage/core/schemas';
@@ -9,7 +9,7 @@ import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { insertCharges } from '../charging/sessions';
 import { insertReadings, readingAtEndOf } from '../log/readings';
 import { insertTrips } from '../log/tripWrites';
-import { utcOffsetAt } from '../profiles/localTime';
+import { zoneNamed } from '../profiles/localTime';
 import { type Scope, writing } from '../storage/scope';
 import { insertVehicle, readVehicleRow, updateVehicleRow } from '../vehicles/store';
 import { vehicles } from '../vehicles/tables';
@@ -31,7 +31,7 @@ export interface SeedOptions {
 
 interface Car {
   vehicleId: string;
-  timeZone: string;
+  zone: OffsetAt;
 }
 
 const ROWS_A_STATEMENT = 500;
@@ -58,7 +58,8 @@ function chainTrips(given: GivenTrip[], car: Car, firstM: number): Trip[] {
       {
         id: randomUUID(),
         vehicleId: car.vehicleId,
-        utcOffsetMin: utcOffsetAt(at, car),
+        utcOffsetMin: car.zone(at),
+        endUtcOffsetMin: car.zone(end.at),
         startName: nameOf(from),
         endName: nameOf(to),
         now: end.at,
@@ -86,7 +87,8 @@ function toCharge({ startAt, kwh, atHome = true }: GivenCharge, car: Car) {
     fastCharger: false,
   };
   const home = { ...SPOTS.home, radiusM: 150 };
-  const context = { id: randomUUID(), vehicleId: car.vehicleId, utcOffsetMin: utcOffsetAt(at, car), home };
+  const offsets = { utcOffsetMin: car.zone(at), endUtcOffsetMin: car.zone(detected.endAt) };
+  const context = { id: randomUUID(), vehicleId: car.vehicleId, ...offsets, home };
   return { detected, session: chargeFromDetected(detected, context) };
 }
 
@@ -123,7 +125,7 @@ export async function seedLog(
   const seeded = await writing(await user.scope(), async (scope) => {
     const vin = `5YJ3${randomUUID().replaceAll('-', '').slice(0, 13).toUpperCase()}`;
     const vehicleId = await insertVehicle(scope, { vin, displayName });
-    const car = { vehicleId, timeZone };
+    const car = { vehicleId, zone: zoneNamed(timeZone) };
     const firstM = toMetres(startOdoKm);
     const log = chainTrips(typeof trips === 'number' ? sampleTrips(trips, scope.now) : trips, car, firstM);
     const given = typeof charges === 'number' ? sampleCharges(charges, scope.now) : charges;
@@ -134,7 +136,7 @@ export async function seedLog(
       vehicleId,
       kind: 'first' as const,
       at,
-      logDate: localDate(at, utcOffsetAt(at, car)),
+      logDate: localDate(at, car.zone(at)),
       odometerM: firstM,
     };
     await inChunks(log, (chunk) => insertTrips(scope, chunk));

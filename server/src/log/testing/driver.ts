@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { monthsIn } from '@mileage/core/calendar';
 import type { DetectorRecord, Reading } from '@mileage/core/detector';
-import type { DateRange, PendingChange, Position, TripPatch } from '@mileage/core/schemas';
+import type { DateRange, PendingChange, Position, TripChange, TripPatch } from '@mileage/core/schemas';
 import { reconcile } from '@mileage/core/totals';
 import { toMetres } from '@mileage/core/units';
 import { eq, sql } from 'drizzle-orm';
@@ -84,7 +84,7 @@ export async function newDriver(server: TestServer, options?: SeedOptions) {
   };
 }
 
-export const tripEdit = (entityId: string, patch: TripPatch, createdAt: string | number): PendingChange => ({
+export const tripEdit = (entityId: string, patch: TripPatch, createdAt: string | number): TripChange => ({
   id: randomUUID(),
   entity: 'trip',
   entityId,
@@ -106,6 +106,22 @@ export function drive(
     { kind: 'reading', reason: 'trip_end', at: end.at, odometerM: end.odometerM },
   ];
 }
+
+/** What the detector gives for a charge of 20 kWh. */
+export const chargeAt = (
+  startAt: number,
+  position: Position = SPOTS.home,
+  fastCharger = false,
+): DetectorRecord => ({
+  kind: 'charge',
+  startAt,
+  endAt: startAt + 1000,
+  timesEstimated: false,
+  energyWh: 20_000,
+  counterWh: { baseline: 0, highest: 20_000 },
+  position,
+  fastCharger,
+});
 
 /** Flips one bit of a row's ciphertext. */
 export async function damage(server: TestServer, table: SealedTable, id: string) {

@@ -64,7 +64,7 @@ it("fills a date field from the system's picker", async () => {
   const opened = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => undefined);
   await openApp('/prices');
   await press('Add a price');
-  fireEvent.changeText(screen.getByLabelText('Valid from'), '1/2/2026');
+  fireEvent.changeText(screen.getByLabelText('Valid from'), '2026-02-01');
   await press('Calendar: Valid from');
 
   const picker =
@@ -73,7 +73,7 @@ it("fills a date field from the system's picker", async () => {
   act(() => picker.onValueChange({}, new Date(2026, 3, 6, 23, 59)));
   if (Platform.OS === 'ios') await press('Continue');
 
-  expect(screen.getByLabelText('Valid from')).toHaveDisplayValue('06/04/2026');
+  expect(screen.getByLabelText('Valid from')).toHaveDisplayValue('04/06/2026');
 });
 
 describe('signing in', () => {

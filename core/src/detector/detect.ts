@@ -1,14 +1,14 @@
 import { DEFAULT_POLL_SETTINGS, type PollSettings, outageMs } from '../schedule/settings';
 import { followCharge, passChargeTime } from './charges';
-import { followMileage } from './mileage';
+import { type MileageContext, followMileage } from './mileage';
 import type { Observation, Reading } from './observation';
 import { isOldReply, isRise } from './odometer';
 import { timeOfReading } from './readingTime';
 import type { DetectorRecord } from './records';
 import type { Sample } from './sample';
-import { type DetectorState, hasJustMoved, parkedPosition } from './state';
+import { type DetectorState, hasJustMoved, isCharging, parkedPosition } from './state';
 import { forgetChecks, noteAnswer } from './stillness';
-import { type TripContext, passTime } from './trips';
+import { passTime } from './trips';
 
 /**
  * One step for one car. After every step its trips form one chain, in odometer and in time, and
@@ -29,7 +29,12 @@ export function detect(
 
   const sample = observation.kind === 'reading' && sampleOf(observation, state);
   if (sample) {
-    const context = { checks: state.stillness.checks, outageMs: outage, records };
+    const context = {
+      checks: state.stillness.checks,
+      outageMs: outage,
+      charging: isCharging(state),
+      records,
+    };
     return { state: followReading(state, observation, sample, context), records };
   }
   const mileage = state.mileage && {
@@ -57,7 +62,7 @@ function followReading(
   previous: DetectorState,
   reading: Reading,
   sample: Sample,
-  context: TripContext,
+  context: MileageContext,
 ): DetectorState {
   const stampedAt = Math.min(reading.stampedAt ?? reading.at, reading.at);
   const { mileage, trusted } = followMileage(previous.mileage, sample, stampedAt, context);

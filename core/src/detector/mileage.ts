@@ -18,6 +18,10 @@ export interface Mileage {
   offset?: Offset;
 }
 
+export interface MileageContext extends TripContext {
+  charging: boolean;
+}
+
 export interface MileageStep {
   mileage: Mileage | null;
   /** The sample, less what cannot be trusted. */
@@ -30,7 +34,7 @@ export function followMileage(
   mileage: Mileage | null,
   sample: Sample,
   stampedAt: number,
-  context: TripContext,
+  context: MileageContext,
 ): MileageStep {
   if (!isMeasured(sample)) return mileage ? follow(mileage, sample, context) : { mileage, trusted: sample };
   if (!mileage) return begin(startChain(sample, context.records), sample, stampedAt, context);
@@ -61,7 +65,7 @@ function begin(
   trips: TripTracker,
   first: MeasuredSample,
   stampedAt: number,
-  context: TripContext,
+  context: MileageContext,
 ): MileageStep {
   return follow(
     { odometer: odometerFrom(first, stampedAt), trips, keptDay: dayOf(first.at) },
@@ -70,9 +74,11 @@ function begin(
   );
 }
 
-function follow(mileage: Mileage, sample: Sample, context: TripContext): MileageStep {
+function follow(mileage: Mileage, sample: Sample, context: MileageContext): MileageStep {
   const trips = followSample(mileage.trips, sample, context);
-  const keeps = isMeasured(sample) && dayOf(sample.at) !== mileage.keptDay;
+  // Busy cars are read so often that a whole fleet would store its value in the first minute of the day.
+  const keeps =
+    isMeasured(sample) && !trips.open && !context.charging && dayOf(sample.at) !== mileage.keptDay;
   if (keeps)
     context.records.push({ kind: 'reading', reason: 'daily', at: sample.at, odometerM: sample.odometerM });
   return {
@@ -86,7 +92,7 @@ function reset(
   offset: Offset,
   samples: MeasuredSamples,
   stampedAt: number,
-  context: TripContext,
+  context: MileageContext,
 ): MileageStep {
   const moved = applyOffset(mileage.offset ?? NO_OFFSET, offset, samples, context.records);
   const trips = { ...mileage.trips, provenM: moved[0].odometerM };
@@ -98,7 +104,7 @@ function followAgain(
   mileage: Mileage,
   held: MeasuredSamples,
   stampedAt: number,
-  context: TripContext,
+  context: MileageContext,
 ): MileageStep {
   let { trips } = mileage;
   let sample = held[0];

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { isTripOpen, latestOdometerM, parkedPosition } from './state';
-import { HOME, SHOP, WORK, arrival, driving, every, logOf, minute, parked } from './testing';
+import { HOME, SHOP, WORK, arrival, charging, driving, every, logOf, minute, parked } from './testing';
 
 describe('the odometer', () => {
   it.each([null, 0])('says nothing when it reads %s', (km) => {
@@ -61,6 +61,14 @@ describe('the odometer', () => {
     const midDrive = driving(5, 102);
     const log = logOf(parked(0, 100), midDrive, arrival(10, 105), { ...midDrive, at: minute(16) });
     expect([log.spans, isTripOpen(log.state)]).toEqual([['100-105 live'], false]);
+  });
+
+  it.each([
+    { doing: 'driving', busy: every(5, 950, 970, (at) => driving(at, at - 850)), km: 120 },
+    { doing: 'charging', busy: every(5, 950, 970, (at) => charging(at, at / 100)), km: 100 },
+  ])('is kept for the day only once a car that was $doing at midnight is idle', ({ busy, km }) => {
+    const log = logOf(parked(945, 100), busy, arrival(975, km));
+    expect(log.readings.filter(({ reason }) => reason === 'daily')).toMatchObject([{ at: minute(980) }]);
   });
 
   it('is kept at the first reading, at each trip end and once a day', () => {

@@ -25,7 +25,8 @@ export async function startWorld({ clock = manualClock(), teslaStateFile, ...opt
   const tesla = await startTeslaSimulator({ clock, stateFile: teslaStateFile });
   const server = await startTestServer({ ...options, clock, env: { ...tesla.env, ...options.env } });
   tesla.application.redirectUris.push(server.services.config.PUBLIC_URL + CALLBACK_PATH);
-  const newWorker = () => createPoller(server.services, { random: NO_JITTER });
+  /** As in another process, it shares nothing but the database. */
+  const newWorker = () => createPoller({ ...server.services }, { random: NO_JITTER });
   const poller = newWorker();
   let carsMade = 0;
 

@@ -23,6 +23,11 @@ describe('a simulated year, with 3% of replies lost and an outage a month', () =
     for (const { energyShare } of [usual, lean]) expect(Math.abs(energyShare - 1)).toBeLessThan(0.01);
   });
 
+  it('starts 95% of the charges less than 4 minutes late, and none of those early', () => {
+    const close = usual.startErrorsMs.filter((lateMs) => lateMs >= 0 && lateMs < 240_000);
+    expect(close.length / usual.startErrorsMs.length).toBeGreaterThanOrEqual(0.95);
+  });
+
   it('costs at most a third when lean, and is within one point as exact', () => {
     expect(lean.billedCalls).toBeLessThanOrEqual(usual.billedCalls / 3);
     expect(lean.exactShare).toBeGreaterThanOrEqual(usual.exactShare - 0.01);

@@ -2,13 +2,10 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import type { Counts, Region, TeslaEnv } from '../tesla';
 
-export type Activity = 'driving' | 'charging' | 'awake' | 'asleep';
+export { type Activity, createBusyCar } from './fleetCar';
 
-/** One car, alone on an account that has given consent. It keeps to its activity for a day. */
-export interface FleetCar {
-  vin: string;
-  activity: Activity;
-  accountId: string;
+/** It has given consent, and holds the `createBusyCar` of its index. */
+export interface FleetAccount {
   region: Region;
   accessToken: string;
   refreshToken: string;
@@ -17,25 +14,26 @@ export interface FleetCar {
 
 export interface Fleet {
   env: TeslaEnv;
-  cars: FleetCar[];
+  accounts: FleetAccount[];
+  /** From now on its clock runs, this far ahead of the real one. */
+  runClock(aheadMs: number): Promise<unknown>;
   counts(): Promise<Counts>;
   close(): void;
 }
 
-/** A Tesla simulator in a process of its own, on the real clock: 5% driving, 10% charging, 15% awake. */
-export async function forkFleet({ cars }: { cars: number }): Promise<Fleet> {
-  const child = fork(new URL('./process.ts', import.meta.url), [String(cars)], {
+/** A Tesla simulator in a process of its own. Its clock stands still at `at` until it is told to run. */
+export async function forkFleet({ cars, at }: { cars: number; at: number }): Promise<Fleet> {
+  const child = fork(new URL('./process.ts', import.meta.url), [String(cars), String(at)], {
     execArgv: ['--import', 'tsx'],
   });
   const exited = new AbortController();
   child.once('exit', () => exited.abort());
   const nextMessage = async <T>(): Promise<T> => (await once(child, 'message', exited))[0] as T;
+  const tell = (message: object): Promise<Counts> => (child.send(message), nextMessage());
   return {
-    ...(await nextMessage<Pick<Fleet, 'env' | 'cars'>>()),
-    counts() {
-      child.send('counts');
-      return nextMessage<Counts>();
-    },
+    ...(await nextMessage<Pick<Fleet, 'env' | 'accounts'>>()),
+    runClock: (aheadMs) => tell({ aheadMs }),
+    counts: () => tell({}),
     close: () => child.disconnect(),
   };
 }

@@ -1,4 +1,4 @@
-import { type Observation, pendingM } from '@mileage/core/detector';
+import { type Observation, isCharging, isTripOpen, pendingM } from '@mileage/core/detector';
 import { Logbook } from '@mileage/core/detector/testing';
 import {
   type PollOutcome,
@@ -21,10 +21,12 @@ export interface LifeOptions extends CarOptions {
   seed: number;
   days: number;
   settings: PollSettings;
+  /** For comparison: every poll is a data call, with no state checks. */
+  dataCallsOnly?: boolean;
 }
 
 /** A simulated car's everyday life, polled by the real schedule, with 3% of replies lost and an outage a month. */
-export function simulateLife({ days, settings, ...carOptions }: LifeOptions) {
+export function simulateLife({ days, settings, dataCallsOnly, ...carOptions }: LifeOptions) {
   const generator = xoroshiro128plus(carOptions.seed);
   generator.jump();
   const between = (low: number, high: number) => low + uniformFloat64(generator) * (high - low);
@@ -38,6 +40,7 @@ export function simulateLife({ days, settings, ...carOptions }: LifeOptions) {
   const outcomes: PollOutcome[] = [];
   const end = START + days * DAY;
   let schedule = initialScheduleState;
+  const billedWhile = { driving: 0, charging: 0, parked: 0 };
   let outages = 0;
   let outageAt = START + between(0, OUTAGE.everyMs);
   for (let at = START + settings.parkedMs; at < end;) {
@@ -46,13 +49,15 @@ export function simulateLife({ days, settings, ...carOptions }: LifeOptions) {
       outageAt = START + (++outages + between(0, 1)) * OUTAGE.everyMs;
       continue;
     }
-    const call = schedule.nextCall;
+    const call = dataCallsOnly ? 'data' : schedule.nextCall;
     const { status, body } = call === 'data' ? answerDataCall(car, at) : answerStateCheck(car, at);
     const observation: Observation =
       between(0, 1) < LOST_SHARE ? { kind: 'failed', at } : toObservation(call, status, body, at);
     // Tesla bills a reply that is lost on its way, too.
     const outcome = { observation, billed: call === 'data' };
     outcomes.push(outcome);
+    if (outcome.billed)
+      billedWhile[isTripOpen(log.state) ? 'driving' : isCharging(log.state) ? 'charging' : 'parked']++;
     ({ schedule, dueAt: at } = planNextPoll(
       schedule,
       outcome,
@@ -72,14 +77,19 @@ export function simulateLife({ days, settings, ...carOptions }: LifeOptions) {
   );
   const drivenM = car.script.conditionAt(lastReadAt).odometerM - car.script.conditionAt(START).odometerM;
   const loggedM = sum(log.trips.map(({ start, end }) => end.odometerM - start.odometerM));
+  const startErrorsMs = car.script.charges(end).flatMap(({ startAt, endAt }) => {
+    const logged = log.charges.find((charge) => charge.endAt > startAt && charge.startAt < endAt);
+    return logged ? [logged.startAt - startAt] : [];
+  });
   return {
     outcomes,
+    startErrorsMs,
+    ...billedWhile,
     trueTrips: trueTrips.length,
     exactTrips: exact.length,
     lostM: drivenM - loggedM - pendingM(log.state),
     trueWh: sum(car.script.charges(end).map(({ energyWh }) => energyWh)),
     loggedWh: sum(log.charges.map(({ energyWh }) => energyWh)),
-    billedCalls: outcomes.filter(({ billed }) => billed).length,
   };
 }
 
@@ -91,12 +101,16 @@ export function simulateLives(cars: number, options: Omit<LifeOptions, 'seed'>) 
     const { outcomes, ...figures } = simulateLife({ ...options, seed: index + 1 });
     return figures;
   });
-  const total = (figure: keyof (typeof lives)[number]) => sum(lives.map((life) => Math.abs(life[figure])));
+  const total = (figure: Exclude<keyof (typeof lives)[number], 'startErrorsMs'>) =>
+    sum(lives.map((life) => Math.abs(life[figure])));
   return {
     trueTrips: total('trueTrips'),
     exactShare: total('exactTrips') / total('trueTrips'),
     lostM: total('lostM'),
     energyShare: total('loggedWh') / total('trueWh'),
-    billedCalls: total('billedCalls'),
+    billedCalls: total('driving') + total('charging') + total('parked'),
+    billedWhile: { driving: total('driving'), charging: total('charging'), parked: total('parked') },
+    /** How late each charge's logged start is, least first. */
+    startErrorsMs: lives.flatMap((life) => life.startErrorsMs).sort((a, b) => a - b),
   };
 }

@@ -18,8 +18,10 @@ const program = new Command('tesla-mileage-log')
   )
   .version(version);
 
+// Not the default after a word, so that a mistyped command is named as such.
+const namesNoCommand = (process.argv[2] ?? '-').startsWith('-');
 program
-  .command('start', { isDefault: true })
+  .command('start', { isDefault: namesNoCommand })
   .description('run the web app, the API and the poller (the default)')
   .addOption(new Option('--only <role>', 'run one half').choices(['api', 'worker']))
   .action(async ({ only }: { only?: Role }) => (await import('./start')).start(process.env, only));

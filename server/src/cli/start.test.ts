@@ -60,3 +60,10 @@ test('a bad setting stops it with one sentence', async () => {
     stderr: 'Production needs PostgreSQL: set DATABASE_URL.\n',
   });
 });
+
+test('a mistyped command starts nothing, and gets a hint', async () => {
+  expect(await runCommand(['bakup'], settings).ended).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('Did you mean backup?'),
+  });
+});

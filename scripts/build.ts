@@ -6,9 +6,11 @@ import { join, resolve } from 'node:path';
 import { brotliCompressSync, constants } from 'node:zlib';
 import { build } from 'esbuild';
 import { dependencies } from '../package.json';
+import { saveEmptyDatabase } from '../server/src/storage/emptyDatabase';
 
 const DIST = 'server/dist';
-const NOT_SOURCE = /(^|[\\/])(node_modules|dist|\.expo|android|ios|testing|expo-env\.d\.ts)$|\.test\./;
+const NOT_SOURCE =
+  /(^|[\\/])(node_modules|dist|\.expo|android|ios|testing|fixtures|expo-env\.d\.ts)$|\.test\./;
 
 function filesIn(path: string, skipped?: RegExp): string[] {
   if (skipped?.test(path)) return [];
@@ -66,4 +68,5 @@ async function buildWebApp(): Promise<void> {
 }
 
 await buildIfStale('server', ['core/src', 'server/src', 'simulator/src'], buildServer);
+await buildIfStale('database', [], saveEmptyDatabase);
 await buildIfStale('web', ['core/src', 'mobile'], buildWebApp);

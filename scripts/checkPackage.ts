@@ -25,6 +25,10 @@ function install(): void {
     !existsSync(join(folder, 'node_modules/react-native')),
     'The package must not install React Native.',
   );
+  assert(
+    existsSync(join(folder, 'node_modules/tesla-mileage-log/server/dist/empty-database.tar.gz')),
+    'The package must bring the empty database, since it may be installed where it cannot write.',
+  );
 }
 
 async function checkStart(): Promise<void> {

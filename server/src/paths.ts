@@ -6,3 +6,4 @@ const inServer = (path: string): string => fileURLToPath(new URL(`../${path}`, i
 export const MIGRATIONS_DIR = inServer('migrations');
 export const BUNDLED_DATA_DIR = inServer('data');
 export const WEB_APP_DIR = inServer('dist/web');
+export const EMPTY_DATABASE_FILE = inServer('dist/empty-database.tar.gz');

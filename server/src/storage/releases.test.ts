@@ -16,12 +16,16 @@ import { manualClock } from '../testing/manualClock';
 import { createTestDatabase } from '../testing/postgres';
 import { startWorld } from '../testing/world';
 import { rowsOf } from './database';
+import { emptyDatabase } from './emptyDatabase';
 
 // Each folder holds what one release stored, as written by testing/keepRelease.ts. None is ever edited.
 const FIXTURES = fileURLToPath(new URL('fixtures', import.meta.url));
 
 async function restoreEmbedded(dataDir, dump) {
-  const client = await PGlite.create(join(dataDir, 'database'), { extensions: { pg_trgm } });
+  const client = await PGlite.create(join(dataDir, 'database'), {
+    loadDataDir: await emptyDatabase(),
+    extensions: { pg_trgm },
+  });
   await client.exec(dump);
   await client.close();
 }

@@ -44,7 +44,7 @@ test('the database, the data folder and the logs hold nothing personal, and a pl
   await db.execute(sql`select ${leaver.email}::int`).catch((error) => world.services.log.error(error));
 
   const planted = 'planted-in-the-clear';
-  await db.execute(sql`insert into rate_limits values (${Buffer.from(planted)}, 1, 0)`);
+  await db.execute(sql`insert into link_attempts values (${Buffer.from(planted)}, ${stayer.userId}, 0)`);
   world.services.log.info(planted);
   await db.execute(sql`checkpoint`);
 

@@ -1,3 +1,4 @@
+import { seedLog } from '@mileage/server/testing/seedLog';
 import { startOctopusSimulator } from '@mileage/simulator/octopus';
 import { PLACES } from '@mileage/simulator/town';
 import { type App, expect, expectAccessible, test } from './support';
@@ -34,7 +35,7 @@ test('check 5: a 20 kWh home session from 01:00 costs 2.00 at the off-peak price
 
   car.script.charge({ at: '2026-03-10T00:00:00Z', kwh: 20, kw: 11 });
   await app.runUntil('2026-03-10T03:00:00Z');
-  await expect(page.getByTestId('charge')).toContainText(/20\.00\skWh\s€0\.10\/kWh, off-peak€2\.00/);
+  await expect(page.getByTestId('charge')).toContainText(/€2\.0020\.00\skWh\s€0\.10\/kWh, off-peak/);
   await expect(page.getByTestId('charge-month')).toContainText('€2.00');
   await expectAccessible(page);
 });
@@ -60,8 +61,21 @@ test('check 6: without a price the cost is blank, and a prompt leads to Prices',
   await session.getByRole('button').click();
   await app.field('Price per kWh').fill('0,4');
   await app.button('Save').click();
-  await expect(session).toContainText('€0.40/kWh, set by you€4.00');
+  await expect(session).toContainText(/€4\.00.*\s€0\.40\/kWh, set by you/);
   await expect.poll(async () => (await user.call('listCharges', { query: {} }))[0]?.cost).toBe('4.00');
+});
+
+test('a British tax year names its part of April, and a session ends by the changed clock', async ({
+  page,
+  app,
+}) => {
+  const user = await app.setUpUser({ country: 'GB', timeZone: 'Europe/London' });
+  const starts = ['2025-04-05T12:00:00Z', '2025-04-06T12:00:00Z', '2025-10-25T23:30:00Z'];
+  await seedLog(user, { charges: starts.map((startAt) => ({ startAt, kwh: 10 })) });
+  await app.open(user, '/charging');
+  await expect(app.text('26/10/2025 · 00:30–01:30')).toBeVisible();
+  const april = page.getByTestId('charge-month').filter({ hasText: '06/04/2025 – 30/04/2025' });
+  await expect(april).toContainText(/10\.00\skWh at home/);
 });
 
 const withSupplier = test.extend({
@@ -83,5 +97,10 @@ withSupplier('a British driver imports Go, and is offered manual entry for Agile
   await app.field('Tariff code').fill(' e-1r-go-var-22-10-14-a ');
   await app.button('Import').click();
   await expect(app.text(/Off-peak £0\.\d+, 00:30–05:30/)).toBeVisible();
+
+  const deletes = app.button(/^Delete the price/);
   await expect(app.text('Prices are kept up to date.')).toBeVisible();
+  await expect(deletes).toBeHidden();
+  await app.button('Stop updating').click();
+  await expect(deletes).toBeVisible();
 });

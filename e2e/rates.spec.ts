@@ -12,6 +12,9 @@ test('a typed rate applies from its day and can be removed, and earlier distance
   await expect(app.text(/^£0\.45 per mi$/)).toBeVisible();
 
   await app.button('Add your own rate').click();
+  await app.field('Mileage rate').fill('7');
+  await app.button('Save').click();
+  await expect(app.text('That is £7.00 per mi, far more than usual.')).toBeVisible();
   await app.field('Mileage rate').fill('7p');
   await app.field('Applies from').fill('1 March 2026');
   await app.button('Save').click();
@@ -37,10 +40,34 @@ test('moving abroad leaves earlier trips in their own currency', async ({ page, 
   await app.open(user, '/settings-country');
   await page.getByRole('radio', { name: 'Sweden' }).click();
   await app.field('First day in the new country').fill('1.3.26');
+  await app.field('Time zone').fill('europe/stockholm');
   await app.button('Save').click();
   await expect(app.heading('Settings')).toBeVisible();
+  expect(await user.call('getProfile')).toMatchObject({ timeZone: 'Europe/Stockholm' });
   expect((await user.call('getTotals', { query: {} })).claim).toEqual([
     { amount: '25.00', currency: 'EUR' },
     { amount: '250.00', currency: 'SEK' },
   ]);
+});
+
+test('setup keeps an unusual rate once it is confirmed, and asks for a zone that the device cannot name', async ({
+  page,
+  app,
+  world,
+}) => {
+  await page.addInitScript(`
+    const { resolvedOptions } = Intl.DateTimeFormat.prototype;
+    Intl.DateTimeFormat.prototype.resolvedOptions = function () {
+      return { ...resolvedOptions.call(this), timeZone: 'BST' };
+    };`);
+  const user = await world.signIn();
+  await app.open(user, '/');
+  await app.radio('United Kingdom').click();
+  await app.field('Mileage rate').fill('2,50');
+  await page.getByRole('switch', { name: 'I do mean £2.50 per mi' }).click();
+  await app.button('Continue').click();
+  await app.field('Time zone').fill('Europe/London');
+  await app.button('Continue').click();
+  await expect(app.heading('Home and work')).toBeVisible();
+  expect(await user.call('getProfile')).toMatchObject({ mileageRate: '2.5', timeZone: 'Europe/London' });
 });

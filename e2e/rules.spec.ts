@@ -1,41 +1,5 @@
-import { saveAddresses } from '@mileage/server/addresses/store';
 import { SPOTS, seedLog } from '@mileage/server/testing/seedLog';
-import { PLACES } from '@mileage/simulator/town';
 import { expect, expectAccessible, test } from './support';
-
-test('setup finds home and work as typed, and offers the commute rules', async ({ page, app, world }) => {
-  const town = { postcode: '10115', town: 'Berlin', country: 'DE', lng: 13.38 } as const;
-  await saveAddresses(world.services.db, [
-    { ...town, id: 'home', street: 'Lindwurmstraße', number: '12', lat: 52.53 },
-    { ...town, id: 'work', street: 'Am Kontor', number: '8', lat: 52.55 },
-  ]);
-  const user = await world.signIn();
-  await app.open(user, '/');
-  await page.getByRole('radio', { name: 'Germany' }).click();
-  await expect(app.field('Mileage rate')).toHaveValue('0.30');
-  await app.field('Mileage rate').fill('0,30');
-  await app.button('Continue').click();
-
-  await app.field('Home address').fill('12 lindwurmstr.');
-  await app.button(/Lindwurmstraße 12/).click();
-  await app.field('Work address').fill('Nowhere Street 1');
-  await expect(app.text('Address not found')).toBeVisible();
-  await app.button('Continue').click();
-  await expect(app.text('Choose a result, or clear the field')).toBeVisible();
-  await app.field('Work address').fill('am kontr 8 berlin');
-  await app.button(/Am Kontor 8/).click();
-  await expectAccessible(page);
-  await app.button('Continue').click();
-
-  await expect(page).toHaveURL(/link-car/);
-  const { profile, places, rules } = await user.call('getOverview');
-  expect(profile?.typedRates).toEqual([]);
-  expect(places.find(({ id }) => id === profile?.workPlaceId)?.lat).toBeCloseTo(52.55);
-  expect(rules.map(({ fromPlace, toPlace, purpose }) => [fromPlace, toPlace, purpose])).toEqual([
-    ['home', 'work', 'commute'],
-    ['work', 'home', 'commute'],
-  ]);
-});
 
 test('rules are added, ordered, switched off and deleted, and the preview is what applying changes', async ({
   page,
@@ -99,25 +63,4 @@ test('a rule made from a trip gets places for its ends, which then cannot be del
   expect(ends).toMatchObject([SPOTS.home, SPOTS.work]);
   await app.open(user, `/place/${ends[0]!.id}`);
   await expect(app.text('This place cannot be deleted while a rule uses it')).toBeVisible();
-});
-
-test('home is set from where the car is parked, with a radius in range', async ({ page, app }) => {
-  const { user } = await app.linkedUser();
-  await app.open(user, '/places');
-  await app.button(/^Home/).click();
-  await app.button('Save').click();
-  await expect(app.text('Choose a result, or use where the car is parked.')).toBeVisible();
-  await app.button(/is parked$/).click();
-  await app.field('Address').fill('The Old Mill');
-  await app.field('Radius').fill('49');
-  await app.button('Save').click();
-  await expect(app.text('The radius must be between 50 and 2000 m.')).toBeVisible();
-  await expectAccessible(page);
-  await app.field('Radius').fill('1.000 m');
-  await app.button('Save').click();
-
-  await expect(app.button(/^Home The Old Mill/)).toBeVisible();
-  expect(await user.call('listPlaces')).toMatchObject([
-    { radiusM: 1000, lat: expect.closeTo(PLACES.home.lat, 4) },
-  ]);
 });

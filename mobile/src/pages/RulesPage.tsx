@@ -54,7 +54,7 @@ export function RulesPage(): ReactElement | null {
         <Text tone="muted">{t('rules.order')}</Text>
       )}
       {[...rules, ...places].some(({ damaged }) => damaged) && (
-        <Banner tone="error" text={t('rules.stopped')} />
+        <Banner tone="error" text={t('trips.damagedSetup')} />
       )}
       {unsetRoles.map((role) => (
         <Banner

@@ -1,5 +1,6 @@
 import { utcOffsetOf } from '@mileage/core/calendar';
 import type { PricedCharge } from '@mileage/core/schemas';
+import { millisecondsInDay } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,7 +21,10 @@ export function ChargeRow({ charge, carName, onEdit }: ChargeRowProps): ReactEle
   const { atHome, priceKind, pricePerKwh, cost, currency } = charge;
   const start = format.time(charge.startAt, utcOffsetOf(charge, 'start'));
   const end = format.time(charge.endAt, utcOffsetOf(charge, 'end'));
-  const time = charge.timesEstimated ? t('charging.about', { time: start }) : `${start}–${end}`;
+  // An end without its date would mislead after a day or more.
+  const span =
+    Date.parse(charge.endAt) - Date.parse(charge.startAt) < millisecondsInDay ? `${start}–${end}` : start;
+  const time = charge.timesEstimated ? t('trips.estimated', { time: span }) : span;
   const price =
     priceKind && pricePerKwh && currency
       ? t(`charging.prices.${priceKind}`, { price: format.price(pricePerKwh, currency) })

@@ -8,20 +8,21 @@ import { z } from 'zod';
 import { useCall } from '../../hooks/data';
 import type { Account } from '../../hooks/useAccount';
 import { useFormat } from '../../i18n';
-import { Card, ChoiceField, DateField, useGoBack, useSubmit } from '../ui';
+import { deviceTimeZone } from '../../services/deviceTimeZone';
+import { Card, ChoiceField, DateField, TextField, useGoBack, useSubmit } from '../ui';
 import { FormPage } from '../ui/FormPage';
 import { CountryFields, type Locality } from './CountryFields';
 
-type CountryChange = { locality: Locality; moved: boolean; countryFrom: string };
+type CountryChange = { locality: Locality; moved: boolean; countryFrom: string; timeZone: string };
 
-/** The date is read only while its field is shown. */
+/** The date and the zone are read only while their fields are shown. */
 function changeSchema(current: Country, language: Language): z.ZodType<ProfilePatch, CountryChange> {
-  return z.custom<CountryChange>().transform(({ locality, moved, countryFrom }, context) => {
+  return z.custom<CountryChange>().transform(({ locality, moved, countryFrom, timeZone }, context) => {
     if (locality.country === current) return locality;
     if (!moved) return { ...locality, countryFrom: null };
     const { value, fault } = parseDate(countryFrom, language);
     if (fault) context.addIssue({ code: 'custom', path: ['countryFrom'], message: fault });
-    return { ...locality, countryFrom: value };
+    return { ...locality, countryFrom: value, timeZone };
   });
 }
 
@@ -33,7 +34,12 @@ export function CountryForm({ account: { profile, today } }: { account: Account 
   const { country, unit, currency } = profile;
   const form = useForm({
     resolver: zodResolver(changeSchema(country, format.language)),
-    defaultValues: { locality: { country, unit, currency }, moved: true, countryFrom: format.date(today) },
+    defaultValues: {
+      locality: { country, unit, currency },
+      moved: true,
+      countryFrom: format.date(today),
+      timeZone: deviceTimeZone(),
+    },
   });
   const { control } = form;
   const { field } = useController({ control, name: 'locality' });
@@ -58,7 +64,17 @@ export function CountryForm({ account: { profile, today } }: { account: Account 
               { value: false, label: t('setup.change.corrected') },
             ]}
           />
-          {moved && <DateField control={control} name="countryFrom" label={t('setup.change.movedOn')} />}
+          {moved && (
+            <>
+              <DateField control={control} name="countryFrom" label={t('setup.change.movedOn')} />
+              <TextField
+                control={control}
+                name="timeZone"
+                label={t('settings.profile.timeZone')}
+                hint={t('settings.profile.timeZoneHint')}
+              />
+            </>
+          )}
         </Card>
       )}
     </FormPage>

@@ -11,7 +11,6 @@ export const charging: Dictionary['charging'] = {
   atHome: '{{energy}} hjemme',
   withoutPrice_one: '{{count}} uden pris',
   withoutPrice_other: '{{count}} uden pris',
-  about: 'ca. {{time}}',
   away: 'Ikke hjemme',
   noPrice: 'Ingen pris',
   prices: {

@@ -43,7 +43,7 @@ export const errors: Dictionary['errors'] = {
     unit_other: 'Det er en anden enhed eller valuta end den ved siden af feltet.',
     hundredths_ambiguous: 'Det kan læses på to måder. Udelad “øre”, fx 0,28.',
     number_ambiguous: 'Tallet kan læses på to måder. Udelad tusindtalsseparatoren.',
-    date_invalid: 'Indtast en dato med dag, måned og år.',
+    date_invalid: 'Indtast en gyldig dato med dag, måned og år.',
     date_ambiguous: 'Dag og måned kan læses på to måder. Vælg datoen i kalenderen.',
     time_invalid: 'Indtast et klokkeslæt, fx 07:30.',
     price_range: 'Prisen skal være over 0 og højst {{maxPricePerKwh}}.',

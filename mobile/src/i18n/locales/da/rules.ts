@@ -5,7 +5,6 @@ export const rules: Dictionary['rules'] = {
   order:
     'Den første regel, der passer til en ny tur, bestemmer kategorien. Det, du selv vælger, gælder altid.',
   damaged: 'Beskadiget regel',
-  stopped: 'En regel eller et sted er beskadiget. Indtil det er rettet, forbliver nogle ture uden kategori.',
   empty: 'Ingen regler endnu',
   emptyText: 'En regel sorterer de ture, du kører igen og igen, så du slipper for det.',
   add: 'Tilføj en regel',

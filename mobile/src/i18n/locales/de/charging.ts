@@ -11,7 +11,6 @@ export const charging: Dictionary['charging'] = {
   atHome: '{{energy}} zu Hause',
   withoutPrice_one: '{{count}} ohne Preis',
   withoutPrice_other: '{{count}} ohne Preis',
-  about: 'ca. {{time}}',
   away: 'Unterwegs',
   noPrice: 'Kein Preis',
   prices: {

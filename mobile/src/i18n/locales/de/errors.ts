@@ -46,7 +46,7 @@ export const errors: Dictionary['errors'] = {
     unit_other: 'Das ist eine andere Einheit oder Währung als die neben dem Feld.',
     hundredths_ambiguous: 'Das ist nicht eindeutig. Lassen Sie „Cent“ weg, etwa 0,28.',
     number_ambiguous: 'Diese Zahl ist nicht eindeutig. Lassen Sie das Tausendertrennzeichen weg.',
-    date_invalid: 'Geben Sie ein Datum mit Tag, Monat und Jahr ein.',
+    date_invalid: 'Geben Sie ein gültiges Datum mit Tag, Monat und Jahr ein.',
     date_ambiguous: 'Tag und Monat sind nicht eindeutig. Wählen Sie das Datum im Kalender.',
     time_invalid: 'Geben Sie eine Uhrzeit ein, etwa 07:30.',
     price_range: 'Der Preis muss über 0 liegen und darf höchstens {{maxPricePerKwh}} betragen.',

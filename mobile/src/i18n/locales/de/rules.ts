@@ -5,8 +5,6 @@ export const rules: Dictionary['rules'] = {
   order:
     'Die erste passende Regel bestimmt die Art einer neuen Fahrt. Was Sie selbst festlegen, bleibt immer bestehen.',
   damaged: 'Beschädigte Regel',
-  stopped:
-    'Eine Regel oder ein Ort ist beschädigt. Bis das behoben ist, werden manche Fahrten nicht zugeordnet.',
   empty: 'Noch keine Regeln',
   emptyText: 'Eine Regel ordnet wiederkehrende Fahrten für Sie zu.',
   add: 'Regel hinzufügen',

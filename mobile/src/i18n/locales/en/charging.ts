@@ -9,7 +9,6 @@ export const charging = {
   atHome: '{{energy}} at home',
   withoutPrice_one: '{{count}} without a price',
   withoutPrice_other: '{{count}} without a price',
-  about: 'about {{time}}',
   away: 'Away from home',
   noPrice: 'No price',
   prices: {

@@ -44,7 +44,7 @@ export const errors = {
     unit_other: 'This is another unit or currency than the one beside the field.',
     hundredths_ambiguous: 'This can be read in two ways. Leave out the pence or cents sign, as in 0.28.',
     number_ambiguous: 'This number can be read in two ways. Leave out the thousands separator.',
-    date_invalid: 'Enter a date with day, month and year.',
+    date_invalid: 'Enter a date that exists, with day, month and year.',
     date_ambiguous: 'Day and month can be read in two ways. Pick the date in the calendar.',
     time_invalid: 'Enter a time, such as 07:30.',
     price_range: 'The price must be above 0 and at most {{maxPricePerKwh}}.',

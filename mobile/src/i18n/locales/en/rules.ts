@@ -2,7 +2,6 @@ export const rules = {
   title: 'Rules',
   order: 'The first rule that fits a new trip sets its purpose. What you set yourself always stays.',
   damaged: 'Damaged rule',
-  stopped: 'A rule or place is damaged. Until it is mended, some trips stay unclassified.',
   empty: 'No rules yet',
   emptyText: 'A rule sorts the trips that you drive again and again, so that you need not.',
   add: 'Add a rule',

@@ -11,7 +11,6 @@ export const charging: Dictionary['charging'] = {
   atHome: '{{energy}} hjemme',
   withoutPrice_one: '{{count}} uten pris',
   withoutPrice_other: '{{count}} uten pris',
-  about: 'ca. {{time}}',
   away: 'Ikke hjemme',
   noPrice: 'Ingen pris',
   prices: {

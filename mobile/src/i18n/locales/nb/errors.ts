@@ -43,7 +43,7 @@ export const errors: Dictionary['errors'] = {
     unit_other: 'Dette er en annen enhet eller valuta enn den ved siden av feltet.',
     hundredths_ambiguous: 'Dette kan leses på to måter. Sløyf «øre», for eksempel 0,28.',
     number_ambiguous: 'Tallet kan leses på to måter. Sløyf tusenskilletegnet.',
-    date_invalid: 'Skriv inn en dato med dag, måned og år.',
+    date_invalid: 'Skriv inn en gyldig dato med dag, måned og år.',
     date_ambiguous: 'Dag og måned kan leses på to måter. Velg datoen i kalenderen.',
     time_invalid: 'Skriv inn et klokkeslett, for eksempel 07:30.',
     price_range: 'Prisen må være over 0 og høyst {{maxPricePerKwh}}.',

@@ -5,7 +5,6 @@ export const rules: Dictionary['rules'] = {
   order:
     'Den første regelen som passer til en ny tur, bestemmer turtypen. Det du velger selv, gjelder alltid.',
   damaged: 'Skadet regel',
-  stopped: 'En regel eller et sted er skadet. Til det er rettet, forblir noen turer uklassifiserte.',
   empty: 'Ingen regler ennå',
   emptyText: 'En regel sorterer turene du kjører om og om igjen, så du slipper.',
   add: 'Legg til en regel',

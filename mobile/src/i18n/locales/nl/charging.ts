@@ -11,7 +11,6 @@ export const charging: Dictionary['charging'] = {
   atHome: '{{energy}} thuis',
   withoutPrice_one: '{{count}} zonder prijs',
   withoutPrice_other: '{{count}} zonder prijs',
-  about: 'rond {{time}}',
   away: 'Niet thuis',
   noPrice: 'Geen prijs',
   prices: {

@@ -44,7 +44,7 @@ export const errors: Dictionary['errors'] = {
     hundredths_ambiguous: 'Dit is op twee manieren te lezen. Laat het woord cent weg, zoals in 0,28.',
     number_ambiguous:
       'Dit getal is op twee manieren te lezen. Laat het scheidingsteken voor duizendtallen weg.',
-    date_invalid: 'Vul een datum in met dag, maand en jaar.',
+    date_invalid: 'Vul een bestaande datum in met dag, maand en jaar.',
     date_ambiguous: 'Dag en maand zijn op twee manieren te lezen. Kies de datum in de kalender.',
     time_invalid: 'Vul een tijd in, zoals 07:30.',
     price_range: 'De prijs moet hoger zijn dan 0 en mag hoogstens {{maxPricePerKwh}} zijn.',

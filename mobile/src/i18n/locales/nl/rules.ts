@@ -5,7 +5,6 @@ export const rules: Dictionary['rules'] = {
   order:
     'De eerste regel die bij een nieuwe rit past, bepaalt het rittype. Wat je zelf instelt, blijft altijd staan.',
   damaged: 'Beschadigde regel',
-  stopped: 'Een regel of locatie is beschadigd. Tot dat is hersteld, worden sommige ritten niet ingedeeld.',
   empty: 'Nog geen regels',
   emptyText: 'Een regel deelt terugkerende ritten voor je in.',
   add: 'Regel toevoegen',

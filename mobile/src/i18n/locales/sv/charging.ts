@@ -11,7 +11,6 @@ export const charging: Dictionary['charging'] = {
   atHome: '{{energy}} hemma',
   withoutPrice_one: '{{count}} utan pris',
   withoutPrice_other: '{{count}} utan pris',
-  about: 'ca {{time}}',
   away: 'Inte hemma',
   noPrice: 'Inget pris',
   prices: {

@@ -43,7 +43,7 @@ export const errors: Dictionary['errors'] = {
     unit_other: 'Det är en annan enhet eller valuta än den bredvid fältet.',
     hundredths_ambiguous: 'Det kan läsas på två sätt. Utelämna ”öre”, till exempel 0,28.',
     number_ambiguous: 'Talet kan läsas på två sätt. Utelämna tusentalsavgränsaren.',
-    date_invalid: 'Ange ett datum med år, månad och dag.',
+    date_invalid: 'Ange ett giltigt datum med år, månad och dag.',
     date_ambiguous: 'Dag och månad kan läsas på två sätt. Välj datumet i kalendern.',
     time_invalid: 'Ange en tid, till exempel 07:30.',
     price_range: 'Priset måste vara över 0 och högst {{maxPricePerKwh}}.',

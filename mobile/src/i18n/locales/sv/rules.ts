@@ -4,7 +4,6 @@ export const rules: Dictionary['rules'] = {
   title: 'Regler',
   order: 'Den första regeln som passar en ny resa avgör restypen. Det du väljer själv gäller alltid.',
   damaged: 'Skadad regel',
-  stopped: 'En regel eller plats är skadad. Tills det är åtgärdat förblir vissa resor oklassificerade.',
   empty: 'Inga regler än',
   emptyText: 'En regel sorterar resorna du kör om och om igen, så att du slipper.',
   add: 'Lägg till en regel',

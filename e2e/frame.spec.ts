@@ -46,6 +46,15 @@ test('a first start that cannot reach the server keeps its address and can be re
   await expect(app.heading('Settings')).toBeVisible();
 });
 
+test('Sign-in says when the server cannot be reached', async ({ app, context }) => {
+  await context.route('**/api/**', (route) => route.abort());
+  await app.open(null, '/sign-in');
+  await expect(app.text('The server cannot be reached')).toBeVisible();
+  await context.unrouteAll();
+  await app.button('Try again').click();
+  await expect(app.text('The server cannot be reached')).toHaveCount(0);
+});
+
 test('a page that fails to draw leaves Settings in reach, and can be tried again', async ({ page, app }) => {
   const { user } = await app.linkedUser();
   await page.addInitScript(() => {
@@ -97,6 +106,16 @@ test("a date is typed or taken from the browser's calendar, and read back in wor
   await expect(calendar.and(page.locator(':open'))).toHaveValue('2025-04-06');
   await calendar.fill('2025-12-31');
   await expect(app.field('Valid from')).toHaveValue('31/12/2025');
+
+  await test.step('Escape asks before it throws typed text away', async () => {
+    await app.field('Valid from').click();
+    await page.keyboard.press('Escape');
+    await app.button('Keep editing').click();
+    await expect(app.field('Valid from')).toHaveValue('31/12/2025');
+    await page.keyboard.press('Escape');
+    await app.button('Discard').click();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  });
 });
 
 test('the sample has a banner and a way out', async ({ page, app }) => {

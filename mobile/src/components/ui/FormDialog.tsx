@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Banner } from './Banner';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { FormError } from './fields';
@@ -25,18 +26,32 @@ export function FormDialog<Values extends FieldValues, Parsed>(
     await onSave(values);
     onClose();
   });
-  const actions = (
+  const { isDirty, isSubmitting } = form.formState;
+  // Escape, or Android's back, is easily pressed once too often. Cancel says what it does.
+  const [asking, setAsking] = useState(false);
+
+  const actions = asking ? (
+    <>
+      <Button kind="secondary" label={t('common.discard.keep')} onPress={() => setAsking(false)} />
+      <Button kind="danger" label={t('common.discard.confirm')} onPress={onClose} />
+    </>
+  ) : (
     <>
       <Button kind="secondary" label={t('common.cancel')} onPress={onClose} />
-      <Button label={saveLabel ?? t('common.save')} busy={form.formState.isSubmitting} onPress={submit} />
+      <Button label={saveLabel ?? t('common.save')} busy={isSubmitting} onPress={submit} />
     </>
+  );
+  const failure = asking ? (
+    <Banner tone="warning" text={t('common.discard.title')} />
+  ) : (
+    <FormError control={form.control} />
   );
   return (
     <Dialog
       visible
       title={title}
-      onClose={onClose}
-      failure={<FormError control={form.control} />}
+      onClose={isDirty ? () => setAsking(!asking) : onClose}
+      failure={failure}
       actions={actions}
     >
       {children}

@@ -2,7 +2,7 @@ import { createReadStream, createWriteStream } from 'node:fs';
 import { basename } from 'node:path';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { createGunzip, createGzip } from 'node:zlib';
+import { constants, createGunzip, createGzip } from 'node:zlib';
 import { Decrypter, Encrypter } from 'age-encryption';
 import { OperatorError } from '../operatorError';
 import type { MasterKey } from '../storage/masterKeyFile';
@@ -11,6 +11,9 @@ import type { MasterKey } from '../storage/masterKeyFile';
 
 // The passphrase is 256 random bits, so stretching it adds nothing.
 const SCRYPT_WORK_FACTOR = 10;
+
+// Most of a dump is ciphertext in hex, which a harder search does not make smaller.
+const GZIP = { level: constants.Z_BEST_SPEED };
 
 export const backupName = (madeAt: number, key: MasterKey): string =>
   `${new Date(madeAt).toISOString().replaceAll(':', '_')}-${key.id}.sql.gz.age`;
@@ -24,7 +27,7 @@ export async function writeBackup(path: string, key: MasterKey, dump: Readable):
   const encrypter = new Encrypter();
   encrypter.setScryptWorkFactor(SCRYPT_WORK_FACTOR);
   encrypter.setPassphrase(key.key);
-  const encrypted = await encrypter.encrypt(Readable.toWeb(dump.compose(createGzip())));
+  const encrypted = await encrypter.encrypt(Readable.toWeb(dump.compose(createGzip(GZIP))));
   await pipeline(encrypted, createWriteStream(path, { mode: 0o600, flush: true }));
 }
 

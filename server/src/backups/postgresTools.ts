@@ -1,5 +1,6 @@
 import { type ChildProcessWithoutNullStreams, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { unescape } from 'node:querystring';
 import { text } from 'node:stream/consumers';
 import type { Config } from '../config/config';
 import { OperatorError } from '../operatorError';
@@ -21,7 +22,7 @@ export async function withPostgresTool<T>(
 ): Promise<T> {
   const url = new URL(requirePostgres(config));
   // Arguments are visible to every user of the machine, so the password goes in the environment.
-  const env = { ...process.env, ...(url.password && { PGPASSWORD: decodeURIComponent(url.password) }) };
+  const env = { ...process.env, ...(url.password && { PGPASSWORD: unescape(url.password) }) };
   url.password = '';
   const child = spawn(program, [...options, '--no-password', `--dbname=${url.href}`], { env });
   await once(child, 'spawn').catch(() => {

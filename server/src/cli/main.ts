@@ -1,5 +1,6 @@
 #!/usr/bin/env node
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
+import { parseEnv } from 'node:util';
 import { Command, Option } from 'commander';
 import { version } from '../../package.json';
 import { addAddressCommands } from '../addresses/commands';
@@ -10,7 +11,9 @@ import { addKeyCommands } from '../storage/commands';
 import { addTeslaCommands } from '../tesla/commands';
 import type { Role } from './launch';
 
-if (existsSync('.env')) process.loadEnvFile();
+// Trimmed, since a byte order mark would hide the first setting.
+if (existsSync('.env'))
+  Object.assign(process.env, { ...parseEnv(readFileSync('.env', 'utf8').trim()), ...process.env });
 
 const program = new Command('tesla-mileage-log')
   .description(

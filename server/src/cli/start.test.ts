@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, expect, test } from 'vitest';
@@ -31,6 +31,7 @@ test('it starts from nothing, refuses a second start, and keeps its data through
   const call = apiClient(url, (await apiClient(url)('createSession', { body: { code, verifier } })).token);
   await call('updateProfile', { body: { country: 'DE', timeZone: 'Europe/Berlin' } });
 
+  expect(statSync(join(folders[0], 'database')).mode & 0o777).toBe(0o700);
   expect((await fetch(`${url}/metrics`)).status).toBe(404);
   expect(await (await fetch(`http://127.0.0.1:${settings.METRICS_PORT}/metrics`)).text()).toContain('# TYPE');
 
@@ -59,6 +60,13 @@ test('a bad setting stops it with one sentence', async () => {
     stdout: '',
     stderr: 'Production needs PostgreSQL: set DATABASE_URL.\n',
   });
+});
+
+test('.env is read as Notepad saves it, and the environment comes first', async () => {
+  const DATA_DIR = folders[1];
+  writeFileSync(join(DATA_DIR, '.env'), '\ufeffLOG_LEVEL=loud\r\nPORT=eighty\r\n');
+  const { stderr } = await runCommand(['backup'], { DATA_DIR, PORT: '80' }).ended;
+  expect(stderr).toMatch(/^LOG_LEVEL must be one of/);
 });
 
 test('a mistyped command starts nothing, and gets a hint', async () => {

@@ -33,6 +33,7 @@ test.each([
 });
 
 test.each([
+  [{ NODE_ENV: 'prod' }, 'NODE_ENV must be spelled production.'],
   [{ PORT: 'eighty' }, 'PORT must be a whole number from 1 to 65535.'],
   [{ PUBLIC_URL: 'log.example.com' }, 'PUBLIC_URL must be an http or https address.'],
   [{ PUBLIC_URL: 'https://example.com/log' }, 'PUBLIC_URL must have no path.'],

@@ -9,7 +9,12 @@ import { httpUrl, loginUrl, oneOf, wholeNumber } from './fields';
 import { GOOGLE_ISSUER, OCTOPUS_URL, productionFault } from './production';
 
 const settingsSchema = z.object({
-  NODE_ENV: z.string().toLowerCase().optional(),
+  // Anything else would run without production's checks, unnoticed.
+  NODE_ENV: z
+    .string()
+    .toLowerCase()
+    .regex(/^(production$|(?!prod))/, 'must be spelled production')
+    .optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: wholeNumber(1, 65_535).default(8081),
   METRICS_PORT: wholeNumber(1, 65_535).optional(),

@@ -120,4 +120,16 @@ describe("a store's verifier", () => {
     expect(await recheckAt(expiresAt + DAY / 2, renewal)).toMatchObject({ state: 'expired', locked: true });
     expect(await recheckAt(expiresAt + DAY, renewal)).toMatchObject({ state: 'active', trialUsed: true });
   });
+
+  it('is asked about a receipt that it refuses once a day, not every hour', async () => {
+    const user = await server.signIn();
+    const purchase = sell(user, 'a', { plan: 'weekly', expiresAt: server.clock.now() + DAY });
+    await submit(user, 'a');
+    rmSync(purchase);
+    for (const days of [1, 0.5, 0.5]) {
+      server.clock.advance(days * DAY);
+      await recheckReceipts(server.services);
+    }
+    expect(server.logLines.filter((line) => line.includes(user.userId))).toHaveLength(2);
+  });
 });

@@ -57,6 +57,9 @@ export async function recheckReceipts(services: Services): Promise<void> {
       if (receipt) await redeemReceipt(scope, receipt);
     } catch (err) {
       services.log.warn({ err, userId: row.user.id }, 'receipt not confirmed again');
+      // A refusal is an answer, so it is not asked again within the day. A store that is down is.
+      if (err instanceof Refusal)
+        await services.db.update(entitlements).set({ verifiedAt: now }).where(eq(entitlements.id, row.id));
     }
   }
 }

@@ -9,6 +9,17 @@ import { createInterface } from 'node:readline';
 import { pathToFileURL } from 'node:url';
 import { freePort } from '../server/src/testing/freePort';
 
+const COMMANDS = [
+  'start',
+  'tesla register',
+  'addresses import',
+  'keys create',
+  'keys rotate',
+  'backup',
+  'restore',
+  'replay',
+];
+
 const folder = mkdtempSync(join(tmpdir(), 'mileage-package-'));
 const command = join(folder, 'node_modules/.bin/tesla-mileage-log');
 const run = (program: string, args: string[], cwd = folder): string =>
@@ -53,9 +64,10 @@ async function checkStart(): Promise<void> {
 try {
   install();
   const help = run(command, ['--help']);
-  for (const name of ['start', 'tesla', 'addresses', 'keys', 'backup', 'restore', 'replay']) {
-    assert.match(help, new RegExp(`^ {2}${name}\\b`, 'm'));
-    assert.match(run(command, [name, '--help']), new RegExp(`^Usage: tesla-mileage-log ${name}`));
+  for (const name of COMMANDS) {
+    const words = name.split(' ');
+    assert.match(help, new RegExp(`^ {2}${words[0]}\\b`, 'm'));
+    assert.match(run(command, [...words, '--help']), new RegExp(`^Usage: tesla-mileage-log ${name}`));
   }
   await checkStart();
   console.log('The installed command offers its help, starts and serves the app.');

@@ -9,7 +9,7 @@ import { type TestServer, startTestServer } from '../testing/testServer';
 import { insertVehicle } from '../vehicles/store';
 import { importAddresses } from './importCommand';
 import type { OsmObject } from './osm/extractFile';
-import { addresses } from './tables';
+import { addresses, streetSpellings } from './tables';
 import { writeExtract } from './testing/writeExtract';
 
 const tagged = (parts: Record<string, string>) =>
@@ -69,6 +69,12 @@ describe('addresses import', () => {
     ]);
     expect(await search('8 watt st')).toMatchObject([{ lat: 43.605, lng: -116.2 }]);
     expect(await search('7 Ampere Farm')).toMatchObject([{ address: '7 Ampere Farm, Elsewhere' }]);
+  });
+
+  it('adds the spellings that an earlier version did not know', async () => {
+    await server.services.db.delete(streetSpellings);
+    await run(extract(BOISE));
+    expect(await search('4 watt st')).toHaveLength(1);
   });
 
   it('changes nothing when repeated, and takes the changes of a newer extract', async () => {

@@ -1,7 +1,9 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { localReceipt } from '@mileage/core/entitlement';
 import { startMailSimulator } from '@mileage/simulator/mail';
 import { startOctopusSimulator } from '@mileage/simulator/octopus';
 import { getTableName } from 'drizzle-orm';
+import { findOrCreateUser } from '../accounts/store';
 import { links } from '../links/tables';
 import { ALL_TABLES } from '../storage/allTables';
 import type { Db } from '../storage/database';
@@ -56,7 +58,10 @@ export async function startFullWorld({
       scope: async () => (await findScope(world.services, userId))!,
     };
 
-    const personal = [email];
+    const googleSubject = `${tag}-google-subject`;
+    await findOrCreateUser(world.services, { email, ownsEmail: true, googleSubject });
+
+    const personal = [email, 'Europe/London', localReceipt('yearly')];
     const said = (what: string) => (personal.push(`${tag}-${what}`), `${tag}-${what}`);
     const home = { lat: 53.4178391, lng: -2.1937465 };
     const site = { lat: 53.5093827, lng: -2.0471938 };
@@ -72,7 +77,11 @@ export async function startFullWorld({
     await subscribe(user);
 
     const { car, vehicleId } = await world.linkCar(user, { position: home, name: said('tesla-name') });
-    await call('updateVehicle', { params: { id: vehicleId }, body: { plate: said('plate') } });
+    const { plate } = await call('updateVehicle', {
+      params: { id: vehicleId },
+      body: { plate: `${tag}-plate` },
+    });
+    personal.push(plate);
     car.script.drive({ at: clock.now() + 60_000, to: site, km: 16, minutes: 20 });
     await world.runFor(HOUR);
     car.script.drive({ at: clock.now() + HOUR, to: home, km: 18, minutes: 20 });
@@ -126,10 +135,12 @@ export async function startFullWorld({
       ...user,
       car,
       vehicleId,
+      googleSubject,
       /** What the user told us, and what their car did. */
       personal: [...personal, car.vin, 'GO-VAR-22-10-14', ...coordinates],
       credentials: [
         token,
+        googleSubject,
         code,
         verifier,
         challenge,

@@ -7,7 +7,6 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { createCar } from '@mileage/simulator/cars';
 import { version } from '../../package.json';
-import { findOrCreateUser } from '../accounts/store';
 import { saveAddresses } from '../addresses/store';
 import { pauseFleet } from '../polling/pause';
 import { dumpTables, pkce, startFullWorld } from './fullAccount';
@@ -30,8 +29,6 @@ const house = { street: 'Mill Road', number: '4', postcode: 'WA15 8AA', town: 'H
 await saveAddresses(services.db, [{ ...house, ...CLIENT, id: 'node/1' }]);
 
 const user = await world.useEveryFeature('kept');
-const googleSubject = 'kept-google-subject';
-await findOrCreateUser(services, { email: user.email, ownsEmail: true, googleSubject });
 const ownRate = {
   validFrom: '2026-01-01',
   rate: '0.40',
@@ -103,7 +100,7 @@ const statements = String(dump)
 
 const expected = {
   now: clock.now(),
-  signIn: { email: user.email, token: user.token, googleSubject, code, verifier },
+  signIn: { email: user.email, token: user.token, googleSubject: user.googleSubject, code, verifier },
   driving: { ...driving, vehicleId: drivenId },
   charging: { ...charging, vehicleId: chargedId },
   replies,

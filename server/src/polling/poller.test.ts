@@ -1,3 +1,4 @@
+import { ALL_DAYS } from '@mileage/core/calendar';
 import { PLACES } from '@mileage/simulator/town';
 import {
   millisecondsInDay as DAY,
@@ -7,6 +8,7 @@ import {
 import { eq, sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { users } from '../accounts/tables';
+import { listCharges } from '../charging/sessions';
 import { links } from '../links/tables';
 import { trips as tripRows } from '../log/tables';
 import { subscribe } from '../testing/subscribe';
@@ -162,6 +164,35 @@ it('lets a car that needs 15 quiet minutes fall asleep within an hour of parking
   world.takeCalls();
   await world.runFor(2 * HOUR);
   expect(new Set(world.takeCalls())).toEqual(new Set(['state 200']));
+});
+
+it('goes on logging after a new computer lowers the odometer, and says so', async () => {
+  const { user, car, trips, reconciliation } = await world.driver();
+  await subscribe(user);
+  const { endAt } = car.script.drive({ at: clock.now(), to: PLACES.work, km: 20 });
+  car.script.setOdometer(endAt + HOUR, 12);
+  await world.runUntil(car.script.drive({ at: endAt + 2 * HOUR, to: PLACES.home, km: 21 }).endAt + HOUR);
+  expect(await trips()).toMatchObject([
+    { distanceKm: 20, reconstructed: false },
+    { distanceKm: 21, reconstructed: false, startLat: PLACES.work.lat },
+  ]);
+  expect(await reconciliation()).toMatchObject({
+    tripsKm: 41,
+    mismatchKm: 0,
+    resets: [{ odometerKm: 10_020, shownKm: 12 }],
+  });
+});
+
+it('starts a charge that is noticed 14 minutes late near its real start, and not before', async () => {
+  const { user, car } = await world.driver({ dataCallsKeepAwake: false });
+  car.script.plugIn(clock.now());
+  await world.runFor(2 * HOUR);
+  const { startAt, endAt } = car.script.charge({ at: (await world.nextPollAt()) + MINUTE, kwh: 5, kw: 7.4 });
+  await world.runUntil(endAt + 2 * MINUTE);
+  const [charge] = (await listCharges(await user.scope(), ALL_DAYS)).records;
+  expect(charge).toMatchObject({ energyKwh: '5', timesEstimated: true });
+  expect(Date.parse(charge!.startAt)).toBeGreaterThanOrEqual(startAt);
+  expect(Date.parse(charge!.startAt)).toBeLessThan(startAt + 5 * MINUTE);
 });
 
 it('a damaged car stays in the list, and can be unlinked', async () => {

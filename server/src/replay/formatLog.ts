@@ -17,7 +17,7 @@ function table(heads: string[], rows: string[][], whenEmpty: string): string {
 }
 
 export function formatLog({ trips, chargeSessions, reconciliation }: ReplayedLog): string {
-  const { startOdoKm, endOdoKm, pendingKm, mismatchKm } = reconciliation;
+  const { startOdoKm, endOdoKm, pendingKm, mismatchKm, resets } = reconciliation;
   return [
     table(
       ['Trip start (UTC)', 'End', 'From km', 'To km', 'Km', 'From', 'To', ''],
@@ -38,5 +38,9 @@ export function formatLog({ trips, chargeSessions, reconciliation }: ReplayedLog
     startOdoKm === null || endOdoKm === null
       ? 'No odometer reading.'
       : `Odometer ${km(startOdoKm)} to ${km(endOdoKm)} km, pending ${km(pendingKm)} km, mismatch ${km(mismatchKm)} km.`,
+    ...resets.map(
+      ({ logDate, shownKm, odometerKm }) =>
+        `On ${logDate} the odometer was reset to ${km(shownKm)} km, which the log counts as ${km(odometerKm)} km.`,
+    ),
   ].join('\n');
 }

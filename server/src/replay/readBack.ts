@@ -7,7 +7,7 @@ import { tripBatches } from '../log/tripQueries';
 import { type Scope, found } from '../storage/scope';
 import { listVehicles } from '../vehicles/store';
 
-const NEVER_READ = { startOdoKm: null, endOdoKm: null, pendingKm: 0, mismatchKm: 0 };
+const NEVER_READ = { startOdoKm: null, endOdoKm: null, pendingKm: 0, mismatchKm: 0, resets: [] };
 
 const replayedLogSchema = z.object({
   trips: z.array(
@@ -32,6 +32,7 @@ const replayedLogSchema = z.object({
     endOdoKm: reconciliationSchema.shape.endOdoKm.nullable(),
     pendingKm: z.number(),
     mismatchKm: z.number(),
+    resets: reconciliationSchema.shape.resets,
   }),
 });
 export type ReplayedLog = z.infer<typeof replayedLogSchema>;

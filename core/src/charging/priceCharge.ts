@@ -25,6 +25,6 @@ function priceOf(session: ChargeSession, periods: readonly PricePeriod[]): Price
 /** The whole session at the price in force at its local start. Only home sessions have a cost. */
 export function priceCharge(session: ChargeSession, periods: readonly PricePeriod[]): PricedCharge {
   const price = session.atHome ? priceOf(session, periods) : undefined;
-  if (!price) return { ...session, priceKind: null, pricePerKwh: null, cost: null, currency: null };
-  return { ...session, ...price, cost: roundMoney(new Big(session.energyKwh).times(price.pricePerKwh)) };
+  if (!price) return { priceKind: null, pricePerKwh: null, cost: null, currency: null, ...session };
+  return { cost: roundMoney(new Big(session.energyKwh).times(price.pricePerKwh)), ...price, ...session };
 }

@@ -35,7 +35,6 @@ export const vinSchema = z.string().regex(/^[A-Z0-9]{17}$/);
 export const vehiclePatchSchema = z
   .object({ displayName: textSchema(LIMITS.nameLength), plate: textSchema(20).toUpperCase() })
   .partial();
-export type VehiclePatch = z.infer<typeof vehiclePatchSchema>;
 
 export const vehicleSchema = z.object({
   id: idSchema,

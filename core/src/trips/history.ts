@@ -18,7 +18,7 @@ export const changesOf = (trip: Trip): HistoryEntry[] =>
 export const withEntryOffsets = (trip: Trip, zone: OffsetAt): Trip => ({
   ...trip,
   history: trip.history.map((entry) =>
-    entry.utcOffsetMin === undefined ? { ...entry, utcOffsetMin: zone(Date.parse(entry.at)) } : entry,
+    'utcOffsetMin' in entry ? entry : { utcOffsetMin: zone(Date.parse(entry.at)), ...entry },
   ),
 });
 

@@ -13,7 +13,7 @@ type ChargeRow = typeof chargeSessions.$inferSelect;
 
 function toSession(row: ChargeRow, { ownPrice }: ChargeSecrets): ChargeSession {
   const { timesEstimated, energyKwh, atHome } = row;
-  return { ...toLogRecord(row), timesEstimated, energyKwh, atHome, ownPrice };
+  return { timesEstimated, energyKwh, atHome, ownPrice, ...toLogRecord(row) };
 }
 
 function selectRows(scope: Scope, condition?: SQL): Promise<ChargeRow[]> {
@@ -67,9 +67,9 @@ export async function saveChargeEdits(scope: Scope, edited: ChargeSession[]): Pr
 
 /** For the sessions that were logged before the user had a home. */
 export async function markHomeCharges(scope: Scope, home: Place): Promise<void> {
-  const { records } = openRows(scope, chargeSessions, await selectRows(scope), (row, secrets) => ({
+  const { records } = openRows(scope, chargeSessions, await selectRows(scope), (row, { position }) => ({
+    position,
     ...row,
-    ...secrets,
   }));
   const atHome = records.filter((charge) => isAtHome(charge, home));
   const ids = sql.param(atHome.map(({ id }) => id));

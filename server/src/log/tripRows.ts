@@ -27,7 +27,6 @@ export function sealTrip(scope: Scope, trip: Trip): TripRow['sealed'] {
 
 export function toTripRow(scope: Scope, trip: Trip): typeof trips.$inferInsert {
   return {
-    ...toRecordRow(scope, trip),
     startEstimated: trip.startEstimated,
     endEstimated: trip.endEstimated,
     startOdoM: toMetres(trip.startOdoKm),
@@ -36,12 +35,12 @@ export function toTripRow(scope: Scope, trip: Trip): typeof trips.$inferInsert {
     purposeSource: trip.purposeSource,
     reconstructed: trip.reconstructed,
     sealed: sealTrip(scope, trip),
+    ...toRecordRow(scope, trip),
   };
 }
 
 export function toTrip(row: TripRow, secrets: TripSecrets): Trip {
   return {
-    ...toLogRecord(row),
     startEstimated: row.startEstimated,
     endEstimated: row.endEstimated,
     startOdoKm: toKm(row.startOdoM),
@@ -50,6 +49,8 @@ export function toTrip(row: TripRow, secrets: TripSecrets): Trip {
     purpose: row.purpose,
     purposeSource: row.purposeSource,
     reconstructed: row.reconstructed,
+    // Last, because V8 takes over ten times as long to add fields after a leading spread.
+    ...toLogRecord(row),
     ...secrets,
   };
 }

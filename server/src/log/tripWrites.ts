@@ -29,13 +29,17 @@ export async function saveTripEdits(scope: Scope, changed: Trip[]): Promise<void
   if (changed.length === 0) return;
   const edited = await asStored(scope, changed);
   const column = (valueOf: (trip: Trip) => unknown): unknown => sql.param(edited.map(valueOf));
+  // An array of bytes would travel as escaped text, which is slow to write and to parse.
+  const sealed = edited.map((trip) => sealTrip(scope, trip));
+  let end = 1;
+  const ends = sealed.map(({ length }) => (end += length));
   await scope.db
     .update(trips)
     .set({
       purpose: sql`edit.purpose::purpose`,
       purposeSource: sql`edit.source::purpose_source`,
       updatedAt: sql`edit.updated_at`,
-      sealed: sql`edit.sealed`,
+      sealed: sql`substring(${Buffer.concat(sealed)}::bytea from edit.ends - edit.length for edit.length)`,
     })
     .from(
       sql`unnest(
@@ -43,8 +47,9 @@ export async function saveTripEdits(scope: Scope, changed: Trip[]): Promise<void
         ${column((trip) => trip.purpose)}::text[],
         ${column((trip) => trip.purposeSource)}::text[],
         ${column((trip) => Date.parse(trip.updatedAt))}::bigint[],
-        ${column((trip) => sealTrip(scope, trip))}::bytea[]
-      ) as edit(id, purpose, source, updated_at, sealed)`,
+        ${sql.param(ends)}::int[],
+        ${sql.param(sealed.map(({ length }) => length))}::int[]
+      ) as edit(id, purpose, source, updated_at, ends, length)`,
     )
     .where(ownedBy(scope, trips, eq(trips.id, sql`edit.id`)));
   await bumpMonths(scope, edited);

@@ -1,7 +1,6 @@
 import type { Handlers } from '../http/handler';
-import { saveTripEdits } from '../log/tripWrites';
 import { inSnapshot, writing } from '../storage/scope';
-import { runRules } from './ruleRun';
+import { applyRules, previewRules } from './ruleRun';
 import { createRule, deleteRule, listRules, orderRules, updateRule } from './store';
 
 export const ruleHandlers = {
@@ -18,9 +17,9 @@ export const ruleHandlers = {
 
   orderRules: ({ scope, body }) => writing(scope, (scope) => orderRules(scope, body.ids)),
 
-  previewRules: async ({ scope }) => ({ count: await inSnapshot(scope, runRules) }),
+  previewRules: async ({ scope }) => ({ count: await inSnapshot(scope, previewRules) }),
 
   applyRules: async ({ scope }) => ({
-    count: await writing(scope, (scope) => runRules(scope, saveTripEdits)),
+    count: await writing(scope, applyRules),
   }),
 } satisfies Handlers;

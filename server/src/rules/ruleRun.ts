@@ -1,24 +1,34 @@
-import { classifier } from '@mileage/core/rules';
+import { type RuleBook, classifier, ruleFinder } from '@mileage/core/rules';
 import type { Trip } from '@mileage/core/schemas';
 import { eq } from 'drizzle-orm';
 import { trips } from '../log/tables';
 import { tripBatches } from '../log/tripQueries';
+import { saveTripEdits } from '../log/tripWrites';
 import type { Scope } from '../storage/scope';
 import { readRuleBook } from './ruleBook';
 
-/** Counts the unclassified trips that the rules change. The preview is this same run without `save`. */
-export async function runRules(
-  scope: Scope,
-  save?: (scope: Scope, changed: Trip[]) => Promise<void>,
-): Promise<number> {
+/** The unclassified trips that a rule matches, a batch at a time. */
+async function* matchingTrips(scope: Scope, book: RuleBook): AsyncGenerator<Trip[]> {
+  if (!book.rules.some((rule) => rule.enabled)) return;
+  const findRule = ruleFinder(book);
+  for await (const batch of tripBatches(scope, eq(trips.purposeSource, 'none'))) yield batch.filter(findRule);
+}
+
+/** How many trips `applyRules` would change. */
+export async function previewRules(scope: Scope): Promise<number> {
+  let count = 0;
+  for await (const batch of matchingTrips(scope, await readRuleBook(scope))) count += batch.length;
+  return count;
+}
+
+/** Returns how many trips changed. Call it inside `writing`. */
+export async function applyRules(scope: Scope): Promise<number> {
   const book = await readRuleBook(scope);
-  if (!book.rules.some((rule) => rule.enabled)) return 0;
   const classify = classifier(book, scope.now);
   let count = 0;
-  for await (const batch of tripBatches(scope, eq(trips.purposeSource, 'none'))) {
-    const changed = batch.map(classify).filter((trip) => trip.purposeSource === 'rule');
-    await save?.(scope, changed);
-    count += changed.length;
+  for await (const batch of matchingTrips(scope, book)) {
+    await saveTripEdits(scope, batch.map(classify));
+    count += batch.length;
   }
   return count;
 }

@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { monthsIn } from '@mileage/core/calendar';
 import type { DetectorRecord, Reading } from '@mileage/core/detector';
-import type { DateRange, PendingChange, Position, TripChange, TripPatch } from '@mileage/core/schemas';
+import type { DateRange, PendingChange, Position } from '@mileage/core/schemas';
 import { reconcile } from '@mileage/core/totals';
 import { toMetres } from '@mileage/core/units';
 import { eq, sql } from 'drizzle-orm';
@@ -13,6 +12,8 @@ import type { TestServer } from '../../testing/testServer';
 import { insertVehicle } from '../../vehicles/store';
 import { storeObservation } from '../../vehicles/storeObservation';
 import { storeRecords } from '../storeRecords';
+
+export { tripEdit } from './edits';
 
 export const refusal = (code: string) => expect.objectContaining({ code });
 
@@ -83,14 +84,6 @@ export async function newDriver(server: TestServer, options?: SeedOptions) {
     },
   };
 }
-
-export const tripEdit = (entityId: string, patch: TripPatch, createdAt: string | number): TripChange => ({
-  id: randomUUID(),
-  entity: 'trip',
-  entityId,
-  patch,
-  createdAt: new Date(createdAt).toISOString(),
-});
 
 /** What the detector gives for a ten-minute drive. */
 export function drive(

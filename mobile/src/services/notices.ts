@@ -24,3 +24,7 @@ export function showNotice(text: string, action?: Notice['action']): void {
 export function showError(error: unknown): void {
   show({ text: errorText(error), failed: true });
 }
+
+export function hideNotice(): void {
+  Toast.hide();
+}

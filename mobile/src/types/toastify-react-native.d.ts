@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 export type ToastView<Props> = (toast: { props: Props; hide: () => void }) => ReactNode;
 
-export const Toast: { show(options: { props: unknown; visibilityTime: number }): void };
+export const Toast: { show(options: { props: unknown; visibilityTime: number }): void; hide(): void };
 
 export default function ToastManager<Props>(props: {
   config: Record<string, ToastView<Props>>;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CrashPage } from '../../pages/CrashPage';
+import { hideNotice } from '../../services/notices';
 import { centredColumn, space, useAppTheme } from '../../theme';
 import { Icon } from '../ui';
 
@@ -25,6 +26,8 @@ export function MainTabs(): ReactElement {
   return (
     <Tabs
       unstable_screenErrorBoundary={CrashPage}
+      // A notice's Undo would otherwise lie over the next tab's main button.
+      screenListeners={{ tabPress: hideNotice }}
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,

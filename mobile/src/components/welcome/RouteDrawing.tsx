@@ -37,6 +37,6 @@ export function RouteDrawing(): ReactElement {
 const styles = StyleSheet.create({
   map: { padding: 0, alignItems: 'center' },
   drawing: { flexShrink: 0 },
-  commute: { position: 'absolute', top: 117, right: '50%', marginRight: 60 },
+  commute: { position: 'absolute', top: 69, right: '50%', marginRight: space.sm },
   business: { position: 'absolute', top: 65, left: '50%', marginLeft: space.xxl - space.xs },
 });

@@ -41,7 +41,7 @@ export const errors: Dictionary['errors'] = {
     number_invalid: 'Indtast et tal.',
     number_negative: 'Værdien må ikke være negativ.',
     unit_other: 'Det er en anden enhed eller valuta end den ved siden af feltet.',
-    hundredths_ambiguous: 'Det kan læses på to måder. Udelad “øre”, fx 0,28.',
+    hundredths_ambiguous: 'Det kan læses på to måder. Udelad ”øre”, fx 0,28.',
     number_ambiguous: 'Tallet kan læses på to måder. Udelad tusindtalsseparatoren.',
     date_invalid: 'Indtast en gyldig dato med dag, måned og år.',
     date_ambiguous: 'Dag og måned kan læses på to måder. Vælg datoen i kalenderen.',

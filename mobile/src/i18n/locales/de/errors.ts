@@ -11,7 +11,7 @@ export const errors: Dictionary['errors'] = {
     access_not_granted:
       'Zugriff nicht erteilt. Erlauben Sie sowohl Fahrzeuginformationen als auch den Standort.',
     tesla_app_sign_in_needed: 'Melden Sie sich einmal in der Tesla-App an und versuchen Sie es dann erneut.',
-    split_not_allowed: 'Nur eine rekonstruierte Fahrt lässt sich teilen.',
+    split_not_allowed: 'Nur eine rekonstruierte Fahrt lässt sich aufteilen.',
     split_out_of_range: 'Der Kilometerstand muss zwischen Beginn und Ende der Fahrt liegen.',
     split_date_out_of_range: 'Das Datum muss im Zeitraum der Fahrt liegen.',
     tariff_code_invalid: 'Das ist kein Code eines Stromtarifs. Sie finden ihn auf Ihrer Rechnung.',

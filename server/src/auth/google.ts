@@ -1,5 +1,5 @@
 import { type AppKind, Refusal, emailSchema } from '@mileage/core/schemas';
-import { EncryptJWT, jwtDecrypt } from 'jose';
+import { EncryptJWT, errors, jwtDecrypt } from 'jose';
 import * as oidc from 'openid-client';
 import type { Identity } from '../accounts/store';
 import type { Config } from '../config/config';
@@ -65,12 +65,18 @@ export async function googleSignInUrl(services: Services, app: AppKind, challeng
   }).href;
 }
 
-export function readGoogleAttempt(services: Services, state: string): Promise<GoogleAttempt | null> {
+/** Of an attempt that has run out, only the app to return to is given. */
+export function readGoogleAttempt(
+  services: Services,
+  state: string,
+): Promise<GoogleAttempt | Pick<GoogleAttempt, 'app'>> {
   return jwtDecrypt<GoogleAttempt>(state, stateKey(services), {
     currentDate: new Date(services.clock.now()),
   }).then(
     ({ payload }) => payload,
-    () => null,
+    (error: unknown) => ({
+      app: error instanceof errors.JWTExpired ? (error.payload.app as AppKind) : 'web',
+    }),
   );
 }
 

@@ -9,7 +9,7 @@ async function returnAddress(services: Services, callback: URL): Promise<string>
   const { config, log } = services;
   const failed = { via: 'google', error: 'sign_in_failed' };
   const attempt = await readGoogleAttempt(services, callback.searchParams.get('state') ?? '');
-  if (!attempt) return appUrl(config, 'web', SIGN_IN_ROUTE, failed);
+  if (!('challenge' in attempt)) return appUrl(config, attempt.app, SIGN_IN_ROUTE, failed);
 
   const { app, challenge } = attempt;
   try {

@@ -101,9 +101,10 @@ describe('by e-mail', () => {
 });
 
 describe('with Google', () => {
-  async function askGoogle(identity, { app = 'web', deny = false } = {}) {
+  async function askGoogle(identity, { app = 'web', deny = false, waitMs = 0 } = {}) {
     const { verifier, challenge } = pkce();
     const { url } = await server.visitor('startGoogleSignIn', { body: { challenge, app } });
+    server.clock.advance(waitMs);
     const callback = await fetch(await google.authorize(url, { identity, deny }), { redirect: 'manual' });
     const returned = new URL(callback.headers.get('location'));
     return { verifier, returned, ...Object.fromEntries(returned.searchParams) };
@@ -144,6 +145,14 @@ describe('with Google', () => {
       expect(attempt.returned.search).toBe('?via=google&error=sign_in_failed');
     },
   );
+
+  test('an attempt left open for 15 minutes gives no code, and still returns to the app that asked', async () => {
+    const { returned } = await askGoogle(
+      { sub: '8', email: 'pia@gmail.com' },
+      { app: 'phone', waitMs: 15 * MINUTE },
+    );
+    expect(returned.href).toBe('teslamileagelog://sign-in/link?via=google&error=sign_in_failed');
+  });
 
   test('an unverified address and a cancelled consent give no code', async () => {
     const identity = { sub: '7', email: 'nel@gmail.com' };

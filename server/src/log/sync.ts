@@ -11,8 +11,10 @@ import { listRules } from '../rules/store';
 import type { Scope } from '../storage/scope';
 import { readTariff } from '../tariffs/store';
 import { listVehicles } from '../vehicles/store';
+import { loggedIn } from './conditions';
 import { listMonthVersions, readMonthVersion } from './monthVersions';
 import { listReadings } from './readings';
+import { trips } from './tables';
 import { selectTripRows } from './tripQueries';
 import { openTrips } from './tripRows';
 
@@ -37,7 +39,7 @@ export async function readOverview(scope: Scope): Promise<Overview> {
 
 export async function readMonth(scope: Scope, month: string): Promise<LogMonth> {
   const range = monthRange(month);
-  const rows = await selectTripRows(scope, range);
+  const rows = await selectTripRows(scope, [loggedIn(trips, range)]);
   const live = openTrips(
     scope,
     rows.filter((row) => !row.voided),

@@ -27,9 +27,10 @@ export function claimTable(report: Report): Table {
     { ...request.range, vehicleId: request.vehicleId },
     account,
   );
+  const inMiles = account.profile.unit === 'mi';
   return {
     heading: words.sections.claim,
-    note: joinLines(words.notes.claim, ...tierNotes(report)),
+    note: joinLines(words.notes.claim, inMiles ? words.notes.miles : null, ...tierNotes(report)),
     columns: [
       textColumn(columns.rateSource, 4),
       ...[columns.distance, columns.rate, columns.amount].map((label) => figureColumn(label, 1)),

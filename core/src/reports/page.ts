@@ -44,6 +44,12 @@ export function sharesOf(columns: readonly Column[]): number[] {
 /** A little wider than the average letter, since words do not fill a line. */
 const LETTER_WIDTH = CELL.fontSize * 0.54;
 
+/** In average letters. A capital takes half as much again, and the widest signs twice as much. */
+const widthOf = (line: string): number =>
+  line.length +
+  (line.match(/[A-ZÀ-Þmw@\u2e80-\uffff]/g)?.length ?? 0) / 2 +
+  (line.match(/[MW@\u2e80-\uffff]/g)?.length ?? 0) / 2;
+
 /** For the heading, the column heads, totals, the note, and engines that print a little larger. */
 const KEPT_FREE = 80;
 
@@ -58,7 +64,7 @@ export function pagesOf({ columns, rows }: Table, { width, height, margin }: Pap
   const linesOf = (cell: string, column: number): number =>
     cell
       .split('\n')
-      .reduce((lines, line) => lines + (Math.ceil(line.length / (lettersPerLine[column] ?? 1)) || 1), 0);
+      .reduce((lines, line) => lines + (Math.ceil(widthOf(line) / (lettersPerLine[column] ?? 1)) || 1), 0);
 
   const room = height - 2 * margin - KEPT_FREE;
   const pages: string[][][] = [];

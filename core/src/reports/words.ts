@@ -60,6 +60,7 @@ export interface ReportWords {
   notes: Labels<
     | 'trips'
     | 'claim'
+    | 'miles'
     | 'tier'
     | 'priorBusiness'
     | 'reconciliation'

@@ -64,7 +64,7 @@ export const exportPage: Dictionary['export'] = {
       purpose: 'Kategori',
       note: 'Formål',
       client: 'Kunde',
-      remarks: 'Noter',
+      remarks: 'Bemærkninger',
       tripNumber: 'Dagens tur nr.',
       tripCount: 'Ture',
       rate: 'Sats',
@@ -124,8 +124,9 @@ export const exportPage: Dictionary['export'] = {
     notes: {
       trips:
         'En rekonstrueret tur blev ikke registreret undervejs: Afstanden er stigningen i kilometerstanden. ≈ betyder et skønnet tidspunkt.',
-      claim:
-        'Beregnet ud fra de nøjagtige afstande, så de sidste decimaler kan afvige fra totalen ovenfor. Afrundet én gang pr. sats.',
+      claim: 'Afstand gange sats, afrundet én gang pr. sats.',
+      miles:
+        'Godtgørelsen bygger på nøjagtige afstande og turlisten på afrundede aflæsninger, så de sidste decimaler kan afvige.',
       tier: 'Al erhvervskørsel i indkomståret tæller med i grænsen for den høje sats, uanset bil.',
       priorBusiness:
         'Talt med i grænsen, men ikke godtgjort: kørt før bilen blev forbundet, i indkomståret fra',
@@ -134,7 +135,7 @@ export const exportPage: Dictionary['export'] = {
         'Kørebogen tæller videre uden at gå tilbage. Fra den dag har dens kilometerstand samme forskel til bilens.',
       voided: 'Disse ture skyldtes en forkert kilometerstand og tæller ikke med i nogen total.',
       changes:
-        'Det, en regel udfyldte inden for et døgn efter turen, står ikke her. Noterne nævner den regel.',
+        'Det, en regel udfyldte inden for et døgn efter turen, står ikke her. Bemærkningerne nævner den regel.',
       noChanges: 'Ingen af disse ture er ændret senere.',
       charging:
         'Bilen måler den energi, der tilføres batteriet, og det er mindre, end husets elmåler viser. Hver opladning har den pris, der gjaldt ved dens start. Udgiften indgår ikke i kørselsgodtgørelsen.',

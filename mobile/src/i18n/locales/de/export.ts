@@ -45,7 +45,7 @@ export const exportPage: Dictionary['export'] = {
       allPurposes: 'Alle',
       asOf: 'Datenstand',
       energyAway: 'Unterwegs geladen (nicht aufgeführt)',
-      address: 'Wohnanschrift',
+      address: 'Wohnadresse',
       identityNumber: 'CPR- oder Personalnummer',
       approval: 'Vom Arbeitgeber genehmigt (Datum, Unterschrift)',
     },
@@ -125,8 +125,9 @@ export const exportPage: Dictionary['export'] = {
     notes: {
       trips:
         'Eine rekonstruierte Fahrt wurde nicht während des Fahrens erfasst: Ihre Strecke ist der Anstieg des Kilometerstands. ≈ kennzeichnet eine geschätzte Uhrzeit.',
-      claim:
-        'Aus den genauen Strecken berechnet, daher können die letzten Stellen von der Summe oben abweichen. Je Satz einmal gerundet.',
+      claim: 'Strecke mal Satz, je Satz einmal gerundet.',
+      miles:
+        'Der Betrag beruht auf genauen Strecken, die Fahrtenliste auf gerundeten Ständen. Die letzten Stellen können daher abweichen.',
       tier: 'Für die Grenze des höheren Satzes zählen alle Dienstfahrten des Steuerjahrs, mit jedem Fahrzeug.',
       priorBusiness:
         'Auf diese Grenze angerechnet, aber nicht abgerechnet: vor dem Verbinden gefahren, im Steuerjahr ab',
@@ -153,7 +154,7 @@ export const exportPage: Dictionary['export'] = {
     },
     coverage: {
       begins: 'Beginn der Aufzeichnung',
-      breaksOff: 'Nichts aufgezeichnet seit der letzten Ablesung',
+      breaksOff: 'Nichts aufgezeichnet seit dem letzten Auslesen',
     },
     fileName: {
       trips: 'fahrtenbuch',

@@ -93,7 +93,7 @@ export const exportPage = {
     reconciliation: {
       difference: 'Difference',
       trips: 'Sum of trips',
-      pending: 'Not yet in a trip',
+      pending: 'Not in a trip yet',
       mismatch: 'Mismatch',
       shown: 'Shown by the car',
       counted: 'Counted in this log',
@@ -124,8 +124,9 @@ export const exportPage = {
     notes: {
       trips:
         'A reconstructed trip was not seen while it was driven: its distance is the rise of the odometer. ≈ marks an estimated time.',
-      claim:
-        'Worked out from exact distances, so the last decimals can differ from the total above, and rounded once for each rate.',
+      claim: 'Distance times rate, rounded once for each rate.',
+      miles:
+        'The claim uses exact distances, and the trip rows use rounded odometer readings, so their last decimals can differ.',
       tier: 'All business distance of the tax year counts toward the limit of the higher rate, with any car.',
       priorBusiness: 'Counted toward that limit but not claimed: driven before linking, in the tax year from',
       reconciliation: 'Covers every trip of the car in the period, whatever its purpose.',

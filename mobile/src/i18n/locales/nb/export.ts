@@ -124,8 +124,9 @@ export const exportPage: Dictionary['export'] = {
     notes: {
       trips:
         'En rekonstruert tur ble ikke registrert underveis: Distansen er økningen i kilometerstanden. ≈ betyr anslått tid.',
-      claim:
-        'Regnet ut fra de nøyaktige distansene, så de siste desimalene kan avvike fra summen ovenfor. Avrundet én gang per sats.',
+      claim: 'Distanse ganger sats, avrundet én gang per sats.',
+      miles:
+        'Godtgjørelsen bygger på nøyaktige distanser og turlisten på avrundede avlesninger, så de siste desimalene kan avvike.',
       tier: 'All yrkeskjøring i inntektsåret teller mot grensen for den høye satsen, uansett bil.',
       priorBusiness: 'Regnet mot grensen, men ikke godtgjort: kjørt før tilkoblingen, i inntektsåret fra',
       reconciliation: 'Omfatter alle bilens turer i perioden, uansett turtype.',

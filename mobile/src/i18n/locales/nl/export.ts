@@ -12,7 +12,7 @@ export const exportPage: Dictionary['export'] = {
   allCars: 'Alle auto’s',
   purposes: 'Rittypen',
   noPurpose: 'Kies minstens één rittype.',
-  format: 'Formaat',
+  format: 'Bestandstype',
   formats: { pdf: 'Pdf-rapport', csv: 'CSV-spreadsheet' },
   dialect: 'Getallen in de spreadsheet',
   dialects: { comma: '1234.5 met komma’s ertussen', semicolon: '1234,5 met puntkomma’s ertussen' },
@@ -125,8 +125,9 @@ export const exportPage: Dictionary['export'] = {
     notes: {
       trips:
         'Een gereconstrueerde rit is niet tijdens het rijden waargenomen: de afstand is de toename van de kilometerstand. ≈ staat voor een geschatte tijd.',
-      claim:
-        'Berekend met de exacte afstanden, dus de laatste decimalen kunnen afwijken van het totaal hierboven. Per tarief één keer afgerond.',
+      claim: 'Afstand maal tarief, per tarief één keer afgerond.',
+      miles:
+        'De vergoeding gebruikt exacte afstanden en de rittenlijst afgeronde standen, dus de laatste decimalen kunnen verschillen.',
       tier: 'Voor de grens van het hogere tarief telt alle zakelijke afstand van het belastingjaar, met elke auto.',
       priorBusiness:
         'Meegeteld voor die grens, maar niet vergoed: gereden vóór het koppelen, in het belastingjaar vanaf',

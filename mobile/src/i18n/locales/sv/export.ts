@@ -123,9 +123,10 @@ export const exportPage: Dictionary['export'] = {
     },
     notes: {
       trips:
-        'En rekonstruerad resa registrerades inte medan den kördes: sträckan är mätarställningens ökning. ≈ betyder uppskattad tid.',
-      claim:
-        'Beräknat på de exakta sträckorna, så de sista decimalerna kan skilja sig från summan ovan. Avrundat en gång per ersättningsnivå.',
+        'En rekonstruerad resa loggades inte medan den kördes: sträckan är mätarställningens ökning. ≈ betyder uppskattad tid.',
+      claim: 'Sträcka gånger ersättning, avrundat en gång per ersättningsnivå.',
+      miles:
+        'Ersättningen bygger på exakta sträckor och reselistan på avrundade mätarställningar, så de sista decimalerna kan skilja sig.',
       tier: 'Mot gränsen för det högre beloppet räknas alla tjänsteresor under inkomståret, med alla bilar.',
       priorBusiness: 'Räknat mot gränsen men inte ersatt: kört före anslutningen, under inkomståret från',
       reconciliation: 'Omfattar bilens alla resor under perioden, oavsett restyp.',
@@ -149,7 +150,7 @@ export const exportPage: Dictionary['export'] = {
       withoutPlate: 'Bilar utan angivet registreringsnummer',
       unpriced: 'Laddningar utan pris, som inte ingår i kostnaden',
     },
-    coverage: { begins: 'Registreringen börjar', breaksOff: 'Inget registrerat efter senaste avläsningen' },
+    coverage: { begins: 'Loggningen börjar', breaksOff: 'Inget loggat efter senaste avläsningen' },
     fileName: {
       trips: 'korjournal',
       charging: 'hemmaladdning',

@@ -1,6 +1,6 @@
 import { localDate, monthOf, monthsIn, shiftMonth, toInstant } from '../calendar';
 import { type DetectorState, isTripOpen, latestOdometerM, parkedPosition, pendingM } from '../detector';
-import type { LogMonth, Overview, Profile, Vehicle } from '../schemas';
+import { type LogMonth, type Overview, type Profile, type Vehicle, languageSchema } from '../schemas';
 import { toKm } from '../units';
 import { accountOf, idCounter } from './account';
 import { driveThrough } from './drive';
@@ -16,12 +16,12 @@ export interface Sample {
   months: LogMonth[];
 }
 
-function monthFrom({ trips, charges, readings }: Records, month: string): LogMonth {
+function monthFrom({ trips, charges, readings }: Records, month: string, version: number): LogMonth {
   const isInMonth = ({ logDate }: { logDate: string }): boolean => monthOf(logDate) === month;
   const opening = readings.findLast(({ kind, logDate }) => kind !== 'daily' && logDate < month);
   return {
     month,
-    version: 1,
+    version,
     trips: trips.filter(isInMonth),
     voidedTrips: [],
     charges: charges.filter(isInMonth),
@@ -62,7 +62,9 @@ export function createSample(visitor: Visitor): Sample {
     vehicleId,
     newId,
   });
-  const months = monthsIn(days).map((month) => monthFrom(records, month));
+  // The notes differ by language, so a month in another language is another version of it.
+  const version = languageSchema.options.indexOf(visitor.language) + 1;
+  const months = monthsIn(days).map((month) => monthFrom(records, month, version));
 
   return {
     overview: {
@@ -73,7 +75,7 @@ export function createSample(visitor: Visitor): Sample {
       entitlement: { state: 'none', plan: null, expiresAt: null, trialUsed: false, locked: false },
       vehicles: [vehicleOf(vehicleId, state, visitor)],
       tariff: null,
-      months: months.map(({ month, version }) => ({ month, version })),
+      months: months.map(({ month }) => ({ month, version })),
     },
     months,
   };

@@ -1,7 +1,8 @@
 import { type OperationName, operations } from '@mileage/core/api';
 import { expect, it } from 'vitest';
+import { i18n } from '../i18n/i18n';
 import { SampleIsReadOnly } from './apiFailure';
-import { createSampleApi } from './sampleApi';
+import { createSampleApi, createVisitorApi } from './sampleApi';
 
 const call = createSampleApi({ country: 'GB', language: 'en-GB', now: Date.parse('2026-03-09T12:00:00Z') });
 
@@ -15,6 +16,18 @@ it('serves every month that its overview lists, and no other', async () => {
   await expect(call('getMonth', { params: { month: '2020-01' } })).rejects.toMatchObject({
     code: 'not_found',
   });
+});
+
+it.each([
+  ['SE', 'en-GB', 'SE'],
+  ['AT', 'de', 'DE'],
+  [null, 'nb', 'NO'],
+  ['FR', 'en-GB', 'NL'],
+])('shows a visitor from %s who reads %s the sample of %s', async (region, language, country) => {
+  await i18n.changeLanguage(language);
+  expect((await createVisitorApi(region, Date.parse('2026-03-09'))('getOverview')).profile?.country).toBe(
+    country,
+  );
 });
 
 it('refuses every write', async () => {

@@ -1,7 +1,15 @@
 import type { CallApi, OperationName, ReplyOf, RequestOf } from '@mileage/core/api';
+import { deviceOffsetAt } from '@mileage/core/calendar';
 import { ruleFinder } from '@mileage/core/rules';
 import { type Visitor, createSample } from '@mileage/core/sample';
-import { Refusal } from '@mileage/core/schemas';
+import {
+  COUNTRIES,
+  type Country,
+  type Language,
+  Refusal,
+  countrySchema,
+  languageSchema,
+} from '@mileage/core/schemas';
 import { i18n } from '../i18n/i18n';
 import { SampleIsReadOnly } from './apiFailure';
 
@@ -13,13 +21,15 @@ export function createSampleApi(visitor: Pick<Visitor, 'country' | 'language' | 
   const { overview, months } = createSample({
     ...visitor,
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
-    utcOffsetAt: (at) => -new Date(at).getTimezoneOffset(),
+    utcOffsetAt: deviceOffsetAt,
     words: i18n.t('export.sample', { lng: visitor.language, returnObjects: true }),
   });
+  const trips = months.flatMap((month) => month.trips);
   const answers: Answers = {
     getOverview: () => overview,
     getMonth: ({ params }) => months.find(({ month }) => month === params.month),
-    previewRules: () => ({ count: months.flatMap(({ trips }) => trips).filter(ruleFinder(overview)).length }),
+    getTrip: ({ params }) => trips.find(({ id }) => id === params.id),
+    previewRules: () => ({ count: trips.filter(ruleFinder(overview)).length }),
   };
 
   async function call(name: OperationName, request?: unknown): Promise<unknown> {
@@ -30,4 +40,22 @@ export function createSampleApi(visitor: Pick<Visitor, 'country' | 'language' | 
     return reply;
   }
   return call as CallApi;
+}
+
+/** The device's own, so that units and rates are the visitor's. English alone says nothing about miles. */
+function countryFor(region: string | null, language: Language): Country {
+  const spokenIn = countrySchema.options.find((country) => COUNTRIES[country].language === language);
+  return countrySchema.safeParse(region).data ?? (language === 'en-GB' ? undefined : spokenIn) ?? 'NL';
+}
+
+/** The sample for a device's region. Its driver writes in whichever language the app speaks. */
+export function createVisitorApi(region: string | null, now: number): CallApi {
+  const spoken = (): Language => languageSchema.parse(i18n.language);
+  const country = countryFor(region, spoken());
+  let made: { language: Language; call: CallApi } | undefined;
+  return (name, ...request) => {
+    const language = spoken();
+    if (made?.language !== language) made = { language, call: createSampleApi({ country, language, now }) };
+    return made.call(name, ...request);
+  };
 }

@@ -1,5 +1,6 @@
 import { addNetworkStateListener } from 'expo-network';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { sync } from '../../store/sync';
@@ -26,4 +27,11 @@ export function useAutoSync(): void {
       listeners.forEach((listener) => listener.remove());
     };
   }, [dispatch, signedIn, interval]);
+
+  // The sample changes only with the language of its notes.
+  const inSample = useAppSelector(({ session }) => session.status === 'sample');
+  const { language } = useTranslation().i18n;
+  useEffect(() => {
+    if (inSample) void dispatch(sync());
+  }, [dispatch, inSample, language]);
 }

@@ -1,4 +1,4 @@
-import { millisecondsInMinute, minutesInHour } from 'date-fns/constants';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { type Instant, deviceOffsetAt, localDate, localMinutes } from '../calendar';
 import type { Language } from '../schemas';
 import { remember } from './remember';
@@ -21,8 +21,6 @@ export interface DateFormat {
   dateTime(at: Instant, utcOffsetMin: number): string;
   /** For a moment that carries no offset, such as the last sync. */
   deviceDateTime(at: Instant): string;
-  /** Hours and minutes, `1:05`. */
-  duration(startAt: Instant, endAt: Instant): string;
 }
 
 /** May 2000 began on a Monday, so its first days are the ISO weekdays. */
@@ -55,9 +53,5 @@ export function dateFormat(language: Language): DateFormat {
     time,
     dateTime,
     deviceDateTime: (at) => dateTime(at, deviceOffsetAt(millisecondsOf(at))),
-    duration(startAt, endAt) {
-      const minutes = Math.round((millisecondsOf(endAt) - millisecondsOf(startAt)) / millisecondsInMinute);
-      return `${Math.floor(minutes / minutesInHour)}:${String(minutes % minutesInHour).padStart(2, '0')}`;
-    },
   };
 }

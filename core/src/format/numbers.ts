@@ -12,8 +12,6 @@ export interface NumberFormat {
   editable(value: Decimal): string;
   /** `12.3 km`, in the user's unit. */
   distance(km: number): string;
-  /** The same without the unit. */
-  distanceFigure(km: number): string;
   odometer(km: number): string;
   money(money: Money): string;
   /** A price per kWh or a mileage rate, with all its decimals. */
@@ -47,14 +45,12 @@ export function numberFormat(language: Language, unit: Unit): NumberFormat {
   const number = (value: Decimal, decimals = 0): string => plain(decimals).format(rounded(value, decimals));
   const amount = (value: string, currency: Currency, decimals: number): string =>
     inCurrency(currency)(decimals).format(rounded(value, decimals));
-  const distanceFigure = (km: number): string => number(kmToUnit(km, unit), 1);
-  const distance = (km: number): string => distanceFigure(km) + NO_BREAK_SPACE + unit;
+  const distance = (km: number): string => number(kmToUnit(km, unit), 1) + NO_BREAK_SPACE + unit;
 
   return {
     number,
     editable: (value) => new Big(value).toFixed().replace('.', number(0, 1).charAt(1)),
     distance,
-    distanceFigure,
     odometer: distance,
     money: (money) => amount(money.amount, money.currency, MONEY_DECIMALS),
     price: (price, currency) => amount(price, currency, Math.max(MONEY_DECIMALS, decimalsOf(price))),

@@ -12,11 +12,15 @@ test('check 8: an offline edit shows at once and syncs after reconnecting', asyn
   const { user } = await openLog();
   await expect(trips.total('business')).toHaveText('40.0 km');
 
+  const rowTop = (await trips.row('8.0 km').boundingBox())!.y;
   await context.setOffline(true);
   await trips.chip('8.0 km').click();
   await expect(trips.chip('8.0 km')).toHaveText(/Business/);
   await expect(trips.total('business')).toHaveText('48.0 km');
-  await expect(app.text(/Last synced 09\/03\/2026 07:0\d\. 1 change is waiting/)).toBeVisible();
+  await expect(page.getByRole('status')).toContainText(
+    /Last synced 09\/03\/2026 07:0\d\.1 change is waiting/,
+  );
+  expect((await trips.row('8.0 km').boundingBox())!.y).toBe(rowTop);
   expect((await storedPurposes(user)).at(-1)).toBe('unclassified');
 
   await context.setOffline(false);
@@ -75,7 +79,7 @@ test('an edit that fails waits, and one that is refused is quoted until it is di
   await app.button('Back').click();
   await trips.chip('8.0 km').click();
   await expect.poll(async () => (await storedPurposes(user)).at(-1)).toBe('business');
-  await expect(app.text(/Last synced .* 1 change is waiting/)).toBeVisible();
+  await expect(page.getByRole('status')).toContainText(/Could not sync.*1 change is waiting/);
 
   await world.services.db.delete(tripRows).where(eq(tripRows.id, logged[2]!.id));
   await page.unroute('**/api/changes');

@@ -1,6 +1,6 @@
 import { SPOTS } from '@mileage/server/testing/seedLog';
 import { expect, expectAccessible } from './support';
-import { WEEK, test } from './support/tripsScreen';
+import { test } from './support/tripsScreen';
 
 test('a note, a client and a corrected address are saved, with their history', async ({
   app,

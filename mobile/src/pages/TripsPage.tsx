@@ -2,6 +2,8 @@ import type { Overview, Purpose } from '@mileage/core/schemas';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ConnectionStrip } from '../components/sync';
 import { EmptyList } from '../components/trips/EmptyList';
 import { ListHeader } from '../components/trips/ListHeader';
 import { MarkBar } from '../components/trips/MarkBar';
@@ -65,6 +67,8 @@ function Trips({ overview, taxYear }: { overview: Overview; taxYear: TaxYearChoi
         header={<ListHeader list={list} taxYear={taxYear} vehicles={overview.vehicles} />}
         empty={<EmptyList list={list} taxYear={taxYear} overview={overview} />}
       />
+      {/* Above the list, it would move the rows under the driver's thumb as it comes and grows. */}
+      <ConnectionStrip style={styles.strip} />
     </Page>
   );
 }
@@ -74,3 +78,5 @@ export function TripsPage(): ReactElement | null {
   const taxYear = useTaxYear();
   return overview && taxYear && <Trips overview={overview} taxYear={taxYear} />;
 }
+
+const styles = StyleSheet.create({ strip: { borderRadius: 0 } });

@@ -14,13 +14,18 @@ export interface FetchedLog {
   failure: Failure | null;
 }
 
-/** The months of this tax year and last, which the device keeps. */
-export function recentMonths({ today, profile }: Overview): string[] {
+function monthsBack({ today, profile }: Overview, years: number): string[] {
   if (!profile) return [];
   const year = taxYearOf(today, profile.country);
-  const { from } = taxYearRange(year - 1, profile.country);
+  const { from } = taxYearRange(year - years, profile.country);
   return monthsIn({ from, to: taxYearRange(year, profile.country).to });
 }
+
+/** The months of this tax year, which the app opens on. */
+export const currentMonths = (overview: Overview): string[] => monthsBack(overview, 0);
+
+/** The months of this tax year and last, which the device keeps. */
+export const recentMonths = (overview: Overview): string[] => monthsBack(overview, 1);
 
 /** A month that the server cannot give is left out, so that it does not hold back the others. */
 async function fetchMonths(
@@ -50,7 +55,7 @@ async function fetchMonths(
 export async function fetchLog(
   call: CallApi,
   held: Pick<LogState, 'overview' | 'months'>,
-  watched: string[],
+  wantedOf: (overview: Overview) => string[],
 ): Promise<FetchedLog> {
   const months = new Map(Object.entries(held.months));
   for (let round = 1; ; round++) {
@@ -59,7 +64,7 @@ export async function fetchLog(
     // Versions count per account, so another account's month could pass for a current one.
     if (round === 1 && overview.accountId !== held.overview?.accountId) months.clear();
 
-    const wanted = new Set([...recentMonths(overview), ...watched]);
+    const wanted = new Set(wantedOf(overview));
     const outdated = (): string[] =>
       overview.months
         .filter(({ month, version }) => wanted.has(month) && months.get(month)?.version !== version)

@@ -2,6 +2,7 @@ import { monthsIn } from '@mileage/core/calendar';
 import { seedLog } from '@mileage/server/testing/seedLog';
 import { expect, it } from 'vitest';
 import { selectMonthsStatus } from './selectors';
+import { signIn } from './session';
 import { watchMonths } from './sync';
 import { selectSyncInterval } from './syncPace';
 import { INTERNAL, STARTS, editElsewhere, loggedDevice, server } from './testing/loggedDevice';
@@ -18,6 +19,16 @@ it('loads this year and last, and afterwards only the month that changed', async
   await app.sync();
   expect(relay.requests).toEqual(['GET /api/overview', 'GET /api/overview', 'GET /api/months/2026-03']);
   expect(app.shown(trip)?.note).toBe('From the laptop');
+});
+
+it('shows this year on a new device before last year has come', async () => {
+  const { device, relay, app } = await loggedDevice();
+  device.storage.entries.clear();
+  let shown: string[] = [];
+  relay.beforeReply('/months/2025-06', () => (shown = app.trips().map(({ logDate }) => logDate)));
+  await app.dispatch(signIn(device.token!));
+  expect(shown).toEqual(STARTS.slice(2));
+  expect(app.trips()).toHaveLength(3);
 });
 
 it('starts offline from the cache, and says that an older year is not there', async () => {

@@ -1,7 +1,7 @@
 import { type Failure, failureOf } from '../services/apiFailure';
 import type { Snapshot } from '../services/cacheLog';
 import { expire, followStoredToken } from './connection';
-import { fetchLog, recentMonths } from './fetchLog';
+import { currentMonths, fetchLog, recentMonths } from './fetchLog';
 import { cacheWritten, snapshotArrived, syncEnded, syncStarted } from './logSlice';
 import { changesAnswered, changesQueued, unsentOf } from './queueSlice';
 import { renewIfDue } from './renewal';
@@ -40,7 +40,10 @@ async function pullLog(run: Run): Promise<Failure | null> {
   const { connection, context, dispatch, getState, apply } = run;
   const { log, queue } = getState();
   const watched = [...context.watched].flat();
-  const { failure, ...fetched } = await fetchLog(connection.call, log, watched);
+  const { failure, ...fetched } = await fetchLog(connection.call, log, (overview) => [
+    ...recentMonths(overview),
+    ...watched,
+  ]);
   // Another tab may have signed out meanwhile, and these records must not return to the device.
   await dispatch(followStoredToken(connection));
   const snapshot = { ...fetched, syncedAt: failure ? log.syncedAt : context.now() };
@@ -51,11 +54,18 @@ async function pullLog(run: Run): Promise<Failure | null> {
   return failure;
 }
 
+/** A new device shows this year without waiting for last year. */
+async function pullThisYear({ connection, getState, apply }: Run): Promise<void> {
+  const { overview, months } = await fetchLog(connection.call, getState().log, currentMonths);
+  apply(snapshotArrived({ overview, months, syncedAt: null, settledIds: [] }));
+}
+
 async function exchange(run: Run): Promise<Failure | null> {
   const { connection, context, getState, apply } = run;
   if (connection.token === null) return pullLog(run);
 
   let { overview } = getState().log;
+  const isNewDevice = !overview;
   if (!overview) {
     overview = await connection.call('getOverview');
     apply(snapshotArrived({ overview, months: [], syncedAt: null, settledIds: [] }));
@@ -63,6 +73,7 @@ async function exchange(run: Run): Promise<Failure | null> {
   const pushFailure = await pushQueue(run, overview.accountId);
   if (context.connection !== connection) return null;
   if (pushFailure === 'offline' || pushFailure === 'unauthorized') return pushFailure;
+  if (isNewDevice) await pullThisYear(run);
   const pullFailure = await pullLog(run);
   await renewIfDue(context, connection);
   return pushFailure ?? pullFailure;

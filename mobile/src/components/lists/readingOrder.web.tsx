@@ -1,7 +1,6 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, RefObject } from 'react';
+import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
-import type { ReadingOrder } from './readingOrder';
+import type { ReadingOrderOf } from './readingOrder';
 
 function Cell({ index, ...view }: ViewProps & { index: number }): ReactElement {
   return <View {...view} {...{ dataSet: { row: index } }} />;
@@ -21,7 +20,7 @@ function sortCells(scroller: HTMLElement): void {
 }
 
 /** FlashList recycles rows in any order, but a browser's keyboard and screen reader follow the document's. */
-export const readingOrderOf = <Item,>(list: RefObject<FlashListRef<Item> | null>): ReadingOrder<Item> => ({
+export const readingOrderOf: ReadingOrderOf = (list) => ({
   CellRendererComponent: Cell,
   onCommitLayoutEffect: () => void (list.current && sortCells(list.current.getScrollableNode())),
 });

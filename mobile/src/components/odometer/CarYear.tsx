@@ -8,7 +8,7 @@ import type { LoadedMonths, TaxYearChoice } from '../../hooks/data';
 import { useFormat } from '../../i18n';
 import { Banner, Card, EmptyState, Section, Text } from '../ui';
 import { GapList } from './GapList';
-import { firstReadingDay, odometerCurve } from './odometerCurve';
+import { axisOf, firstReadingDay, odometerCurve } from './odometerCurve';
 import { OdometerGraph } from './OdometerGraph';
 import { ReconciliationCard } from './ReconciliationCard';
 
@@ -55,7 +55,7 @@ export function CarYear({ vehicle, taxYear, today, log: { trips, readings } }: C
           tone={reconciles ? 'success' : 'error'}
           text={t(reconciles ? 'odometer.reconciles' : 'odometer.mismatch')}
         />
-        <OdometerGraph range={range} curve={curve} gaps={gaps} />
+        <OdometerGraph range={axisOf(curve, range, today)} curve={curve} gaps={gaps} />
       </Card>
       <Section title={t('odometer.reconciliation')}>
         <ReconciliationCard reconciliation={reconciliation} trips={driven} firstReadOn={firstReadOn} />

@@ -1,4 +1,4 @@
-import { monthsIn } from '@mileage/core/calendar';
+import { isInRange, monthsIn } from '@mileage/core/calendar';
 import type { DateRange, Trip } from '@mileage/core/schemas';
 import { kmToUnit } from '@mileage/core/units';
 import { scaleLinear } from 'd3-scale';
@@ -34,9 +34,8 @@ export function OdometerGraph({ range, curve, gaps }: OdometerGraphProps): React
   const warning = useTone('warning');
   const [width, setWidth] = useState(0);
 
-  const [lowest = 0, highest = 0] = [curve[0], curve.at(-1)].map((point) =>
-    kmToUnit(point?.km ?? 0, format.unit),
-  );
+  const latest = curve.at(-1);
+  const [lowest = 0, highest = 0] = [curve[0], latest].map((point) => kmToUnit(point?.km ?? 0, format.unit));
   const floor = HEIGHT - MARGIN.bottom;
   const byTime = scaleLinear(
     [Date.parse(range.from), Date.parse(range.to)],
@@ -50,10 +49,9 @@ export function OdometerGraph({ range, curve, gaps }: OdometerGraphProps): React
 
   const line = `M${curve.map(({ date, km }) => `${x(date).toFixed(1)},${y(km).toFixed(1)}`).join('L')}`;
   const area = `${line}V${floor}H${x(curve[0]?.date ?? range.from)}Z`;
-  const monthStep = Math.ceil((12 * MONTH_LABEL_WIDTH) / Math.max(width - MARGIN.left, 1));
-  const months = monthsIn(range)
-    .slice(0, 12)
-    .filter((_month, index) => index % monthStep === 0);
+  const labelled = monthsIn(range).filter((month) => isInRange(`${month}-16`, range));
+  const monthStep = Math.ceil((labelled.length * MONTH_LABEL_WIDTH) / Math.max(width - MARGIN.left, 1));
+  const months = labelled.filter((_month, index) => index % monthStep === 0);
   const markers = gaps.map((gap) => ({ gap, x: x(gap.logDate), y: y(gap.endOdoKm) }));
   const targets = spreadMarkers(markers, TOUCH_TARGET);
   const label = {
@@ -61,7 +59,7 @@ export function OdometerGraph({ range, curve, gaps }: OdometerGraphProps): React
     fontSize: fonts.bodySmall.fontSize,
     fontFamily: fonts.bodySmall.fontFamily,
   };
-  const summary = { from: format.odometer(curve[0]?.km ?? 0), to: format.odometer(curve.at(-1)?.km ?? 0) };
+  const summary = { from: format.odometer(curve[0]?.km ?? 0), to: format.odometer(latest?.km ?? 0) };
 
   return (
     <View style={styles.frame} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
@@ -84,6 +82,7 @@ export function OdometerGraph({ range, curve, gaps }: OdometerGraphProps): React
               ))}
               <Path d={area} fill={accent.fill} fillOpacity={0.7} />
               <Path d={line} fill="none" stroke={accent.color} strokeWidth={2} strokeLinejoin="round" />
+              {latest && <Circle cx={x(latest.date)} cy={y(latest.km)} r={3} fill={accent.color} />}
               {markers.map(({ gap, x: at }) => (
                 <Line key={gap.id} x1={at} x2={at} y1={floor - GAP_TICK} y2={floor} stroke={warning.color} />
               ))}

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { odometerCurve } from './odometerCurve';
+import { axisOf, odometerCurve } from './odometerCurve';
 
 const year = { from: '2026-01-01', to: '2026-12-31' };
 const reading = (kind, logDate, odometerKm, vehicleId = 'a') => ({ vehicleId, kind, logDate, odometerKm });
@@ -24,4 +24,10 @@ test('in the first year it opens on the day of the first reading', () => {
     date: '2026-03-09',
     km: 500,
   });
+});
+
+test('the axis runs from the month of the first reading to the end of this month, within the year', () => {
+  const curve = [{ date: '2026-03-09', km: 500 }];
+  expect(axisOf(curve, year, '2026-04-02')).toEqual({ from: '2026-03-01', to: '2026-04-30' });
+  expect(axisOf(curve, year, '2027-02-02')).toEqual({ from: '2026-03-01', to: '2026-12-31' });
 });

@@ -1,4 +1,4 @@
-import { isInRange } from '@mileage/core/calendar';
+import { isInRange, laterDate, monthOf, monthRange } from '@mileage/core/calendar';
 import type { DateRange, OdometerReading } from '@mileage/core/schemas';
 
 export interface CurvePoint {
@@ -36,4 +36,11 @@ export function odometerCurve(
   let km = openingKm;
   const days = [...highest].sort(([a], [b]) => a.localeCompare(b));
   return [opening, ...days.map(([date, dayKm]) => ({ date, km: (km = Math.max(km, dayKm)) }))];
+}
+
+/** The whole months from the curve's start up to today, so that a young year fills the graph too. */
+export function axisOf(curve: CurvePoint[], range: DateRange, today: string): DateRange {
+  const from = monthRange(monthOf(curve[0]?.date ?? range.from)).from;
+  const to = monthRange(monthOf(laterDate(curve.at(-1)?.date ?? today, today))).to;
+  return { from: laterDate(from, range.from), to: to < range.to ? to : range.to };
 }

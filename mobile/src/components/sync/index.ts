@@ -1,2 +1,3 @@
+export { ConnectionStrip } from './ConnectionStrip';
 export { MonthsNotice } from './MonthsNotice';
-export { SyncStatus } from './SyncStatus';
+export { SyncFaults, SyncStatus } from './SyncStatus';

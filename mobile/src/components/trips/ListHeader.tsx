@@ -8,7 +8,7 @@ import { useFormat } from '../../i18n';
 import { space } from '../../theme';
 import { CarBanners } from '../cars/CarBanners';
 import { useCarName } from '../cars/useCarName';
-import { MonthsNotice, SyncStatus } from '../sync';
+import { MonthsNotice, SyncFaults } from '../sync';
 import { Banner, Choices, Column, Inline, Pill } from '../ui';
 import { DamagedSetup } from './DamagedSetup';
 import { FilterDialog } from './FilterDialog';
@@ -70,7 +70,7 @@ export function ListHeader({ list, taxYear, vehicles }: ListHeaderProps): ReactE
   return (
     <Column gap="sm" style={styles.header}>
       <CarBanners />
-      <SyncStatus />
+      <SyncFaults />
       <DamagedSetup />
       {driving.map((vehicle) => (
         <Banner

@@ -1,5 +1,8 @@
 import type { Trip } from '@mileage/core/schemas';
+import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import { hideNotice } from '../../services/notices';
 
 export interface Selection {
   /** Null unless the driver is selecting. */
@@ -23,5 +26,19 @@ export function useSelection(): Selection {
     });
   }, []);
   const stop = useCallback(() => setIds(null), []);
+  const selecting = ids !== null;
+  useFocusEffect(
+    useCallback(() => {
+      if (!selecting) return;
+      // The last notice would lie over the purposes, with its Undo under the thumb.
+      hideNotice();
+      if (Platform.OS !== 'android') return;
+      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+        stop();
+        return true;
+      });
+      return () => listener.remove();
+    }, [selecting, stop]),
+  );
   return { ids, toggle, stop };
 }

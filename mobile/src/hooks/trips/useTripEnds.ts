@@ -7,7 +7,7 @@ import { useFormat } from '../../i18n';
 import { useAppSelector } from '../../store/hooks';
 
 export interface TripEnd {
-  /** The name of the driver's own place there. */
+  /** The name of the driver's own place there, unless it only repeats the address. */
   place: string | undefined;
   address: string;
   /** With its date, if that is not the trip's own. */
@@ -26,9 +26,10 @@ export function useTripEnds(trip: Trip): Record<TripSide, TripEnd> {
     const place = placeAt(positionOf(trip, side), places);
     const moment = [trip[`${side}At`], utcOffsetOf(trip, side)] as const;
     const time = localDate(...moment) === trip.logDate ? format.time(...moment) : format.dateTime(...moment);
+    // A corrected address says that the stop was not at the place nearby.
+    const label = source !== 'user' || place?.address === address ? place?.label : undefined;
     return {
-      // A corrected address says that the stop was not at the place nearby.
-      place: source !== 'user' || place?.address === address ? place?.label : undefined,
+      place: label && !`${address},`.startsWith(`${label},`) ? label : undefined,
       address,
       time: trip[`${side}Estimated`] ? t('trips.estimated', { time }) : time,
     };

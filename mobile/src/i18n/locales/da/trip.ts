@@ -7,7 +7,7 @@ export const trip: Dictionary['trip'] = {
   side: { start: 'Start', end: 'Slut' },
   map: 'Kort over turens start og slut',
   minutes: '{{minutes}} min.',
-  hours: '{{hours}} t',
+  hours: '{{hours}} t.',
   hoursMinutes: '{{hours}} t. {{minutes}} min.',
   odometer: 'Kilometerstand {{reading}}',
   estimatedTimes: '≈ betyder et skøn: Bilen blev ikke aflæst på det tidspunkt.',

@@ -20,7 +20,7 @@ export const trips: Dictionary['trips'] = {
   chipHint: 'Wijzigt het rittype in ‘{{purpose}}’',
   marked_one: 'Rit gemarkeerd als ‘{{purpose}}’',
   marked_other: '{{count}} ritten gemarkeerd als ‘{{purpose}}’',
-  undo: 'Herstel',
+  undo: 'Ongedaan maken',
   driving: '{{car}} is onderweg. De rit verschijnt hier na het parkeren.',
   damagedSetup:
     'Een opgeslagen locatie of regel is beschadigd. Nieuwe ritten die ervan afhangen, worden niet ingedeeld.',

@@ -123,6 +123,17 @@ test('the sample has a banner and a way out', async ({ page, app }) => {
   await app.button('Try with sample data').click();
   await app.openTab('Settings');
   await expect(app.text('Sample data. Nothing is saved.')).toBeVisible();
+
+  await test.step('a notice does not follow to another tab', async () => {
+    await page.clock.pauseAt(await page.evaluate(() => Date.now() + 10_000));
+    await app.button(/^Download my data/).click();
+    await expect(app.text('Sample data cannot be changed')).toBeAttached();
+    await app.openTab('Export');
+    await page.clock.runFor(1000);
+    await expect(page.getByText('Sample data cannot be changed')).toHaveCount(0);
+    await page.clock.resume();
+  });
+
   await app.button('Leave sample').click();
   await expect(page).toHaveURL('/welcome');
 });

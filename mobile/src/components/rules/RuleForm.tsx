@@ -84,8 +84,8 @@ export function RuleForm({ account, draft }: { account: Account; draft: RuleDraf
       </Section>
       <Section title={t('rules.fills')}>
         <Card>
-          <TextField control={control} name="note" label={t('rules.note')} multiline />
-          <TextField control={control} name="client" label={t('rules.client')} />
+          <TextField control={control} name="note" label={t('trip.note')} multiline />
+          <TextField control={control} name="client" label={t('trip.client')} />
         </Card>
       </Section>
       {id && (

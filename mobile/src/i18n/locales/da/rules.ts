@@ -22,8 +22,6 @@ export const rules: Dictionary['rules'] = {
   timeTo: 'Starter før',
   timeHint: 'Lad begge stå tomme for alle tidspunkter. Tidsrummet må gå hen over midnat.',
   fills: 'Udfyld også (valgfrit)',
-  note: 'Turens formål',
-  client: 'Kunde eller projekt',
   moveUp: 'Flyt op: {{name}}',
   moveDown: 'Flyt ned: {{name}}',
   switch: 'Brug regel: {{name}}',

@@ -22,8 +22,6 @@ export const rules: Dictionary['rules'] = {
   timeTo: 'Abfahrt vor',
   timeHint: 'Für jede Uhrzeit beide leer lassen. Die Spanne darf über Mitternacht gehen.',
   fills: 'Außerdem eintragen (optional)',
-  note: 'Reisezweck',
-  client: 'Kunde oder Projekt',
   moveUp: 'Nach oben: {{name}}',
   moveDown: 'Nach unten: {{name}}',
   switch: 'Regel verwenden: {{name}}',

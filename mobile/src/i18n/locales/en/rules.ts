@@ -19,8 +19,6 @@ export const rules = {
   timeTo: 'Starts before',
   timeHint: 'Leave both empty for any time. The window may run past midnight.',
   fills: 'Also fill in (optional)',
-  note: 'Reason for the trip',
-  client: 'Client or project',
   moveUp: 'Move up: {{name}}',
   moveDown: 'Move down: {{name}}',
   switch: 'Use rule: {{name}}',

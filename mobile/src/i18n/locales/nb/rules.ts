@@ -22,8 +22,6 @@ export const rules: Dictionary['rules'] = {
   timeTo: 'Starter før',
   timeHint: 'La begge stå tomme for alle tidspunkter. Tidsrommet kan gå over midnatt.',
   fills: 'Fyll også ut (valgfritt)',
-  note: 'Formålet med turen',
-  client: 'Kunde eller prosjekt',
   moveUp: 'Flytt opp: {{name}}',
   moveDown: 'Flytt ned: {{name}}',
   switch: 'Bruk regel: {{name}}',

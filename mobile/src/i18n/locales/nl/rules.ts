@@ -22,8 +22,6 @@ export const rules: Dictionary['rules'] = {
   timeTo: 'Vertrek vóór',
   timeHint: 'Laat beide leeg voor elk tijdstip. Het tijdvak mag na middernacht doorlopen.',
   fills: 'Ook invullen (optioneel)',
-  note: 'Doel van de rit',
-  client: 'Klant of project',
   moveUp: 'Omhoog: {{name}}',
   moveDown: 'Omlaag: {{name}}',
   switch: 'Regel gebruiken: {{name}}',

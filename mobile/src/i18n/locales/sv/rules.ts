@@ -21,8 +21,6 @@ export const rules: Dictionary['rules'] = {
   timeTo: 'Startar före',
   timeHint: 'Lämna båda tomma för alla tider. Intervallet får gå över midnatt.',
   fills: 'Fyll också i (valfritt)',
-  note: 'Resans ärende',
-  client: 'Kund eller projekt',
   moveUp: 'Flytta upp: {{name}}',
   moveDown: 'Flytta ner: {{name}}',
   switch: 'Använd regel: {{name}}',

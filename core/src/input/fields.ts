@@ -15,7 +15,7 @@ import { type Parsed, tidy } from './parsed';
 import { parseTime } from './time';
 
 /** A form's text field. Its issues carry an `InputFault` as their message. */
-export type TypedField<T> = z.ZodType<T, string>;
+type TypedField<T> = z.ZodType<T, string>;
 
 function field(parse: (text: string) => Parsed<string>): TypedField<string> {
   return z.string().transform((text, context) => {

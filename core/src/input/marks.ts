@@ -20,7 +20,7 @@ export function splitMeasure(typed: string): { amount: string; measure?: string 
   return { amount: words ? typed.replace(words, '') : typed, measure };
 }
 
-export interface MoneyMarks {
+interface MoneyMarks {
   whole: string[];
   hundredths: string[];
 }

@@ -29,7 +29,7 @@ export function CountryFields({ value, onChange }: CountryFieldsProps): ReactEle
       {value && (
         <>
           <Inline spread wrap>
-            <Text variant="labelLarge">{t('setup.unit')}</Text>
+            <Text variant="labelLarge">{t('settings.profile.unit')}</Text>
             <Text>{t(`common.units.${value.unit}`)}</Text>
           </Inline>
           <Choices

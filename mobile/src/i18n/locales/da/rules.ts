@@ -17,7 +17,7 @@ export const rules: Dictionary['rules'] = {
   anywhere: 'Hvor som helst',
   when: 'Hvornår',
   weekdays: 'Ugedage',
-  weekdaysHint: 'Vælg ingen for alle dage.',
+  weekdaysHint: 'Uden valg gælder reglen alle dage.',
   timeFrom: 'Starter tidligst',
   timeTo: 'Starter før',
   timeHint: 'Lad begge stå tomme for alle tidspunkter. Tidsrummet må gå hen over midnat.',

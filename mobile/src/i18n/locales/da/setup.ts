@@ -6,7 +6,6 @@ export const setup: Dictionary['setup'] = {
   damaged:
     'Dine gemte indstillinger er beskadiget. Dine ture er i sikkerhed. Vælg dit land, og angiv derefter hjem, arbejde og egne satser igen.',
   country: 'Land',
-  unit: 'Afstand',
   currency: 'Valuta',
   currencyHint: 'Til de satser og elpriser, du indtaster.',
   placesTitle: 'Hjem og arbejde',

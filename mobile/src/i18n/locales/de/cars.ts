@@ -71,7 +71,7 @@ export const cars: Dictionary['cars'] = {
   name: 'Fahrzeugname',
   plate: 'Kennzeichen',
   plateHint: 'Steht auf Ihren PDF-Berichten.',
-  linkAgain: 'Erneut verbinden',
+  linkAgain: 'Neu verbinden',
   unlink: {
     label: 'Dieses Fahrzeug trennen',
     title: '{{car}} trennen?',

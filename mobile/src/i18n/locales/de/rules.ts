@@ -44,7 +44,7 @@ export const rules: Dictionary['rules'] = {
   },
   apply: {
     title: 'Auf nicht zugeordnete Fahrten anwenden',
-    nothing: 'Keine nicht zugeordnete Fahrt passt zu einer Regel.',
+    nothing: 'Keine Regel passt zu den nicht zugeordneten Fahrten.',
     preview_one: '{{count}} Fahrt wird geändert',
     preview_other: '{{count}} Fahrten werden geändert',
     text: 'Bereits zugeordnete Fahrten bleiben unverändert, ebenso rekonstruierte Fahrten von über einer Stunde.',

@@ -7,7 +7,6 @@ export const setup: Dictionary['setup'] = {
   damaged:
     'Ihre gespeicherten Einstellungen sind beschädigt. Ihre Fahrten sind sicher. Wählen Sie Ihr Land, und geben Sie dann Zuhause, Arbeit und eigene Sätze neu ein.',
   country: 'Land',
-  unit: 'Längeneinheit',
   currency: 'Währung',
   currencyHint: 'Für die Sätze und Strompreise, die Sie eingeben.',
   placesTitle: 'Zuhause und Arbeit',

@@ -14,7 +14,7 @@ export const rules = {
   anywhere: 'Anywhere',
   when: 'When',
   weekdays: 'Weekdays',
-  weekdaysHint: 'Choose none for every day.',
+  weekdaysHint: 'With none chosen, the rule holds every day.',
   timeFrom: 'Starts from',
   timeTo: 'Starts before',
   timeHint: 'Leave both empty for any time. The window may run past midnight.',

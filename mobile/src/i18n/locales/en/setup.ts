@@ -4,7 +4,6 @@ export const setup = {
   damaged:
     'Your saved settings were damaged. Your trips are safe. Choose your country, then enter home, work and your own rates again.',
   country: 'Country',
-  unit: 'Distance',
   currency: 'Currency',
   currencyHint: 'For the rates and electricity prices that you enter.',
   placesTitle: 'Home and work',

@@ -71,7 +71,7 @@ export const cars: Dictionary['cars'] = {
   name: 'Bilens navn',
   plate: 'Registreringsnummer',
   plateHint: 'Står på PDF-rapportene dine.',
-  linkAgain: 'Koble til igjen',
+  linkAgain: 'Koble til på nytt',
   unlink: {
     label: 'Koble fra denne bilen',
     title: 'Koble fra {{car}}?',

@@ -17,7 +17,7 @@ export const rules: Dictionary['rules'] = {
   anywhere: 'Hvor som helst',
   when: 'Når',
   weekdays: 'Ukedager',
-  weekdaysHint: 'Velg ingen for alle dager.',
+  weekdaysHint: 'Uten valg gjelder regelen alle dager.',
   timeFrom: 'Starter tidligst',
   timeTo: 'Starter før',
   timeHint: 'La begge stå tomme for alle tidspunkter. Tidsrommet kan gå over midnatt.',

@@ -6,7 +6,6 @@ export const setup: Dictionary['setup'] = {
   damaged:
     'De lagrede innstillingene er skadet. Turene dine er trygge. Velg land, og angi deretter hjem, jobb og egne satser på nytt.',
   country: 'Land',
-  unit: 'Avstand',
   currency: 'Valuta',
   currencyHint: 'For satsene og strømprisene du skriver inn.',
   placesTitle: 'Hjem og jobb',

@@ -17,7 +17,7 @@ export const rules: Dictionary['rules'] = {
   anywhere: 'Overal',
   when: 'Wanneer',
   weekdays: 'Dagen',
-  weekdaysHint: 'Kies niets voor elke dag.',
+  weekdaysHint: 'Zonder keuze geldt de regel elke dag.',
   timeFrom: 'Vertrek vanaf',
   timeTo: 'Vertrek vóór',
   timeHint: 'Laat beide leeg voor elk tijdstip. Het tijdvak mag na middernacht doorlopen.',

@@ -7,7 +7,6 @@ export const setup: Dictionary['setup'] = {
   damaged:
     'Je opgeslagen instellingen zijn beschadigd. Je ritten zijn veilig. Kies je land en vul daarna thuis, werk en je eigen tarieven opnieuw in.',
   country: 'Land',
-  unit: 'Afstand',
   currency: 'Valuta',
   currencyHint: 'Voor de tarieven en stroomprijzen die je invult.',
   placesTitle: 'Thuis en werk',

@@ -16,7 +16,7 @@ export const rules: Dictionary['rules'] = {
   anywhere: 'Var som helst',
   when: 'När',
   weekdays: 'Veckodagar',
-  weekdaysHint: 'Välj ingen för alla dagar.',
+  weekdaysHint: 'Utan val gäller regeln alla dagar.',
   timeFrom: 'Startar tidigast',
   timeTo: 'Startar före',
   timeHint: 'Lämna båda tomma för alla tider. Intervallet får gå över midnatt.',

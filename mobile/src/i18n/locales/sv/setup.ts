@@ -6,7 +6,6 @@ export const setup: Dictionary['setup'] = {
   damaged:
     'Dina sparade inställningar är skadade. Dina resor är i säkerhet. Välj land och ange sedan hem, arbete och egna belopp igen.',
   country: 'Land',
-  unit: 'Sträcka',
   currency: 'Valuta',
   currencyHint: 'För de ersättningar och elpriser som du anger.',
   placesTitle: 'Hem och arbete',

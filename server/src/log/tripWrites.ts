@@ -2,6 +2,7 @@ import type { Trip } from '@mileage/core/schemas';
 import { withEntryOffsets } from '@mileage/core/trips';
 import { eq, sql } from 'drizzle-orm';
 import { type Scope, ownedBy } from '../storage/scope';
+import { loggedIn } from './conditions';
 import { bumpMonths } from './monthVersions';
 import { trips } from './tables';
 import { sealTrip, toTripRow } from './tripRows';
@@ -33,6 +34,9 @@ export async function saveTripEdits(scope: Scope, changed: Trip[]): Promise<void
   const sealed = edited.map((trip) => sealTrip(scope, trip));
   let end = 1;
   const ends = sealed.map(({ length }) => (end += length));
+  // Without the days, each batch of a rule run would be joined with the user's whole log.
+  const days = edited.map(({ logDate }) => logDate).sort();
+  const onTheirDays = loggedIn(trips, { from: days[0], to: days.at(-1) });
   await scope.db
     .update(trips)
     .set({
@@ -51,6 +55,6 @@ export async function saveTripEdits(scope: Scope, changed: Trip[]): Promise<void
         ${sql.param(sealed.map(({ length }) => length))}::int[]
       ) as edit(id, purpose, source, updated_at, ends, length)`,
     )
-    .where(ownedBy(scope, trips, eq(trips.id, sql`edit.id`)));
+    .where(ownedBy(scope, trips, onTheirDays, eq(trips.id, sql`edit.id`)));
   await bumpMonths(scope, edited);
 }

@@ -5,6 +5,7 @@ import { WEEK, storedPurposes, test } from './support/tripsScreen';
 
 test('check 8: an offline edit shows at once and syncs after reconnecting', async ({
   app,
+  page,
   context,
   trips,
   openLog,

@@ -14,7 +14,8 @@ type Shared = { world: World } & Awaited<ReturnType<typeof busyAccount>>;
 // The tests only read, so they share one server.
 const test = base.extend<object, { shared: Shared }>({
   shared: [
-    async ({ browserName: _ }, use) => {
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from this pattern.
+    async ({}, use) => {
       const world = await startWorld({ clock: manualClock('2026-03-19T16:00:00Z') });
       await use({ world, ...(await busyAccount(world)) });
       await world.close();

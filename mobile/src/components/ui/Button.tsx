@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
     borderWidth: 1,
   },
-  label: { flexShrink: 1, textAlign: 'center' },
+  label: { flexShrink: 1, minWidth: 0, textAlign: 'center' },
   iconButton: { alignItems: 'center' },
 });

@@ -84,7 +84,7 @@ function BackButton({ fallback }: { fallback: Href }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   hidden: { display: 'none' },
   headerBar: { borderBottomWidth: 1 },
   header: {

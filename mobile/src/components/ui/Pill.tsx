@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
   pill: { borderWidth: 1, paddingHorizontal: space.sm + space.xs, paddingVertical: 6 },
   small: { paddingHorizontal: space.sm },
   badge: { paddingHorizontal: space.sm, paddingVertical: 2 },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

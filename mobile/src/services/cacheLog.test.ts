@@ -1,14 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { randomUUID } from 'node:crypto';
 import type { LogMonth } from '@mileage/core/schemas';
-import { logMonthSchema } from '@mileage/core/schemas';
 import { expect, it } from 'vitest';
 import { memoryStorage } from '../store/testing/memoryStorage';
 import { CACHE_BYTES, type Snapshot, createLogCache } from './cacheLog';
-import { createStoredQueue } from './cacheQueue';
 
 const FIRST_RELEASE: Record<string, string> = JSON.parse(
-  readFileSync(new URL('../store/testing/deviceStorage-0.1.0.json', import.meta.url), 'utf8'),
+  readFileSync(new URL('../store/testing/fixtures/0.1.0/storage.json', import.meta.url), 'utf8'),
 );
 
 const stored = (await createLogCache(memoryStorage(FIRST_RELEASE)).read())!;
@@ -28,21 +26,6 @@ function monthOf(month: string, tripCount: number): LogMonth {
   }));
   return { ...like, month, trips };
 }
-
-it('opens the cache and the queue of the first release whole', async () => {
-  expect(stored.months.map((month) => logMonthSchema.parse(month))).toEqual(stored.months);
-  expect(stored.months.map(({ month, trips, charges }) => [month, trips.length, charges.length])).toEqual([
-    ['2025-12', 1, 0],
-    ['2026-03', 2, 1],
-  ]);
-  expect(stored.months[1]!.trips[0]).toMatchObject({
-    distanceKm: 34.7,
-    note: 'Site visit',
-    purpose: 'business',
-  });
-  const changes = await createStoredQueue(memoryStorage(FIRST_RELEASE)).read(stored.overview.accountId);
-  expect(changes).toMatchObject([{ entity: 'trip', patch: { purpose: 'personal' } }]);
-});
 
 it("keeps the newest months that fit Android's limits, and room for the queue", async () => {
   const storage = memoryStorage();

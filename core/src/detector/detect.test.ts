@@ -178,11 +178,14 @@ describe('for any mix of drives, restarts, and lost, stale, repeated and broken 
     );
   });
 
-  it('an odometer that is lowered for good voids no trip and loses no metre', () => {
+  it('an odometer that is lowered for over a day voids no trip and loses no metre', () => {
     const fall = fc.constantFrom(4321, 27_779, 49_000_000);
     fc.assert(
       fc.property(livesWith(harmless), fall, livesWith(whole), (before, fallM, after) => {
-        const lowered = [...LAST_DRIVE, ...after].map((poll) => ({ ...poll, fault: -fallM }));
+        const lowered = [...LAST_DRIVE, { ...STANDS, minutes: 1440 }, ...after].map((poll) => ({
+          ...poll,
+          fault: -fallM,
+        }));
         const { log, trueM } = live([...before, ...LAST_DRIVE, ...Array(7).fill(STANDS), ...lowered], {
           lasting: true,
         });

@@ -1,6 +1,6 @@
 import { millisecondsInDay as DAY } from 'date-fns/constants';
 import { type Odometer, judge, odometerFrom } from './odometer';
-import { NO_OFFSET, type Offset, applyOffset, offsetAfterFall, offsetAfterReturn } from './reset';
+import { NO_OFFSET, type Offset, type Return, applyOffset, findReturn, offsetAfterFall } from './reset';
 import { retract, startOver } from './retraction';
 import { type MeasuredSample, type MeasuredSamples, type Sample, isMeasured } from './sample';
 import { type TripContext, type TripTracker, followSample, startChain } from './trips';
@@ -46,8 +46,8 @@ export function followMileage(
   }
 
   const { odometer, offset = NO_OFFSET } = mileage;
-  const returned = riseM > 0 && offsetAfterReturn(offset, odometer, sample);
-  if (returned) return reset(mileage, returned, [sample], stampedAt, context);
+  const returned = riseM > 0 && findReturn(offset, odometer, sample);
+  if (returned) return putBack(mileage, returned, sample, stampedAt, context);
 
   const lows = verdict.disproof;
   if (lows) {
@@ -85,6 +85,22 @@ function follow(mileage: Mileage, sample: Sample, context: MileageContext): Mile
     mileage: { ...mileage, trips, keptDay: keeps ? dayOf(sample.at) : mileage.keptDay },
     trusted: sample,
   };
+}
+
+/** What the low values counted beyond the car's own figure stays in the log, unless it is in doubt. */
+function putBack(
+  mileage: Mileage,
+  { former, doubtful }: Return,
+  sample: MeasuredSample,
+  stampedAt: number,
+  context: MileageContext,
+): MileageStep {
+  const odometerM = sample.odometerM - (mileage.offset ?? NO_OFFSET).metres + former.metres;
+  const excessM = Math.max(0, mileage.odometer.highest.odometerM - odometerM);
+  const trips = doubtful && excessM > 0 && retract(mileage.trips, { ...sample, odometerM }, context.records);
+  return trips
+    ? reset({ ...mileage, trips }, former, [sample], stampedAt, context)
+    : reset(mileage, { ...former, metres: former.metres + excessM }, [sample], stampedAt, context);
 }
 
 function reset(

@@ -45,8 +45,14 @@ describe('an odometer that is lowered for good', () => {
     expect([log.spans, log.resets]).toEqual([['5000-5010 live', '5010-5025 reconstructed'], []]);
   });
 
-  it('passes its old value by driving, with no metre lost', () => {
-    const log = logOf(commute, standing(100, 4995), drive(140, 4995), parked(900, 5021));
+  it('passes its old value by driving, with no metre lost once it has lasted a day', () => {
+    const log = logOf(
+      commute,
+      standing(100, 4995),
+      drive(140, 4995),
+      standing(1600, 5005),
+      parked(2400, 5021),
+    );
     expect([log.spans.at(-1), log.resets.length]).toEqual(['5020-5036 reconstructed', 1]);
   });
 });
@@ -71,6 +77,49 @@ describe('a lowered odometer that is put back', () => {
   it('without the distance driven meanwhile keeps that distance in the log', () => {
     const log = logOf(lowered, standing(160, 5010, HOME), drive(200, 5010));
     expect([log.spans.at(-1), resetsOf(log).at(-1)]).toEqual(['5020-5030 live', '5010 is 5020']);
+  });
+});
+
+describe('low values that count on and then pass add no distance', () => {
+  const lowDrive = [parked(0, 5000), ...drive(10, 5000), driving(30, 5010), ...drive(31, 4981, HOME)];
+
+  it('in mid-drive', () => {
+    const wrong = (at: number) => (at >= 3 && at <= 6 ? 3 : 0);
+    const log = logOf(
+      commute,
+      every(1, 0, 9, (at) => driving(30 + at, 5010 + at - wrong(at))),
+      arrival(40, 5020),
+    );
+    expect(log.spans).toEqual(['5000-5010 live', '5010-5020 live']);
+  });
+
+  it('when the true value is back the next morning', () => {
+    const log = logOf(lowDrive, asleep(60, 900), standing(910, 5021, HOME), drive(950, 5021));
+    expect(latestOdometerM(log.state)).toBe(5_031_000);
+  });
+
+  it('when the true value is first seen on the road', () => {
+    const log = logOf(lowDrive, asleep(60, 900), drive(910, 5024));
+    expect(log.spans).toEqual(['5000-5010 live', '5010-5020 live', '5020-5034 live']);
+  });
+
+  it.each([driving, parked])('when they are old values under a new stamp', (reading) => {
+    const old = every(1, 30, 32, (at) => reading(at, 5002 + 2 * (at - 30), WORK));
+    const log = logOf(commute, old, standing(33, 5010), drive(100, 5010));
+    expect(log.spans).toEqual(['5000-5010 live', '5010-5020 live']);
+  });
+
+  it('when they fall twice', () => {
+    const log = logOf(lowDrive, drive(50, 4950), asleep(80, 900), standing(910, 5031));
+    expect([latestOdometerM(log.state), resetsOf(log).at(-1)]).toEqual([5_031_000, '5031 is 5031']);
+  });
+
+  it('after a true reset, which can still be put back', () => {
+    const glitch = [...standing(2000, 900), ...drive(2040, 700, HOME), ...standing(2060, 920, HOME)];
+    const log = logOf(commute, standing(100, 890), drive(140, 890), glitch);
+    expect([latestOdometerM(log.state), resetsOf(log).at(-1)]).toEqual([5_040_000, '920 is 5040']);
+    log.observe(standing(9000, 5040, HOME));
+    expect([latestOdometerM(log.state), resetsOf(log).at(-1)]).toEqual([5_040_000, '5040 is 5040']);
   });
 });
 

@@ -141,6 +141,12 @@ describe('the baseline', () => {
     expect(logOf(unplugged(0, 1), charging(10, 1.8), complete(20, 3.6)).kwh).toEqual([3.6]);
   });
 
+  it('is the first charging value if the counter has sunk to it while the car slept', () => {
+    const slept = [complete(0, 10.2), ...asleep(15, 420)];
+    expect(logOf(slept, charging(425, 9.7), charging(470, 15), complete(500, 19.7)).kwh).toEqual([10]);
+    expect(logOf(slept, charging(425, 8.7), charging(470, 15), complete(500, 20.2)).kwh).toEqual([10]);
+  });
+
   it('is the old value while the counter is still unchanged', () => {
     expect(logOf(unplugged(0, 17.7), charging(1, 17.7), charging(2, 17.9), complete(9, 19.7)).kwh).toEqual([
       2,

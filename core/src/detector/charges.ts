@@ -6,6 +6,7 @@ import {
   type Meter,
   WOBBLE_WH,
   advance,
+  afterSinking,
   energyWh,
   meterFrom,
   withoutFalseReset,
@@ -130,7 +131,8 @@ function watchForSession(
   records: DetectorRecord[],
 ): ChargeTracker {
   const { at, position, fastCharger } = sample;
-  const meter = readCounter(tracker, sample);
+  const read = readCounter(tracker, sample);
+  const meter = read && afterSinking(read);
   const addedWh = meter ? energyWh(meter) : 0;
   const counterWh = { baseline: meter?.baselineWh ?? 0, highest: meter?.highestWh ?? 0 };
   const seen = {

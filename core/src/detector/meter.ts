@@ -31,6 +31,12 @@ export function zeroed({ counterWh, at, beforeReset }: Meter): Meter {
   return { ...meterFrom(counterWh, at), beforeReset: beforeReset && zeroed(beforeReset) };
 }
 
+/** The counter sinks while a car stands plugged in, and the next charge counts on from there. */
+export function afterSinking(meter: Meter): Meter {
+  const sunkWh = meter.baselineWh - meter.counterWh;
+  return sunkWh > WOBBLE_WH && sunkWh <= CLEAR_CHANGE_WH ? zeroed(meter) : meter;
+}
+
 /** The meter without its last reset, if this value shows that there was none. */
 export function withoutFalseReset(meter: Meter, counterWh: number, at: number): Meter {
   const { beforeReset } = meter;

@@ -59,7 +59,8 @@ export function createApiClient({ origin, backoffMs }: ApiSettings, token?: stri
         'axios-retry': { retryCondition: (error) => mayRepeat(name, error) },
       })
       .catch((error: unknown) => {
-        throw isAxiosError(error) ? (refusalIn(error) ?? new Unreachable()) : error;
+        if (!isAxiosError(error)) throw error;
+        throw refusalIn(error) ?? new Unreachable({ byGateway: error.response !== undefined });
       });
     // Every reply is an object, a list or null. Text is a hotspot's login page or a cut-off body.
     if (typeof data !== 'object') throw new Unreachable();

@@ -3,10 +3,12 @@ import { type ErrorCode, Refusal } from '@mileage/core/schemas';
 /** The server gave no answer of its own: no network, a timeout, or a gateway in its place. */
 export class Unreachable extends Error {
   readonly code = 'offline';
+  readonly byGateway: boolean;
 
-  constructor() {
+  constructor({ byGateway = false } = {}) {
     super('The server could not be reached.');
     this.name = 'Unreachable';
+    this.byGateway = byGateway;
   }
 }
 

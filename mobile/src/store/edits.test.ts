@@ -140,6 +140,35 @@ it.each([1, 10])('keeps %i changes that the server fails, and sends those around
   expect(restarted.trips().filter(({ note }) => note === 'Poison')).toHaveLength(count);
 });
 
+it.each([403, 502, 504])('sends the edits around one that a gateway answers with %i', async (status) => {
+  const { user, relay, app, all, trip } = await loggedDevice();
+  relay.answer('Poison', status, '<h1>Gateway</h1>', Infinity);
+  app.edit([all[0]!], { note: 'Poison' });
+  app.edit([trip], { note: 'After' });
+  await editElsewhere(user, all[2]!, 'Elsewhere');
+  await app.sync();
+  expect((await onServer(user, trip)).note).toBe('After');
+  expect(app.shown(all[2]!)?.note).toBe('Elsewhere');
+  expect(app.getState().log.failure).toBe('internal');
+
+  relay.mend();
+  await app.sync();
+  expect((await onServer(user, all[0]!)).note).toBe('Poison');
+});
+
+it('counts as offline while a gateway answers everything, and does not halve the batch', async () => {
+  const { relay, app, all } = await loggedDevice();
+  relay.answer('/api/', 502, '', Infinity);
+  app.edit(all, { purpose: 'business' });
+  await app.sync();
+  await app.sync();
+  relay.requests.length = 0;
+  await app.sync();
+  expect(relay.count('/changes')).toBe(3);
+  expect(app.getState().log.failure).toBe('offline');
+  expect(unsentOf(app.getState().queue)).toHaveLength(all.length);
+});
+
 it('asks little of a server that fails every change', async () => {
   const { relay, app, all } = await loggedDevice(210);
   relay.offline = true;

@@ -1,6 +1,6 @@
 import type { CallApi } from '@mileage/core/api';
 import { type ChangeResult, LIMITS, type PendingChange } from '@mileage/core/schemas';
-import { type Failure, failureOf } from '../services/apiFailure';
+import { type Failure, Unreachable, failureOf } from '../services/apiFailure';
 
 const REFUSALS = ['invalid_input', 'too_large'] as const;
 const SERVER_FAULTS: Failure[] = ['internal', 'record_damaged'];
@@ -28,6 +28,16 @@ function inSendingOrder(changes: PendingChange[], { failedIds }: Line): PendingC
   ];
 }
 
+/** If a gateway turns the batch away but lets another request through, the fault lies with the batch. */
+async function submit({ call }: Line, changes: PendingChange[]): Promise<ChangeResult[] | Failure> {
+  try {
+    return await call('submitChanges', { body: { changes } });
+  } catch (error) {
+    if (!(error instanceof Unreachable && error.byGateway)) return failureOf(error);
+    return call('getOverview').then((): Failure => 'internal', failureOf);
+  }
+}
+
 /**
  * Sends the changes in order, and hands on the answers batch by batch. A batch that is refused or fails
  * is halved until the change at fault stands alone. One that the server fails stays queued, and its
@@ -42,7 +52,7 @@ export async function sendChanges(
   const loneFailures: Failure[] = [];
 
   for (let batch; loneFailures.length < MOST_LONE_FAILURES && (batch = batches.shift());) {
-    const answer = await line.call('submitChanges', { body: { changes: batch } }).catch(failureOf);
+    const answer = await submit(line, batch);
     if (Array.isArray(answer)) {
       onAnswer(answer);
       continue;

@@ -4,8 +4,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TaxYearChoice } from '../../hooks/data/useTaxYear';
 import type { ExportForm } from '../../hooks/useExport';
-import { PURPOSE_LOOK } from '../../theme';
 import { useCarName } from '../cars/useCarName';
+import { purposeOptions } from '../trips/purposes';
 import { ChoiceField, MultiChoiceField } from '../ui';
 import { ALL_CARS, FILE_FORMATS, SUBJECTS } from './exportForm';
 import { PeriodFields } from './PeriodFields';
@@ -51,11 +51,7 @@ export function ExportFields({ form, account, taxYear, coverage }: ExportFieldsP
           control={control}
           name="purposes"
           label={t('export.purposes')}
-          options={PURPOSES.map((value) => ({
-            value,
-            label: t(`common.purposes.${value}`),
-            ...PURPOSE_LOOK[value],
-          }))}
+          options={purposeOptions(PURPOSES, t)}
         />
       )}
       <ChoiceField

@@ -1,4 +1,3 @@
-import { ruleSchema } from '@mileage/core/schemas';
 import type { TripSide } from '@mileage/core/trips';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -6,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import type { Account } from '../../hooks/useAccount';
 import { useRuleForm } from '../../hooks/useRuleForm';
 import { useFormat } from '../../i18n';
-import { PURPOSE_LOOK } from '../../theme';
 import { PLACE_ICONS, PLACE_ROLES, roleOf } from '../places/placeRoles';
+import { CHOSEN_PURPOSES, purposeOptions } from '../trips/purposes';
 import { Button, Card, ChoiceField, MultiChoiceField, type Option, Section, TextField } from '../ui';
 import { DeleteButton } from '../ui/DeleteButton';
 import { FormPage } from '../ui/FormPage';
@@ -38,11 +37,7 @@ export function RuleForm({ account, draft }: { account: Account; draft: RuleDraf
   const { form, save, remove } = useRuleForm(draft);
   const { control } = form;
   const { id } = draft;
-  const purposes = ruleSchema.shape.purpose.options.map((value) => ({
-    value,
-    label: t(`common.purposes.${value}`),
-    ...PURPOSE_LOOK[value],
-  }));
+  const purposes = purposeOptions(CHOSEN_PURPOSES, t);
 
   return (
     <FormPage title={t(id ? 'rules.edit' : 'rules.add')} back="/rules" form={form} onSave={save}>

@@ -8,11 +8,10 @@ import { z } from 'zod';
 import type { TaxYearChoice } from '../../hooks/data';
 import type { Narrowing } from '../../hooks/trips/useTripList';
 import { useFormat } from '../../i18n';
-import { PURPOSE_LOOK } from '../../theme';
 import { useCarName } from '../cars/useCarName';
 import { ChoiceField, DateField } from '../ui';
 import { FormDialog } from '../ui/FormDialog';
-import { CHOSEN_PURPOSES } from './purposes';
+import { CHOSEN_PURPOSES, purposeOptions } from './purposes';
 
 interface FilterDialogProps {
   narrowing: Narrowing;
@@ -92,11 +91,7 @@ export function FilterDialog({
         label={t('trips.filter.purpose')}
         options={[
           { value: null, label: t('trips.filter.allPurposes') },
-          ...[...CHOSEN_PURPOSES, 'unclassified' as const].map((value) => ({
-            value,
-            label: t(`common.purposes.${value}`),
-            ...PURPOSE_LOOK[value],
-          })),
+          ...purposeOptions([...CHOSEN_PURPOSES, 'unclassified'], t),
         ]}
       />
       <ChoiceField

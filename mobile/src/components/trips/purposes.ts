@@ -1,4 +1,17 @@
-import { ruleSchema } from '@mileage/core/schemas';
+import { type Purpose, ruleSchema } from '@mileage/core/schemas';
+import type { TFunction } from 'i18next';
+import { PURPOSE_LOOK } from '../../theme';
+import type { Option } from '../ui';
 
 /** The purposes that a driver or a rule can give a trip, in the order shown. */
 export const CHOSEN_PURPOSES = ruleSchema.shape.purpose.options;
+
+export function purposeOptions<Value extends Purpose>(
+  purposes: readonly Value[],
+  t: TFunction,
+): Option<Value>[] {
+  return purposes.map((value) => {
+    const purpose: Purpose = value;
+    return { value, label: t(`common.purposes.${purpose}`), ...PURPOSE_LOOK[purpose] };
+  });
+}

@@ -127,6 +127,14 @@ describe('a charge that is noticed late', () => {
     expect(startOf(night, charging(404, 1.85, more), charging(450, 8))).toEqual([404, true]);
   });
 
+  it('never starts inside the session before it', () => {
+    const first = [waiting(0, 0), charging(10, 0), charging(40, 3.5), complete(55, null)];
+    expect(logOf(first, charging(60, 5.5, { chargerKw: 7 }), complete(90, 8)).charges).toMatchObject([
+      { endAt: minute(55) },
+      { startAt: minute(60) },
+    ]);
+  });
+
   it('is not moved by a test charge at the plug-in', () => {
     expect(startOf(night, charging(404, 0.2, { chargerKw: 7 }), charging(450, 8))).toEqual([404, false]);
   });

@@ -35,8 +35,8 @@ export interface ChargeTracker {
   meter: Meter | null;
   since: SinceCounter;
   session: Session | null;
-  /** When the car was last seen asleep, and so not charging. */
-  asleepAt?: number;
+  /** When the car was last seen asleep, or its last session ended. No new one began before that. */
+  idleAt?: number;
 }
 
 const isCharging = ({ state }: ChargeSample): boolean => state === 'Starting' || state === 'Charging';
@@ -48,7 +48,7 @@ export function passChargeTime(
   { kind, at }: Observation,
   records: DetectorRecord[],
 ): ChargeTracker {
-  const tracker = kind === 'asleep' ? { ...previous, asleepAt: at } : previous;
+  const tracker = kind === 'asleep' ? { ...previous, idleAt: at } : previous;
   const { session } = tracker;
   if (!session || (kind !== 'asleep' && at - session.endAt < SILENT_MS)) return tracker;
   return close(tracker, session, records);
@@ -147,7 +147,7 @@ function watchForSession(
     const startAt = likelyChargeStart(
       sample,
       addedWh,
-      Math.max(tracker.meter?.at ?? at, tracker.asleepAt ?? 0),
+      Math.max(tracker.meter?.at ?? at, tracker.idleAt ?? 0),
     );
     return {
       ...tracker,
@@ -206,5 +206,10 @@ function close(tracker: ChargeTracker, session: Session, records: DetectorRecord
     const counterWh = { ...session.counterWh, highest: Math.max(session.counterWh.highest, meter.highestWh) };
     records.push({ kind: 'charge', ...session, counterWh, energyWh: energyWh(meter) });
   }
-  return { ...tracker, meter: meter && zeroed(meter), session: null };
+  return {
+    ...tracker,
+    meter: meter && zeroed(meter),
+    session: null,
+    idleAt: Math.max(tracker.idleAt ?? 0, session.endAt),
+  };
 }

@@ -137,7 +137,7 @@ it('a glitch that trips were built on stays in sight, and so do the trips', () =
 
 it('a state that was stored without an offset or a proven value goes on', () => {
   const log = logOf(commute, driving(30, 5011));
-  const newer = ['offset', 'provenM', 'beforeRiseM', 'asleepAt'];
+  const newer = ['offset', 'provenM', 'beforeRiseM', 'idleAt'];
   log.state = JSON.parse(
     JSON.stringify(log.state, (key, value) => (newer.includes(key) ? undefined : value)),
   );

@@ -195,6 +195,25 @@ it('never lets a failed change overwrite its correction, even with a fast clock'
   expect((await onServer(user, trip)).note).toBe('Corrected');
 });
 
+it.each(['before', 'after'])(
+  'keeps a correction of one field of a failed change, made %s the server recovers',
+  async (when) => {
+    const { user, device, relay, app, trip } = await loggedDevice();
+    device.clockErrorMs = 3_600_000;
+    relay.answer('Acme', 500, INTERNAL, Infinity);
+    app.edit([trip], { note: 'Mistyped', client: 'Acme' });
+    await app.sync();
+    await app.sync();
+    if (when === 'after') relay.mend();
+    app.edit([trip], { note: 'Corrected' });
+    await app.sync();
+    await app.sync();
+    relay.mend();
+    await device.launch();
+    expect(await onServer(user, trip)).toMatchObject({ note: 'Corrected', client: 'Acme' });
+  },
+);
+
 it('sends an edit although the storage cannot be read', async () => {
   const { user, device, app, trip } = await loggedDevice();
   device.storage.getAllKeys = () => Promise.reject(new Error('disk I/O error'));

@@ -30,19 +30,27 @@ function without(queue: QueueState, ids: string[]): QueueState {
 }
 
 /** An edit from before a split reaches more than one made after it, so the trip's end counts too. */
-function fieldsOf(change: PendingChange): string[] {
+function keyOf(change: PendingChange, field: string): string {
   const reach = change.entity === 'trip' ? change.endOdoKm : undefined;
-  return Object.keys(change.patch).map((field) => `${change.entityId}/${reach}/${field}`);
+  return `${change.entityId}/${reach}/${field}`;
 }
 
-/** The accepted changes, and earlier ones that they replace whole, which sent late could only do harm. */
-function settledBy(accepted: ReadonlySet<string>, changes: PendingChange[]): string[] {
+/**
+ * Sent late, a value that an accepted change has replaced could only do harm. So an earlier change
+ * loses such fields, and counts as sent if it has no others.
+ */
+function settle(queue: QueueState, accepted: ReadonlySet<string>): QueueState {
   const replaced = new Set<string>();
-  return [...changes].reverse().flatMap((change) => {
-    const fields = fieldsOf(change);
-    if (accepted.has(change.id)) fields.forEach((field) => replaced.add(field));
-    return fields.every((field) => replaced.has(field)) ? [change.id] : [];
+  const sentIds = new Set(queue.sentIds);
+  const newestFirst = [...queue.changes].reverse().map((change) => {
+    const fields = Object.entries(change.patch);
+    if (accepted.has(change.id)) fields.forEach(([field]) => replaced.add(keyOf(change, field)));
+    const left = fields.filter(([field]) => !replaced.has(keyOf(change, field)));
+    if (left.length === 0) sentIds.add(change.id);
+    if (sentIds.has(change.id) || left.length === fields.length) return change;
+    return { ...change, patch: Object.fromEntries(left) } as PendingChange;
   });
+  return { ...queue, changes: newestFirst.reverse(), sentIds: [...sentIds] };
 }
 
 export const queueSlice = createSlice({
@@ -66,9 +74,8 @@ export const queueSlice = createSlice({
         return code ? [{ change, code }] : [];
       });
       const accepted = new Set(payload.filter((result) => !result.refused).map(({ id }) => id));
-      const sentIds = [...new Set([...queue.sentIds, ...settledBy(accepted, queue.changes)])];
       return without(
-        { ...queue, sentIds, refused: [...queue.refused, ...refused] },
+        { ...settle(queue, accepted), refused: [...queue.refused, ...refused] },
         refused.map(({ change }) => change.id),
       );
     },

@@ -19,12 +19,17 @@ function batchesOf(changes: PendingChange[], size: number = LIMITS.changesPerReq
   );
 }
 
+/** In the order of the ids. */
+function pick(changes: PendingChange[], ids: string[]): PendingChange[] {
+  const byId = new Map(changes.map((change) => [change.id, change]));
+  return ids.flatMap((id) => byId.get(id) ?? []);
+}
+
 /** What failed before goes last and takes turns, so that it holds nothing else back. */
 function inSendingOrder(changes: PendingChange[], { failedIds }: Line): PendingChange[][] {
-  const byId = new Map(changes.map((change) => [change.id, change]));
   return [
     ...batchesOf(changes.filter(({ id }) => !failedIds.has(id))),
-    ...batchesOf([...failedIds].flatMap((id) => byId.get(id) ?? [])),
+    ...batchesOf(pick(changes, [...failedIds])),
   ];
 }
 
@@ -45,13 +50,19 @@ async function submit({ call }: Line, changes: PendingChange[]): Promise<ChangeR
  */
 export async function sendChanges(
   line: Line,
-  changes: PendingChange[],
+  unsent: () => PendingChange[],
   onAnswer: (results: ChangeResult[]) => void,
 ): Promise<Failure | null> {
-  const batches = inSendingOrder(changes, line);
+  const batches = inSendingOrder(unsent(), line);
   const loneFailures: Failure[] = [];
 
-  for (let batch; loneFailures.length < MOST_LONE_FAILURES && (batch = batches.shift());) {
+  for (let planned; loneFailures.length < MOST_LONE_FAILURES && (planned = batches.shift());) {
+    // An earlier answer may have replaced some of these, whole or in part.
+    const batch = pick(
+      unsent(),
+      planned.map(({ id }) => id),
+    );
+    if (batch.length === 0) continue;
     const answer = await submit(line, batch);
     if (Array.isArray(answer)) {
       onAnswer(answer);

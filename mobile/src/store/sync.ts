@@ -1,3 +1,4 @@
+import type { PendingChange } from '@mileage/core/schemas';
 import { type Failure, failureOf } from '../services/apiFailure';
 import type { Snapshot } from '../services/cacheLog';
 import { expire, followStoredToken } from './connection';
@@ -21,7 +22,13 @@ async function pushQueue(run: Run, accountId: string): Promise<Failure | null> {
   const { connection, context, getState, apply } = run;
   // Storage also holds the edits of other tabs, and those from before a 401.
   apply(changesQueued(await context.storedQueue.read(accountId).catch(() => [])));
-  return sendChanges(connection, unsentOf(getState().queue), (results) => apply(changesAnswered(results)));
+  const unsent = (): PendingChange[] => unsentOf(getState().queue);
+  const failure = await sendChanges(connection, unsent, (results) => apply(changesAnswered(results)));
+  // A failed change may have lost fields to a later one, and must not get them back at a restart.
+  const failed = unsent().filter(({ id }) => connection.failedIds.has(id));
+  if (failed.length > 0 && context.connection === connection)
+    await context.storedQueue.add(accountId, failed).catch(() => undefined);
+  return failure;
 }
 
 async function keepOnDevice({ connection, context, apply }: Run, snapshot: Snapshot): Promise<void> {

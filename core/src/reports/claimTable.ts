@@ -1,5 +1,5 @@
 import { isInRange } from '../calendar';
-import { officialRateOn, tierStartOf, totalsOf } from '../totals';
+import { officialRateOn, countingStartOf, totalsOf } from '../totals';
 import { joinLines } from './cover';
 import { type Table, figureColumn, textColumn } from './page';
 import { PRINTED_DECIMALS } from './printedDistance';
@@ -9,7 +9,7 @@ import type { Report } from './report';
 function tierNotes({ words, format, request, account: { profile, officialRates } }: Report): string[] {
   const { from, to } = request.range;
   if (!officialRateOn(to, profile.country, officialRates).tier) return [];
-  const taxYears = { from: tierStartOf(from, profile), to };
+  const taxYears = { from: countingStartOf(from, profile), to };
   const prior = profile.priorBusiness
     .filter(({ taxYearStart, distanceKm }) => distanceKm > 0 && isInRange(taxYearStart, taxYears))
     .map(

@@ -11,7 +11,7 @@ import type {
   Trip,
   Vehicle,
 } from '../schemas';
-import { tierStartOf } from '../totals';
+import { countingStartOf } from '../totals';
 import type { ReportWords } from './words';
 
 /** In the order in which a report lists them. */
@@ -48,7 +48,7 @@ export type Selection = Pick<Report, 'request' | 'account' | 'records'>;
 
 /** A tiered rate depends on all business distance since the tax year began, whatever the range. */
 export function rangeToLoad({ subject, range }: ReportRequest, profile: Profile): DateRange {
-  return subject === 'trips' ? { from: tierStartOf(range.from, profile), to: range.to } : range;
+  return subject === 'trips' ? { from: countingStartOf(range.from, profile), to: range.to } : range;
 }
 
 /** Whether a record is of the chosen days and car. */

@@ -3,7 +3,7 @@ import type { Instant } from '../calendar';
 import type { ClaimBand, Trip, TripFilter } from '../schemas';
 import { matchesFilter } from '../trips';
 import { MILLIMETRES_PER_UNIT, roundMoney, toMetres } from '../units';
-import { type RateBasis, type RateInForce, rateOn, tierStartOf } from './rates';
+import { type RateBasis, type RateInForce, countingStartOf, rateOn, tierStartOf } from './rates';
 
 /** The fields of a trip that totals need. None of them is encrypted. */
 export interface CountedTrip extends Pick<Trip, 'vehicleId' | 'logDate' | 'purpose' | 'distanceKm'> {
@@ -55,7 +55,7 @@ export function claimBands(trips: readonly CountedTrip[], filter: TripFilter, ba
     bands.set(key, band);
   }
 
-  const from = filter.from && tierStartOf(filter.from, basis.profile);
+  const from = filter.from && countingStartOf(filter.from, basis.profile);
   const counting: TripFilter = { purpose: 'business', from, to: filter.to };
   const business = trips.filter((trip) => matchesFilter(trip, counting)).sort(inDrivingOrder);
   for (const [date, dayTrips] of byDay(business)) {

@@ -23,6 +23,18 @@ export function tierStartOf(date: string, profile: Pick<Profile, 'country' | 'fo
   return taxYearStart(taxYearOf(date, country), country);
 }
 
+/**
+ * The first day whose trips can affect a claim from `date` on. Someone who is abroad on `date` and then
+ * returns takes up the tier where they left it.
+ */
+export function countingStartOf(date: string, profile: Pick<Profile, 'country' | 'formerCountries'>): string {
+  const later = profile.formerCountries.filter(({ until }) => date < until).map(({ country }) => country);
+  return profile.formerCountries
+    .filter(({ country, until }) => until <= date && [...later, profile.country].includes(country))
+    .map(({ country }) => taxYearStart(taxYearOf(date, country), country))
+    .reduce((first, start) => (start < first ? start : first), tierStartOf(date, profile));
+}
+
 /** Outside the table's days the nearest known rate is carried, as provisional. */
 export function officialRateOn(date: string, country: Country, table: readonly OfficialRate[]): RateInForce {
   const rows = table.filter((row) => row.country === country);

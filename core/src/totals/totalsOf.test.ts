@@ -129,6 +129,19 @@ test('after a move, old trips keep their rate and currency, and the typed rate s
   ]);
 });
 
+test('a driver who returns within the tax year has the same tier under any filter', () => {
+  const profile: Partial<RateProfile> = {
+    country: 'GB',
+    formerCountries: [
+      { country: 'GB', until: '2025-12-01' },
+      { country: 'NL', until: '2026-02-01' },
+    ],
+  };
+  const trips = [trip('2025-06-01', miles(10_000)), trip('2026-03-01', miles(100))];
+  for (const from of ['2025-12-15', '2026-01-01', '2026-03-01'])
+    expect(bands(trips, profile, { from })).toEqual(['100 mi × 0.25 = 25.00 official']);
+});
+
 test("the order of trips changes nothing, and the cars' claims add up to the user's", () => {
   const anyTrip = fc
     .tuple(

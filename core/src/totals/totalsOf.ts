@@ -16,7 +16,7 @@ const perPurpose = (valueOf: (purpose: Purpose) => number): Record<Purpose, numb
 
 /**
  * Distance and claim of the trips that match the filter. Tiers count all of a user's business distance,
- * so `trips` is unfiltered: every car, from `tierStartOf(filter.from)` on, in any order.
+ * so `trips` is unfiltered: every car, from `countingStartOf(filter.from)` on, in any order.
  */
 export function totalsOf(trips: readonly CountedTrip[], filter: TripFilter, basis: RateBasis): Totals {
   const metres = perPurpose(() => 0);

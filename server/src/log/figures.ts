@@ -1,6 +1,6 @@
 import { shiftDate } from '@mileage/core/calendar';
 import type { DateRange, Reconciliation, Totals, TripFilter, Vehicle } from '@mileage/core/schemas';
-import { reconcile, tierStartOf, totalsOf } from '@mileage/core/totals';
+import { reconcile, countingStartOf, totalsOf } from '@mileage/core/totals';
 import { rangeOrThisYear, todayFor } from '../profiles/localTime';
 import { readSettings, requireSettings } from '../profiles/store';
 import type { Scope } from '../storage/scope';
@@ -10,7 +10,7 @@ import { listCountedTrips } from './tripQueries';
 export async function readTotals(scope: Scope, filter: TripFilter): Promise<Totals> {
   const profile = await requireSettings(scope);
   const range = rangeOrThisYear(scope, profile, filter);
-  const trips = await listCountedTrips(scope, { from: tierStartOf(range.from, profile), to: range.to });
+  const trips = await listCountedTrips(scope, { from: countingStartOf(range.from, profile), to: range.to });
   return totalsOf(trips, { ...filter, ...range }, { profile, officialRates: scope.services.officialRates });
 }
 

@@ -1,5 +1,5 @@
 import type { DateRange, Totals, TripFilter } from '@mileage/core/schemas';
-import { tierStartOf, totalsOf } from '@mileage/core/totals';
+import { countingStartOf, totalsOf } from '@mileage/core/totals';
 import { useMemo } from 'react';
 import { useAppSelector } from '../../store/hooks';
 import { type LoadedMonths, useMonths } from './useMonths';
@@ -8,7 +8,7 @@ import { useProfile } from './useOverview';
 /** The months that totals need: rate tiers count from the start of the tax year, whatever the range. */
 export function useCountedMonths({ from, to }: DateRange): LoadedMonths {
   const profile = useProfile();
-  return useMonths(profile && { from: tierStartOf(from, profile), to });
+  return useMonths(profile && { from: countingStartOf(from, profile), to });
 }
 
 /** Null unless every month that counts is loaded. */

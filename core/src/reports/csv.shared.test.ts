@@ -7,7 +7,7 @@ import { afterAll, expect, it } from 'vitest';
 import { buildCsv } from './buildFile';
 import { defaultDialect } from './csv';
 import { aReport, tripChain } from './testing/aReport';
-import { VALUE_LOOKALIKES } from './testing/lookalikes';
+import { CODES, VALUE_LOOKALIKES } from './testing/lookalikes';
 
 const folder = mkdtempSync(join(tmpdir(), 'csv-'));
 afterAll(() => rmSync(folder, { recursive: true }));
@@ -50,7 +50,7 @@ it.each([
 ] as const)('LibreOffice opens the CSV for $country', ({ country, separator, locale, figures }) => {
   const trips = tripChain([
     { km: 1042.317, note: '=1+1', client: 'Müller; £5, €6' },
-    ...VALUE_LOOKALIKES.map((note) => ({ km: 1, note })),
+    ...[...VALUE_LOOKALIKES, ...CODES].map((note) => ({ km: 1, note })),
   ]);
   const { text } = buildCsv(aReport(country, { trips }), defaultDialect(country));
 
@@ -67,6 +67,9 @@ it.each([
     ),
   );
   expect(others.map((row) => row[12])).toEqual(
-    VALUE_LOOKALIKES.map((note) => ({ type: 'string', value: `&apos;${note}` })),
+    [...VALUE_LOOKALIKES.map((note) => `&apos;${note}`), ...CODES].map((value) => ({
+      type: 'string',
+      value,
+    })),
   );
 });

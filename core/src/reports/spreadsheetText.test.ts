@@ -1,12 +1,13 @@
 import { expect, it } from 'vitest';
 import { keptAsText } from './spreadsheetText';
-import { VALUE_LOOKALIKES } from './testing/lookalikes';
+import { CODES, VALUE_LOOKALIKES } from './testing/lookalikes';
 
 it.each(VALUE_LOOKALIKES)('shields %j from a spreadsheet', (text) => {
   expect(keptAsText(text)).toBe(`'${text}`);
 });
 
 it.each([
+  ...CODES,
   '',
   'May',
   'Model 3',

@@ -9,6 +9,8 @@ const WORD = /\p{L}+/gu;
 
 /** Letters that stand in a number, a time or an amount: `1e5`, `3 pm`, `20 kr`. */
 const PARTS_OF_VALUES = ['e', 't', 'a', 'p', 'am', 'pm', 'kr'];
+/** In a value the single letters follow a digit, so `A1` and `P-1042` are codes. */
+const CODE = /^\s*[etap][\s-]?\d/i;
 
 const wordsIn = (text: string): string[] => text.toLowerCase().match(WORD) ?? [];
 
@@ -26,6 +28,7 @@ let valueWords: Set<string> | undefined;
 
 function looksLikeValue(text: string): boolean {
   if (!/\d/.test(text)) return TRUTH_OR_ERROR.test(text);
+  if (CODE.test(text)) return false;
   const known = (valueWords ??= new Set([...PARTS_OF_VALUES, ...monthNames()]));
   return wordsIn(text).every((word) => known.has(word));
 }

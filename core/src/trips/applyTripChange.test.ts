@@ -85,6 +85,15 @@ test('an undo made offline restores what a rule had set meanwhile', () => {
   expect(trip).toMatchObject({ purpose: 'commute', purposeSource: 'rule' });
 });
 
+test.each([commute, exampleTrip()])(
+  'an undo that overtakes its edit leaves $purposeSource as the source',
+  (trip) => {
+    const { purpose, purposeSource } = trip;
+    const undone = edited(trip, editAt(2, { purpose }, 'edit-1'), editAt(1, { purpose: 'business' }));
+    expect(undone).toMatchObject({ purpose, purposeSource });
+  },
+);
+
 test("confirming a rule's purpose makes it the user's, and shows as no change", () => {
   const trip = edited(commute, editAt(1, { purpose: 'commute' }));
   expect(trip.purposeSource).toBe('user');

@@ -8,9 +8,10 @@ export const EDITABLE_FIELDS = tripPatchSchema.keyof().options;
 
 function purposeValues(trip: Trip, { patch, undoes }: TripChange): Partial<Trip> {
   const undone = trip.history.find((entry) => entry.oldSource && entry.changeId === undoes);
-  return undone
-    ? { purpose: undone.old as Purpose, purposeSource: undone.oldSource }
-    : { purpose: patch.purpose, purposeSource: 'user' };
+  if (undone) return { purpose: undone.old as Purpose, purposeSource: undone.oldSource };
+  // The undo of an edit that never arrived is no choice of the user's.
+  const changesNothing = undoes !== undefined && patch.purpose === trip.purpose;
+  return { purpose: patch.purpose, purposeSource: changesNothing ? trip.purposeSource : 'user' };
 }
 
 function valuesFor(field: EditableField, trip: Trip, change: TripChange): Partial<Trip> {

@@ -1,6 +1,6 @@
 import { API_PREFIX, type CallApi, type OperationName, operations, requestPath } from '@mileage/core/api';
 import { Refusal, errorReplySchema } from '@mileage/core/schemas';
-import axios, { type AxiosError, isAxiosError } from 'axios';
+import axios, { AxiosError, isAxiosError } from 'axios';
 import axiosRetry from 'axios-retry';
 import { Unreachable } from './apiFailure';
 
@@ -18,6 +18,7 @@ export interface ApiSettings {
   origin: string;
   /** The wait before the second try, doubled before the third. */
   backoffMs: number;
+  timeoutMs?: number;
 }
 
 interface Input {
@@ -36,10 +37,13 @@ function mayRepeat(name: OperationName, error: AxiosError): boolean {
   return !ADDS_A_RECORD.includes(name) || refusalIn(error) !== null;
 }
 
-export function createApiClient({ origin, backoffMs }: ApiSettings, token?: string): CallApi {
+export function createApiClient(
+  { origin, backoffMs, timeoutMs = TIMEOUT_MS }: ApiSettings,
+  token?: string,
+): CallApi {
   const http = axios.create({
     baseURL: origin + API_PREFIX,
-    timeout: TIMEOUT_MS,
+    timeout: timeoutMs,
     headers: token ? { Authorization: `Bearer ${token}` } : {},
   });
   axiosRetry(http, {
@@ -60,7 +64,8 @@ export function createApiClient({ origin, backoffMs }: ApiSettings, token?: stri
       })
       .catch((error: unknown) => {
         if (!isAxiosError(error)) throw error;
-        throw refusalIn(error) ?? new Unreachable({ byGateway: error.response !== undefined });
+        const lineMayWork = error.response !== undefined || error.code === AxiosError.ECONNABORTED;
+        throw refusalIn(error) ?? new Unreachable({ lineMayWork });
       });
     // Every reply is an object, a list or null. Text is a hotspot's login page or a cut-off body.
     if (typeof data !== 'object') throw new Unreachable();

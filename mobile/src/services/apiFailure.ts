@@ -3,12 +3,13 @@ import { type ErrorCode, Refusal } from '@mileage/core/schemas';
 /** The server gave no answer of its own: no network, a timeout, or a gateway in its place. */
 export class Unreachable extends Error {
   readonly code = 'offline';
-  readonly byGateway: boolean;
+  /** After a timeout or a gateway's answer, another request may still get through. */
+  readonly lineMayWork: boolean;
 
-  constructor({ byGateway = false } = {}) {
+  constructor({ lineMayWork = false } = {}) {
     super('The server could not be reached.');
     this.name = 'Unreachable';
-    this.byGateway = byGateway;
+    this.lineMayWork = lineMayWork;
   }
 }
 

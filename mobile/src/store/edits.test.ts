@@ -156,6 +156,25 @@ it.each([403, 502, 504])('sends the edits around one that a gateway answers with
   expect((await onServer(user, all[0]!)).note).toBe('Poison');
 });
 
+it('sends the edits around one that always times out', async () => {
+  const { user, device, relay, app, all, trip } = await loggedDevice();
+  relay.offline = true;
+  app.edit([all[0]!], { note: 'Poison' });
+  app.edit([trip], { note: 'After' });
+  await app.sync();
+  await app.sync();
+  relay.offline = false;
+  relay.swallow('Poison');
+
+  const impatient = await device.launch(250);
+  // On a busy machine the other requests may time out too, and need another run.
+  const syncedNote = () => impatient.sync().then(async () => (await onServer(user, trip)).note);
+  await expect.poll(syncedNote, { timeout: 20_000 }).toBe('After');
+  expect(unsentOf(impatient.getState().queue)).toContainEqual(
+    expect.objectContaining({ patch: { note: 'Poison' } }),
+  );
+});
+
 it('counts as offline while a gateway answers everything, and does not halve the batch', async () => {
   const { relay, app, all } = await loggedDevice();
   relay.answer('/api/', 502, '', Infinity);

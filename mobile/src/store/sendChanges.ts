@@ -33,12 +33,12 @@ function inSendingOrder(changes: PendingChange[], { failedIds }: Line): PendingC
   ];
 }
 
-/** If a gateway turns the batch away but lets another request through, the fault lies with the batch. */
+/** If the batch times out or a gateway turns it away, but another request gets through, the fault lies with the batch. */
 async function submit({ call }: Line, changes: PendingChange[]): Promise<ChangeResult[] | Failure> {
   try {
     return await call('submitChanges', { body: { changes } });
   } catch (error) {
-    if (!(error instanceof Unreachable && error.byGateway)) return failureOf(error);
+    if (!(error instanceof Unreachable && error.lineMayWork)) return failureOf(error);
     return call('getOverview').then((): Failure => 'internal', failureOf);
   }
 }

@@ -45,6 +45,7 @@ export async function startRelay(target: string) {
       plan(match, times, (_incoming, _body, response) =>
         response.writeHead(status).end(typeof body === 'string' ? body : JSON.stringify(body)),
       ),
+    swallow: (match: string) => plan(match, Infinity, () => undefined),
     /** The server acts, and `act` runs before its reply is let through. */
     beforeReply: (match: string, act: (response: ServerResponse) => unknown) =>
       plan(match, 1, (incoming, body, response) => pass(incoming, body, response, () => act(response))),

@@ -17,9 +17,9 @@ export async function testDevice(server: TestServer, token: string | null, sampl
   onTestFinished(relay.close);
   const device = { relay, storage: memoryStorage(), token, clockErrorMs: 0, clearFiles: vi.fn() };
 
-  async function launch() {
+  async function launch(timeoutMs?: number) {
     const store = createStore({
-      api: { origin: relay.url, backoffMs: 0 },
+      api: { origin: relay.url, backoffMs: 0, timeoutMs },
       storage: device.storage,
       tokens: {
         read: async () => device.token,

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 
 export interface SecretSlot {
@@ -9,10 +10,21 @@ export interface SecretSlot {
 // Keeps the secret out of backups and off the user's other devices.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
+const INSTALLED_KEY = 'installed';
+
+/** iOS keeps the keychain of a deleted app, so a secret beside empty storage is an earlier install's. */
 export function secretSlot(key: string): SecretSlot {
+  const clear = (): Promise<void> => SecureStore.deleteItemAsync(key, OPTIONS);
   return {
-    read: () => SecureStore.getItemAsync(key, OPTIONS),
-    write: (secret) => SecureStore.setItemAsync(key, secret, OPTIONS),
-    clear: () => SecureStore.deleteItemAsync(key, OPTIONS),
+    async read() {
+      if ((await AsyncStorage.getAllKeys()).length === 0) await clear();
+      return SecureStore.getItemAsync(key, OPTIONS);
+    },
+    async write(secret) {
+      // Storage that is too full for this is not empty.
+      await AsyncStorage.setItem(INSTALLED_KEY, 'yes').catch(() => undefined);
+      await SecureStore.setItemAsync(key, secret, OPTIONS);
+    },
+    clear,
   };
 }

@@ -6,6 +6,7 @@ import * as SecureStore from 'expo-secure-store';
 import * as WebBrowser from 'expo-web-browser';
 import { Modal, Platform, ScrollView, TextInput } from 'react-native';
 import { DICTIONARIES } from '../../i18n/locales';
+import { secretSlot } from '../../services/secretSlot';
 import { TOKEN, account, keychain, openApp, press } from '../../testing/phone';
 import { VISITOR_ROUTES, pathOf, routesIn } from '../../testing/routes.mts';
 
@@ -80,9 +81,9 @@ describe('signing in', () => {
   const CODE = 'ABCD-2345';
 
   /** As if a link had been asked for earlier. */
-  function keepProof() {
+  async function keepProof() {
     const verifier = 'v'.repeat(64);
-    keychain.set('mileage.verifier', verifier);
+    await secretSlot('mileage.verifier').write(verifier);
     return { verifier, challenge: createHash('sha256').update(verifier).digest('base64url') };
   }
 
@@ -124,7 +125,7 @@ describe('signing in', () => {
   });
 
   it("finishes when the mail's link starts the app afresh", async () => {
-    const { verifier, challenge } = keepProof();
+    const { verifier, challenge } = await keepProof();
     const { createSession } = await openSignIn(
       `teslamileagelog://sign-in/link?code=${CODE}&challenge=${challenge}`,
     );
@@ -140,7 +141,7 @@ describe('signing in', () => {
   });
 
   it('returns from Google and spends the code once', async () => {
-    const { challenge } = keepProof();
+    const { challenge } = await keepProof();
     const { asked, createSession, browserReturns } = await openSignIn();
     browserReturns(`teslamileagelog://sign-in/link?via=google&code=${CODE}&challenge=${challenge}`);
 

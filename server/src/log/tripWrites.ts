@@ -1,3 +1,4 @@
+import { remember } from '@mileage/core/format';
 import type { Trip } from '@mileage/core/schemas';
 import { withEntryOffsets } from '@mileage/core/trips';
 import { eq, sql } from 'drizzle-orm';
@@ -9,7 +10,8 @@ import { sealTrip, toTripRow } from './tripRows';
 import { readZone } from './zone';
 
 async function asStored(scope: Scope, changed: Trip[]): Promise<Trip[]> {
-  const zone = await readZone(scope);
+  // The entries of a rule run all have one time, and each look-up goes through Intl.
+  const zone = remember(await readZone(scope));
   return changed.map((trip) => withEntryOffsets(trip, zone));
 }
 

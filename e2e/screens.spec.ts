@@ -3,10 +3,12 @@ import { type World, startWorld } from '@mileage/server/testing/world';
 import { VISITOR_ROUTES, pathOf, routesIn } from '../mobile/src/testing/routes.mts';
 import { test as base, expect, screenFaults } from './support';
 import { busyAccount } from './support/busyAccount';
+import { allowTextScaling, doubleTextSize } from './support/largeText';
+import { layoutFaults } from './support/layoutFaults';
 
 const VIEWS = [
-  { viewport: { width: 360, height: 640 }, look: { language: 'de', theme: 'dark' } },
-  { viewport: { width: 1280, height: 800 }, look: { language: 'en-GB', theme: 'light' } },
+  { viewport: { width: 360, height: 640 }, look: { language: 'de', theme: 'dark' }, enlarged: true },
+  { viewport: { width: 1280, height: 800 }, look: { language: 'en-GB', theme: 'light' }, enlarged: false },
 ] as const;
 
 type Shared = { world: World } & Awaited<ReturnType<typeof busyAccount>>;
@@ -26,13 +28,17 @@ const test = base.extend<object, { shared: Shared }>({
 });
 test.describe.configure({ mode: 'default' });
 
-for (const { viewport, look } of VIEWS) {
+const expectNone = (faults: () => Promise<string[]>, message: string) =>
+  expect.configure({ soft: true }).poll(faults, { message, timeout: 3000 }).toEqual([]);
+
+for (const { viewport, look, enlarged } of VIEWS) {
   test(`every page is sound at ${viewport.width} px, in ${look.language}, ${look.theme}`, async ({
     page,
     app,
     shared: { user, ids },
   }) => {
     await page.setViewportSize(viewport);
+    if (enlarged) await allowTextScaling(page);
     for (const route of routesIn('mobile/app')) {
       const path = pathOf(route, ids);
       await app.open(VISITOR_ROUTES.includes(route) ? null : user, path, look);
@@ -40,10 +46,10 @@ for (const { viewport, look } of VIEWS) {
       await expect(page.getByRole('progressbar')).toHaveCount(0);
       await expect(page).toHaveURL(path);
       await expect(page.locator('html')).toHaveAttribute('lang', look.language);
-      await expect
-        .configure({ soft: true })
-        .poll(() => screenFaults(page), { message: route, timeout: 3000 })
-        .toEqual([]);
+      await expectNone(() => screenFaults(page), route);
+      if (!enlarged) continue;
+      await doubleTextSize(page);
+      await expectNone(() => page.evaluate(layoutFaults), `${route} at 200%`);
     }
   });
 }

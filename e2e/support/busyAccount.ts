@@ -11,6 +11,8 @@ export async function busyAccount(world: World) {
     displayName: 'Model Y Maximale Reichweite (Firmenwagen)',
     profile: { name: 'Dr. Maximiliane Oberhausen-Lichtenberg' },
   });
+  // Cars are listed by age, and Odometer opens on the first.
+  world.clock.advance(1000);
   await world.linkCar(user, { name: 'Zweitwagen' });
 
   const addPlace = (label: string, spot: typeof SPOTS.home) =>

@@ -1,6 +1,7 @@
 import type { Report } from '@mileage/core/reports';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { CarBanners } from '../components/cars/CarBanners';
 import { ExportFields } from '../components/export/ExportFields';
 import { ExportReview } from '../components/export/ExportReview';
@@ -12,6 +13,9 @@ import type { TaxYearChoice } from '../hooks/data/useTaxYear';
 import { useExport } from '../hooks/useExport';
 import { useAppLanguage } from '../i18n';
 
+/** With larger text, the review and its button would leave the form no room, so they follow it instead. */
+const MOST_FONT_SCALE_FOR_FOOTER = 1.3;
+
 interface ExportFormPageProps {
   account: Report['account'];
   taxYear: TaxYearChoice;
@@ -21,6 +25,7 @@ function ExportFormPage({ account, taxYear }: ExportFormPageProps): ReactElement
   const { t } = useTranslation();
   const { form, log, review, coverage, canSubmit, submit } = useExport(account, taxYear.range);
   const { subject, fileFormat } = form.getValues();
+  const pinned = useWindowDimensions().fontScale <= MOST_FONT_SCALE_FOR_FOOTER;
   const footer = (
     <>
       {log && <MonthsNotice log={log} />}
@@ -36,10 +41,11 @@ function ExportFormPage({ account, taxYear }: ExportFormPageProps): ReactElement
     </>
   );
   return (
-    <Page title={t('common.tabs.export')} footer={footer}>
+    <Page title={t('common.tabs.export')} footer={pinned && footer}>
       <FreshnessNotice />
       <CarBanners />
       <ExportFields form={form} account={account} taxYear={taxYear} coverage={coverage} />
+      {!pinned && footer}
       <Text variant="bodySmall" tone="muted">
         {t('common.notTaxAdvice')}
       </Text>

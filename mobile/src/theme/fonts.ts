@@ -31,8 +31,3 @@ const scale = configureFonts({
 });
 
 export const fonts = { ...scale, default: { ...scale.default, fontFamily: scale.bodyMedium.fontFamily } };
-
-/** How far the system's text size may enlarge a font: small type doubles, and a headline's words still fit a line. */
-export function textScaleLimit(fontSize: number): number {
-  return Math.min(2, Math.max(1.25, 30 / fontSize));
-}

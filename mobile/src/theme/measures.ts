@@ -7,3 +7,8 @@ export const TOUCH_TARGET = 44;
 
 /** One centred column on a wide screen. */
 export const centredColumn = { width: '100%', maxWidth: 640, alignSelf: 'center' } as const;
+
+/** How far the system's text size may enlarge a font: small type doubles, and a headline's words still fit a line. */
+export function textScaleLimit(fontSize: number): number {
+  return Math.min(2, Math.max(1.25, 30 / fontSize));
+}

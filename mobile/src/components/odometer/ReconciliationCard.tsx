@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../i18n';
 import { type Tone, space } from '../../theme';
-import { Banner, Card, Column, Inline, Text } from '../ui';
+import { Banner, Card, Column, Inline, Text, Words } from '../ui';
 
 const LINES = ['startOdoKm', 'endOdoKm', 'differenceKm', 'tripsKm', 'pendingKm', 'mismatchKm'] as const;
 type Line = (typeof LINES)[number];
@@ -33,12 +33,14 @@ export function ReconciliationCard({
     const isResult = line === 'differenceKm' || line === 'mismatchKm';
     const variant = isResult ? 'titleSmall' : 'bodyMedium';
     return (
-      <Inline testID={line}>
-        <Text variant={variant} tone={isResult ? tone : 'muted'} style={styles.label}>
-          {line === 'startOdoKm' && firstReadOn
-            ? t('odometer.firstReading', { date: format.date(firstReadOn) })
-            : t(`odometer.lines.${line}`)}
-        </Text>
+      <Inline testID={line} wrap style={styles.line}>
+        <Words>
+          <Text variant={variant} tone={isResult ? tone : 'muted'}>
+            {line === 'startOdoKm' && firstReadOn
+              ? t('odometer.firstReading', { date: format.date(firstReadOn) })
+              : t(`odometer.lines.${line}`)}
+          </Text>
+        </Words>
         <Text variant={variant} tone={tone} figures>
           {figure.slice(0, -PRINTED_DECIMALS)}
           {/* Smaller, so that three decimals are not read as thousands. */}
@@ -81,5 +83,5 @@ export function ReconciliationCard({
 
 const styles = StyleSheet.create({
   sum: { paddingHorizontal: space.md, paddingVertical: space.sm + space.xs },
-  label: { flex: 1 },
+  line: { justifyContent: 'flex-end', rowGap: 0 },
 });

@@ -1,10 +1,10 @@
 import type { Overview, Trip } from '@mileage/core/schemas';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '../../theme';
 import { useCarName } from '../cars/useCarName';
-import { Button, Card, Inline, Text } from '../ui';
+import { Button, Card, Inline, Text, Words } from '../ui';
 import { pinsOf } from './pins';
 import { SplitDialog } from './SplitDialog';
 import { TripEnds } from './TripEnds';
@@ -25,13 +25,13 @@ export function RouteCard({ trip, overview }: { trip: Trip; overview: Overview }
         <TripFigures trip={trip} carName={vehicle && carName(vehicle)} />
         <TripEnds trip={trip} />
         {trip.reconstructed && (
-          <Inline style={styles.reconstructed}>
-            <View style={styles.words}>
+          <Inline wrap style={styles.reconstructed}>
+            <Words>
               <Text variant="titleSmall">{t('trips.reconstructed')}</Text>
               <Text variant="bodySmall" tone="muted">
                 {t('trip.reconstructed')}
               </Text>
-            </View>
+            </Words>
             <Button kind="secondary" label={t('trip.split.action')} onPress={() => setSplitting(true)} />
           </Inline>
         )}
@@ -43,5 +43,4 @@ export function RouteCard({ trip, overview }: { trip: Trip; overview: Overview }
 
 const styles = StyleSheet.create({
   reconstructed: { paddingHorizontal: space.md, paddingVertical: space.sm + space.xs },
-  words: { flex: 1 },
 });

@@ -3,10 +3,10 @@ import { minutesInHour } from 'date-fns/constants';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../../i18n';
 import { space } from '../../theme';
-import { Inline, Text } from '../ui';
+import { Inline, Text, Words } from '../ui';
 
 /** How far, how long, and in which car. */
 export function TripFigures({ trip, carName }: { trip: Trip; carName: string | undefined }): ReactElement {
@@ -17,24 +17,23 @@ export function TripFigures({ trip, carName }: { trip: Trip; carName: string | u
   const longWords = minutes ? 'trip.hoursMinutes' : 'trip.hours';
   const time = t(hours ? longWords : 'trip.minutes', { hours, minutes });
   return (
-    <Inline gap="md" style={styles.figures}>
+    <Inline wrap gap="md" style={styles.figures}>
       <Text variant="headlineMedium" figures>
         {format.distance(trip.distanceKm)}
       </Text>
-      <View style={styles.aside}>
+      <Words>
         <Text variant="titleSmall" figures style={styles.right}>
           {trip.startEstimated || trip.endEstimated ? t('trips.estimated', { time }) : time}
         </Text>
         <Text variant="bodySmall" tone="muted" style={styles.right}>
           {carName}
         </Text>
-      </View>
+      </Words>
     </Inline>
   );
 }
 
 const styles = StyleSheet.create({
-  figures: { paddingHorizontal: space.md, paddingVertical: space.sm + space.xs },
-  aside: { flex: 1 },
+  figures: { rowGap: 0, paddingHorizontal: space.md, paddingVertical: space.sm + space.xs },
   right: { textAlign: 'right' },
 });

@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../i18n';
-import { Button, Column, Inline, Text } from '../ui';
+import { space } from '../../theme';
+import { Button, Column, Inline, Text, Words } from '../ui';
 
 /** Unrounded, so that distance times rate gives the amount beside it. */
 const decimalsOf = (distance: string): number => distance.split('.')[1]?.length ?? 0;
@@ -16,8 +17,8 @@ export function ClaimBands({ bands }: { bands: ClaimBand[] }): ReactElement {
     <Column gap="sm">
       {bands.length === 0 && <Text tone="muted">{t('trips.noBands')}</Text>}
       {bands.map((band, at) => (
-        <Inline key={at} style={styles.band}>
-          <Column gap="xs" grow>
+        <Inline key={at} wrap style={styles.band}>
+          <Words style={styles.sum}>
             <Text figures>
               {t('trips.band', {
                 distance: `${format.number(band.distance, decimalsOf(band.distance))}\u00a0${band.unit}`,
@@ -27,7 +28,7 @@ export function ClaimBands({ bands }: { bands: ClaimBand[] }): ReactElement {
             <Text variant="bodySmall" tone={band.source === 'provisional' ? 'warning' : 'muted'}>
               {t(`trips.bandSource.${band.source}`)}
             </Text>
-          </Column>
+          </Words>
           <Text variant="titleSmall" figures>
             {format.money(band)}
           </Text>
@@ -38,4 +39,4 @@ export function ClaimBands({ bands }: { bands: ClaimBand[] }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ band: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({ band: { alignItems: 'flex-start' }, sum: { gap: space.xs } });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n';
 import { PURPOSE_LOOK, TOUCH_TARGET, radius, space, useTone } from '../../theme';
-import { Card, Icon, Inline, Text, Touchable } from '../ui';
+import { Card, Icon, Inline, Text, Touchable, Words } from '../ui';
 import { ClaimBands } from './ClaimBands';
 import { CHOSEN_PURPOSES } from './purposes';
 
@@ -51,19 +51,25 @@ function ToClassify({ totals, onShow }: TotalsCardProps): ReactElement {
     return (
       <Inline style={styles.strip}>
         <Icon name="checkmark-circle-outline" tone="success" size={18} />
-        <Text tone="muted">{t('trips.empty.allClassified')}</Text>
+        <Text tone="muted" style={styles.fill}>
+          {t('trips.empty.allClassified')}
+        </Text>
       </Inline>
     );
   }
   return (
     <Touchable onPress={() => onShow('unclassified')} style={[styles.strip, { backgroundColor: fill }]}>
       <Icon name={icon} tone={tone} size={18} />
-      <Text variant="titleSmall" tone={tone} style={styles.fill}>
-        {t('trips.toClassify', { count })}
-      </Text>
-      <Text testID="total-unclassified" tone={tone} figures>
-        {format.distance(totals.distanceKm.unclassified)}
-      </Text>
+      <Inline wrap grow style={styles.tight}>
+        <Words>
+          <Text variant="titleSmall" tone={tone}>
+            {t('trips.toClassify', { count })}
+          </Text>
+        </Words>
+        <Text testID="total-unclassified" tone={tone} figures>
+          {format.distance(totals.distanceKm.unclassified)}
+        </Text>
+      </Inline>
       <Icon name="chevron-forward" tone={tone} size={16} />
     </Touchable>
   );
@@ -81,7 +87,7 @@ export function TotalsCard({ totals, onShow }: TotalsCardProps): ReactElement {
           accessibilityHint={t('trips.showBands')}
           onPress={() => setOpen(!open)}
         >
-          <Inline wrap spread style={styles.purposes}>
+          <Inline wrap spread style={styles.tight}>
             <Text tone="muted">{t('trips.claimable')}</Text>
             <Text tone="muted" figures>
               {t('trips.driven', { distance: format.distance(totals.totalKm) })}
@@ -100,7 +106,7 @@ export function TotalsCard({ totals, onShow }: TotalsCardProps): ReactElement {
             <Share key={purpose} purpose={purpose} totals={totals} />
           ))}
         </View>
-        <Inline wrap spread style={styles.purposes}>
+        <Inline wrap spread style={styles.tight}>
           {CHOSEN_PURPOSES.map((purpose) => (
             <PurposeTotal key={purpose} purpose={purpose} totals={totals} onShow={onShow} />
           ))}
@@ -116,7 +122,7 @@ const styles = StyleSheet.create({
   claim: { flexShrink: 1 },
   bar: { flexDirection: 'row', gap: 2, height: 6, marginTop: space.xs },
   share: { minWidth: 6, borderRadius: radius.pill },
-  purposes: { rowGap: 0 },
+  tight: { rowGap: 0 },
   purpose: { gap: 2 },
   strip: {
     flexDirection: 'row',
@@ -124,6 +130,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     minHeight: TOUCH_TARGET,
     paddingHorizontal: space.md,
+    paddingVertical: space.xs,
   },
   fill: { flex: 1 },
 });

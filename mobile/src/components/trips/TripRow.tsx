@@ -118,6 +118,12 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   route: { gap: space.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  foot: { minHeight: TOUCH_TARGET },
+  foot: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    rowGap: 0,
+    minHeight: TOUCH_TARGET,
+  },
   reason: { marginLeft: END_MARK_SIZE + space.sm },
 });

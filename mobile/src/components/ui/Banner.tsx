@@ -49,6 +49,6 @@ const PADDING = space.sm + space.xs;
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', gap: space.sm, padding: PADDING, borderRadius: radius.card },
   words: { flex: 1 },
-  action: { alignSelf: 'flex-start', marginBottom: -PADDING },
+  action: { alignSelf: 'flex-start', maxWidth: '100%', paddingVertical: PADDING, marginBottom: -PADDING },
   link: { textDecorationLine: 'underline' },
 });

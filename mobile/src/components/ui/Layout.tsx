@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps, useWindowDimensions } from 'react-native';
 import { type Space, space } from '../../theme';
 
 interface ColumnProps extends ViewProps {
@@ -27,6 +27,15 @@ export function Inline({ gap = 'sm', wrap, spread, style, ...rest }: InlineProps
   );
 }
 
+/** About one long word, at the usual text size. */
+const LEAST_FOR_WORDS = 110;
+
+/** Takes the room left in a wrapping row. Its neighbour moves to the next line before a word would break. */
+export function Words({ style, ...rest }: ViewProps): ReactElement {
+  const flexBasis = LEAST_FOR_WORDS * useWindowDimensions().fontScale;
+  return <View style={[styles.words, { flexBasis }, style]} {...rest} />;
+}
+
 // In a style sheet, since on the web an inline gap would beat a caller's `rowGap`.
 const gaps = StyleSheet.create(
   Object.fromEntries(Object.entries(space).map(([name, size]) => [name, { rowGap: size, columnGap: size }])),
@@ -34,6 +43,7 @@ const gaps = StyleSheet.create(
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },
+  words: { flexGrow: 1, flexShrink: 1 },
   inline: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
   spread: { justifyContent: 'space-between' },

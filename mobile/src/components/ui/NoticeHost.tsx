@@ -7,6 +7,7 @@ import type { Notice } from '../../services/notices';
 import { THEMES, centredColumn, radius, space, useAppTheme } from '../../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { Inline, Words } from './Layout';
 import { Text } from './Text';
 
 const ABOVE_BARS = 76;
@@ -22,8 +23,12 @@ function NoticeCard({ notice, hide }: { notice: Notice; hide: () => void }): Rea
     <View style={styles.column}>
       <View role="alert" style={[styles.card, { backgroundColor: colors.surfaceVariant }]}>
         {failed && <Icon name="alert-circle-outline" tone="error" />}
-        <Text style={styles.text}>{text}</Text>
-        {action && <Button kind="quiet" label={action.label} onPress={act} />}
+        <Inline wrap grow style={styles.message}>
+          <Words style={styles.text}>
+            <Text>{text}</Text>
+          </Words>
+          {action && <Button kind="quiet" label={action.label} onPress={act} />}
+        </Inline>
       </View>
     </View>
   );
@@ -66,5 +71,6 @@ const styles = StyleSheet.create({
     paddingRight: space.xs,
     borderRadius: radius.card,
   },
-  text: { flex: 1, paddingVertical: space.sm + space.xs },
+  message: { justifyContent: 'flex-end', rowGap: 0 },
+  text: { paddingVertical: space.sm + space.xs },
 });

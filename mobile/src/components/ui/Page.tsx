@@ -42,17 +42,14 @@ export function Page({
     <View style={[styles.fill, { backgroundColor: colors.background }, hidden && styles.hidden]}>
       <View role="banner" style={[styles.headerBar, bar]}>
         <View style={styles.header}>
-          {back && <BackButton fallback={back} />}
-          {leading}
-          <Text
-            role="heading"
-            variant="titleLarge"
-            numberOfLines={2}
-            style={[styles.fill, !back && styles.indented]}
-          >
-            {title}
-          </Text>
-          {actions}
+          <View style={styles.headerPart}>
+            {back && <BackButton fallback={back} />}
+            {leading}
+            <Text role="heading" variant="titleLarge" style={[styles.title, !back && styles.indented]}>
+              {title}
+            </Text>
+          </View>
+          {!!actions && <View style={[styles.headerPart, styles.actions]}>{actions}</View>}
         </View>
       </View>
       <View role="main" style={styles.fill}>
@@ -87,13 +84,19 @@ const styles = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
   hidden: { display: 'none' },
   headerBar: { borderBottomWidth: 1 },
+  // With enlarged text, the actions move below the title.
   header: {
     ...centredColumn,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     minHeight: 52,
     paddingHorizontal: space.xs,
   },
+  headerPart: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+  title: { flexShrink: 1, minWidth: 0, paddingVertical: space.xs },
+  actions: { flexGrow: 1, flexWrap: 'wrap', justifyContent: 'flex-end' },
   indented: { marginLeft: space.md - space.xs },
   content: { ...centredColumn, flexGrow: 1, gap: space.md, padding: space.md },
   footerBar: { borderTopWidth: 1 },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type IconName, type Tone, radius, space, useAppTheme, useTone } from '../../theme';
+import { type IconName, type Tone, space, useAppTheme, useTone } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -59,15 +59,18 @@ export function Badge({ label, icon, tone = 'muted' }: BadgeProps): ReactElement
   );
 }
 
+/** Fully round for one line at any text size. Rounder still, it would cut into a label of several lines. */
+const ROUNDEST = 28;
+
 const styles = StyleSheet.create({
-  target: { maxWidth: '100%' },
+  target: { maxWidth: '100%', paddingVertical: space.xs },
   shape: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
     maxWidth: '100%',
-    borderRadius: radius.pill,
+    borderRadius: ROUNDEST,
   },
   pill: { borderWidth: 1, paddingHorizontal: space.sm + space.xs, paddingVertical: 6 },
   small: { paddingHorizontal: space.sm },

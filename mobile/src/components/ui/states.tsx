@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import { errorText } from '../../i18n';
+import { type Failure, failureOf } from '../../services/apiFailure';
 import { type IconName, type Tone, radius, space, useTone } from '../../theme';
 import { type Action, Button } from './Button';
 import { Icon } from './Icon';
@@ -39,17 +39,27 @@ export function EmptyState({ icon, tone = 'accent', title, text, action }: Empty
   );
 }
 
-export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }): ReactElement {
+export function FailureState({
+  failure,
+  onRetry,
+}: {
+  failure: Failure;
+  onRetry: () => unknown;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <EmptyState
       icon="cloud-offline-outline"
       tone="error"
       title={t('common.loadFailed')}
-      text={errorText(error)}
+      text={t(`errors.failures.${failure}`)}
       action={{ label: t('common.retry'), onPress: onRetry }}
     />
   );
+}
+
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }): ReactElement {
+  return <FailureState failure={failureOf(error)} onRetry={onRetry} />;
 }
 
 export function Loading(): ReactElement {

@@ -8,8 +8,7 @@ export const errors: Dictionary['errors'] = {
     invalid_input: 'Eine Eingabe ist ungültig. Prüfen Sie sie und versuchen Sie es erneut.',
     sign_in_failed: 'Dieser Code ist falsch, schon benutzt oder abgelaufen. Fordern Sie einen neuen Link an.',
     link_expired: 'Dieser Verbindungsversuch ist abgelaufen. Beginnen Sie von vorn.',
-    access_not_granted:
-      'Zugriff nicht erteilt. Erlauben Sie sowohl Fahrzeuginformationen als auch den Standort.',
+    access_not_granted: 'Zugriff nicht erteilt. Erlauben Sie sowohl Fahrzeugdaten als auch den Standort.',
     tesla_app_sign_in_needed: 'Melden Sie sich einmal in der Tesla-App an und versuchen Sie es dann erneut.',
     split_not_allowed: 'Nur eine rekonstruierte Fahrt lässt sich aufteilen.',
     split_out_of_range: 'Der Kilometerstand muss zwischen Beginn und Ende der Fahrt liegen.',

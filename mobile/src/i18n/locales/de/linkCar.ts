@@ -14,7 +14,7 @@ export const linkCar: Dictionary['linkCar'] = {
     locationDetail:
       'Wir speichern Start und Ziel einer Fahrt, nicht die Route. Während wir den Standort auslesen, zeigt das Fahrzeug ein Symbol.',
     charging: 'Laden',
-    chargingDetail: 'Um die zu Hause geladene Energie zusammenzurechnen.',
+    chargingDetail: 'Um die zu Hause geladene Energie zu erfassen.',
   },
   cannot: {
     title: 'Was wir nicht können',
@@ -25,7 +25,7 @@ export const linkCar: Dictionary['linkCar'] = {
   later: 'Später',
   denied: {
     title: 'Zugriff nicht erteilt',
-    text: 'Es wurde nichts verbunden. Um Fahrten zu erfassen, brauchen wir Fahrzeuginformationen und den Standort.',
+    text: 'Es wurde nichts verbunden. Um Fahrten zu erfassen, brauchen wir Fahrzeugdaten und den Standort.',
   },
   pick: {
     headline: 'Wählen Sie Ihre Fahrzeuge',

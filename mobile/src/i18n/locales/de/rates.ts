@@ -1,7 +1,7 @@
 import type { Dictionary } from '../../dictionary';
 
 export const rates: Dictionary['rates'] = {
-  title: 'Kilometerpauschale',
+  title: 'Kilometersätze',
   today: 'Heutiger Satz',
   rate: 'Kilometerpauschale',
   perUnit: '{{price}} pro {{unit}}',

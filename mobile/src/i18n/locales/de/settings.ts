@@ -6,7 +6,7 @@ export const settings: Dictionary['settings'] = {
     title: 'Ihr Fahrtenbuch',
     rules: 'Regeln',
     places: 'Zuhause, Arbeit und andere Orte',
-    rates: 'Kilometerpauschale',
+    rates: 'Kilometersätze',
     prices: 'Strompreise',
     country: 'Land',
   },
@@ -38,7 +38,7 @@ export const settings: Dictionary['settings'] = {
   },
   deletion: {
     label: 'Meine Daten löschen',
-    text: 'Ihr Konto, Ihre Fahrten, Ladevorgänge und Fahrzeugverbindungen werden sofort gelöscht, aus Sicherungen binnen 30 Tagen. Das lässt sich nicht rückgängig machen. Exportieren Sie vorher, was Sie für die Steuer brauchen.',
+    text: 'Ihr Konto, Ihre Fahrten, Ladevorgänge und Verbindungen zu Fahrzeugen werden sofort gelöscht, aus Sicherungen binnen 30 Tagen. Das lässt sich nicht rückgängig machen. Exportieren Sie vorher, was Sie für die Steuer brauchen.',
     word: 'LÖSCHEN',
     prompt: 'Geben Sie zur Bestätigung {{word}} ein',
     confirm: 'Alles löschen',

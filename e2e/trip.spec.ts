@@ -99,6 +99,26 @@ test('a trip gives its end to a place, and itself to a rule', async ({ app, trip
   await expect.poll(() => user.call('listRules')).toMatchObject([{ fromPlace: 'home', purpose: 'business' }]);
 });
 
+test('pages that wait for a trip keep their way back, and its own page says why it is missing', async ({
+  app,
+  page,
+  openLog,
+}) => {
+  await page.route('**/api/months/**', () => {});
+  const { logged } = await openLog();
+  const { id } = logged[0]!;
+  for (const path of [`/rule/new?tripId=${id}`, `/place/new?tripId=${id}`]) {
+    await page.goto(path);
+    await expect(app.button('Back')).toBeVisible();
+    await expect(page.getByRole('progressbar')).toBeVisible();
+  }
+
+  await page.route('**/api/months/**', (route) => route.abort());
+  await page.goto(`/trip/${id}`);
+  await expect(app.text('The server cannot be reached')).toBeVisible();
+  await expect(app.button('Try again')).toBeVisible();
+});
+
 test.describe('on a device in another zone', () => {
   test.use({ startsAt: '2026-03-30T10:00:00Z', timezoneId: 'America/New_York' });
 

@@ -2,9 +2,10 @@ import { placeIdOf } from '@mileage/core/rules';
 import { positionOf } from '@mileage/core/trips';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { PlaceForm } from '../components/places/PlaceForm';
 import { PLACE_ROLES, roleOf } from '../components/places/placeRoles';
-import { Loading } from '../components/ui';
+import { Loading, Page } from '../components/ui';
 import { useTrip } from '../hooks/data';
 import { useAccount } from '../hooks/useAccount';
 import { useFirstValue } from '../hooks/useFirstValue';
@@ -13,6 +14,7 @@ import { UnknownRoutePage } from './UnknownRoutePage';
 type Params = Partial<Record<'id' | 'role' | 'tripId' | 'month' | 'end', string>>;
 
 export function PlacePage(): ReactElement | null {
+  const { t } = useTranslation();
   const params = useLocalSearchParams<Params>();
   const account = useAccount();
   const { trip, status } = useTrip(params.tripId, params.month);
@@ -23,7 +25,13 @@ export function PlacePage(): ReactElement | null {
 
   if (!account) return null;
   if (!place && params.id !== 'new') return <UnknownRoutePage />;
-  if (params.tripId && !trip && status === 'loading') return <Loading />;
+  if (params.tripId && !trip && status === 'loading') {
+    return (
+      <Page title={t('places.add')} back="/places">
+        <Loading />
+      </Page>
+    );
+  }
 
   const side = params.end === 'start' ? 'start' : 'end';
   const position = trip && positionOf(trip, side);

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Logo } from '../components/frame/Logo';
 import { SignOutButton } from '../components/settings/SignOutButton';
-import { EmptyState, Loading, Page } from '../components/ui';
+import { FailureState, Loading, Page } from '../components/ui';
 import { useSync } from '../hooks/data';
 import { useStage } from '../hooks/useStage';
 
@@ -17,17 +17,7 @@ export function StartPage(): ReactElement {
   if (stage !== 'loading') return <Redirect href={FIRST_PAGES[stage]} />;
   return (
     <Page title={t('common.appName')} leading={<Logo />} footer={failure && <SignOutButton />}>
-      {failure ? (
-        <EmptyState
-          icon="cloud-offline-outline"
-          tone="error"
-          title={t('common.loadFailed')}
-          text={t(`errors.failures.${failure}`)}
-          action={{ label: t('common.retry'), onPress: refresh }}
-        />
-      ) : (
-        <Loading />
-      )}
+      {failure ? <FailureState failure={failure} onRetry={refresh} /> : <Loading />}
     </Page>
   );
 }

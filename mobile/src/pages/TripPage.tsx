@@ -1,21 +1,23 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MonthsNotice } from '../components/sync';
 import { TripDetail } from '../components/trip/TripDetail';
-import { EmptyState, Page } from '../components/ui';
-import { useOverview, useTrip } from '../hooks/data';
+import { EmptyState, FailureState, Loading, Page } from '../components/ui';
+import { useOverview, useSync, useTrip } from '../hooks/data';
 
 export function TripPage(): ReactElement | null {
   const { t } = useTranslation();
   const { id, month } = useLocalSearchParams<{ id: string; month?: string }>();
   const overview = useOverview();
   const { trip, status, damaged } = useTrip(id, month);
+  const { refresh } = useSync();
   if (!overview) return null;
   if (trip) return <TripDetail key={trip.id} trip={trip} overview={overview} />;
   return (
     <Page title={t('trip.title')} back="/trips">
-      <MonthsNotice log={{ status, damagedIds: [] }} />
+      {status === 'loading' && <Loading />}
+      {status === 'offline' && <FailureState failure="offline" onRetry={refresh} />}
+      {status === 'failed' && <FailureState failure="internal" onRetry={refresh} />}
       {status === 'complete' && (
         <EmptyState
           icon="search-outline"

@@ -121,6 +121,8 @@ test('signing out warns of unsent edits, and clears the device', async ({ page, 
   await page.getByTestId('purpose-chip').click();
 
   await app.openTab('Settings');
+  await expect(app.heading('Settings')).toBeVisible();
+  await expect(page.getByRole('status')).toContainText('You are offline');
   await app.button('Sign out').click();
   await expect(app.text('1 edit has not reached the server')).toBeVisible();
   await app.button('Sign out anyway').click();

@@ -5,6 +5,7 @@ import { CarBadges } from '../components/cars/CarBadges';
 import { CarForm } from '../components/cars/CarForm';
 import { statusOf } from '../components/cars/carStatus';
 import { useCarName } from '../components/cars/useCarName';
+import { ConnectionStrip } from '../components/sync';
 import { Button, Card, ConfirmDialog, Page, Row, Text } from '../components/ui';
 import { useCall, useOverview } from '../hooks/data';
 import { useFormat } from '../i18n';
@@ -25,6 +26,7 @@ export function CarPage(): ReactElement {
   const linkAgain = (): void => router.push('/link-car');
   return (
     <Page title={nameOf(car)} back="/settings">
+      <ConnectionStrip />
       <Card>
         <CarBadges car={car} />
         <Text>{t(`cars.status.${status}.text`)}</Text>

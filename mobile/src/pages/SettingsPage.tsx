@@ -8,6 +8,7 @@ import { DataSection } from '../components/settings/DataSection';
 import { DisplaySection } from '../components/settings/DisplaySection';
 import { SignOutButton } from '../components/settings/SignOutButton';
 import { SubscriptionRow } from '../components/settings/SubscriptionRow';
+import { ConnectionStrip } from '../components/sync';
 import { Button, Card, Page, Row, Section, Text } from '../components/ui';
 import { useOverview, useSession } from '../hooks/data';
 
@@ -28,6 +29,7 @@ export function SettingsPage(): ReactElement | null {
   const { profile, email, vehicles, entitlement } = overview;
   return (
     <Page title={t('common.tabs.settings')}>
+      <ConnectionStrip />
       <CarsSection cars={vehicles} />
       <Section title={t('settings.log.title')}>
         <Card flush>

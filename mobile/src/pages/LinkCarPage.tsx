@@ -6,6 +6,7 @@ import { Banner, Button, EmptyState, Intro, Page } from '../components/ui';
 import { type CarLink, type CarOffer, useCarLink } from '../hooks/useCarLink';
 import { useService } from '../hooks/useService';
 import { errorText } from '../i18n';
+import { failureOf } from '../services/apiFailure';
 
 interface StepProps {
   link: CarLink;
@@ -64,13 +65,15 @@ function PickStep({ link, offer: { cars }, simulated }: StepProps & { offer: Car
   const hasLinked = cars.some((car) => car.linked);
   const label =
     count > 0 ? t('linkCar.pick.submit', { count }) : t(hasLinked ? 'common.continue' : 'linkCar.pick.none');
+  // Not offered offline, where it would only throw away a consent that still holds.
+  const startAgain = { label: t('linkCar.start'), onPress: link.start };
   const footer = (
     <>
       {!!link.error && (
         <Banner
           tone="error"
           text={errorText(link.error)}
-          action={{ label: t('linkCar.start'), onPress: link.start }}
+          action={failureOf(link.error) === 'offline' ? undefined : startAgain}
         />
       )}
       <Button

@@ -1,3 +1,5 @@
+import { damage } from '@mileage/server/log/testing/driver';
+import { tariffs } from '@mileage/server/tariffs/tables';
 import { seedLog } from '@mileage/server/testing/seedLog';
 import { startOctopusSimulator } from '@mileage/simulator/octopus';
 import { PLACES } from '@mileage/simulator/town';
@@ -86,21 +88,38 @@ const withSupplier = test.extend({
   },
 });
 
-withSupplier('a British driver imports Go, and is offered manual entry for Agile', async ({ app }) => {
-  await app.open(await app.setUpUser({ country: 'GB', timeZone: 'Europe/London' }), '/prices');
-  await app.button('Import an Octopus tariff').click();
-  await app.field('Tariff code').fill('E-1R-AGILE-24-10-01-C');
-  await app.button('Import').click();
-  await expect(app.text('This tariff does not fit one price')).toBeVisible();
-  await expect(app.button('Enter a price myself')).toBeVisible();
+withSupplier(
+  'a British driver imports Go, and is offered manual entry for Agile',
+  async ({ page, app, world }) => {
+    await app.open(await app.setUpUser({ country: 'GB', timeZone: 'Europe/London' }), '/prices');
+    await app.button('Import an Octopus tariff').click();
+    await app.field('Tariff code').fill('E-1R-AGILE-24-10-01-C');
+    await app.button('Import').click();
+    await expect(app.text('This tariff does not fit one price')).toBeVisible();
+    await expect(app.button('Enter a price myself')).toBeVisible();
 
-  await app.field('Tariff code').fill(' e-1r-go-var-22-10-14-a ');
-  await app.button('Import').click();
-  await expect(app.text(/Off-peak £0\.\d+, 00:30–05:30/)).toBeVisible();
+    await app.field('Tariff code').fill(' e-1r-go-var-22-10-14-a ');
+    await app.button('Import').click();
+    await expect(app.text(/Off-peak £0\.\d+, 00:30–05:30/)).toBeVisible();
 
-  const deletes = app.button(/^Delete the price/);
-  await expect(app.text('Prices are kept up to date.')).toBeVisible();
-  await expect(deletes).toBeHidden();
-  await app.button('Stop updating').click();
-  await expect(deletes).toBeVisible();
-});
+    const deletes = app.button(/^Delete the price/);
+    await expect(app.text('Prices are kept up to date.')).toBeVisible();
+    await expect(deletes).toBeHidden();
+    await app.button('Stop updating').click();
+    await expect(deletes).toBeVisible();
+
+    await test.step('a damaged tariff is named, and can be removed', async () => {
+      await app.button('Import an Octopus tariff').click();
+      await app.field('Tariff code').fill('E-1R-GO-VAR-22-10-14-A');
+      await app.button('Import').click();
+      await expect(deletes).toBeHidden();
+      const [followed] = await world.services.db.select().from(tariffs);
+      await damage(world, tariffs, followed!.id);
+      await page.reload();
+      await expect(app.text('Your saved tariff was damaged')).toBeVisible();
+      await expectAccessible(page);
+      await app.button('Remove the tariff').click();
+      await expect(deletes).toBeVisible();
+    });
+  },
+);

@@ -10,7 +10,10 @@ export function FollowedTariff({ tariff }: { tariff: Tariff }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const call = useCall();
-  const stop = { label: t('prices.tariff.stop'), onPress: () => call('unfollowTariff').catch(showError) };
+  const stop = {
+    label: t(tariff.damaged ? 'prices.tariff.remove' : 'prices.tariff.stop'),
+    onPress: () => call('unfollowTariff').catch(showError),
+  };
   if (tariff.damaged) return <Banner tone="error" text={t('prices.tariff.damaged')} action={stop} />;
   return (
     <Banner

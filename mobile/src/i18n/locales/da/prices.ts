@@ -28,5 +28,6 @@ export const prices: Dictionary['prices'] = {
     damaged: 'Din gemte aftale er beskadiget, så priserne opdateres ikke. Importér den igen.',
     followed: 'Priserne holdes opdateret. Senest tjekket {{time}}.',
     stop: 'Stop opdatering',
+    remove: 'Fjern den gemte aftale',
   },
 };

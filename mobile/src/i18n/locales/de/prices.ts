@@ -30,5 +30,6 @@ export const prices: Dictionary['prices'] = {
       'Ihr gespeicherter Tarif ist beschädigt, daher werden die Preise nicht aktualisiert. Importieren Sie ihn erneut.',
     followed: 'Die Preise werden aktuell gehalten. Zuletzt geprüft: {{time}}.',
     stop: 'Nicht mehr aktualisieren',
+    remove: 'Tarif entfernen',
   },
 };

@@ -25,5 +25,6 @@ export const prices = {
     damaged: 'Your saved tariff was damaged, so prices are not updated. Import it again.',
     followed: 'Prices are kept up to date. Last checked {{time}}.',
     stop: 'Stop updating',
+    remove: 'Remove the tariff',
   },
 } as const;

@@ -28,5 +28,6 @@ export const prices: Dictionary['prices'] = {
     damaged: 'Den lagrede avtalen er skadet, så prisene oppdateres ikke. Importer den på nytt.',
     followed: 'Prisene holdes oppdatert. Sist sjekket {{time}}.',
     stop: 'Slutt å oppdatere',
+    remove: 'Fjern den lagrede avtalen',
   },
 };

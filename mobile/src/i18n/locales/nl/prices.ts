@@ -29,5 +29,6 @@ export const prices: Dictionary['prices'] = {
       'Je opgeslagen tarief is beschadigd, dus de prijzen worden niet bijgewerkt. Importeer het opnieuw.',
     followed: 'De prijzen worden bijgehouden. Laatst gecontroleerd op {{time}}.',
     stop: 'Niet meer bijwerken',
+    remove: 'Tarief verwijderen',
   },
 };

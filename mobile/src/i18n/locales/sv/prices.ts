@@ -28,5 +28,6 @@ export const prices: Dictionary['prices'] = {
     damaged: 'Ditt sparade avtal är skadat, så priserna uppdateras inte. Importera det igen.',
     followed: 'Priserna hålls uppdaterade. Senast kontrollerat {{time}}.',
     stop: 'Sluta uppdatera',
+    remove: 'Ta bort det sparade avtalet',
   },
 };

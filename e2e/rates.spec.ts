@@ -26,6 +26,7 @@ test('a typed rate applies from its day and can be removed, and earlier distance
   await expect.poll(claim).toBe('45.00');
 
   await app.button(/^2025–26/).click();
+  await expect(app.text('Tax year 2025–26')).toBeVisible();
   await app.field('Business distance').fill('9,950');
   await app.button('Save').click();
   await expect.poll(claim).toBe('35.00');

@@ -16,11 +16,12 @@ import { FormDialog } from '../ui/FormDialog';
 interface PriorDialogProps {
   profile: Profile;
   start: string;
+  yearLabel: string;
   distanceKm: number;
   onClose: () => void;
 }
 
-function PriorDialog({ profile, start, distanceKm, onClose }: PriorDialogProps): ReactElement {
+function PriorDialog({ profile, start, yearLabel, distanceKm, onClose }: PriorDialogProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const call = useCall();
@@ -46,6 +47,7 @@ function PriorDialog({ profile, start, distanceKm, onClose }: PriorDialogProps):
         name="distance"
         kind="decimal"
         label={t('rates.prior.distance')}
+        hint={`${t('trips.year')} ${yearLabel}`}
         suffix={unit}
       />
     </FormDialog>
@@ -90,6 +92,7 @@ export function PriorBusiness({
         <PriorDialog
           profile={profile}
           start={editing}
+          yearLabel={years.labelOf(taxYearOf(editing, profile.country))}
           distanceKm={priorKm(editing)}
           onClose={() => setEditing(undefined)}
         />

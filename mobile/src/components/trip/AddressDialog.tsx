@@ -64,6 +64,7 @@ export function AddressDialog({ trip, side, onClose }: AddressDialogProps): Reac
               <Pill
                 key={icon}
                 icon={icon}
+                selected={false}
                 label={t(`trip.address.role.${role ?? 'other'}`)}
                 onPress={() => saveAsPlace(role)}
               />

@@ -19,6 +19,8 @@ interface DialogProps {
   /** Stays in view above the actions: why the last one failed. */
   failure?: ReactNode;
   actions?: ReactNode;
+  /** It holds no field, so the text itself takes the focus, and a keyboard can scroll it. */
+  textOnly?: boolean;
   children?: ReactNode;
 }
 
@@ -29,6 +31,7 @@ export function Dialog({
   onClose,
   failure,
   actions,
+  textOnly = !actions,
   children,
 }: DialogProps): ReactElement | null {
   const { t } = useTranslation();
@@ -51,7 +54,7 @@ export function Dialog({
       >
         <View style={[styles.stage, { marginTop: top, marginBottom: bottom }]}>
           <Card style={styles.dialog}>
-            <FieldScroll tabIndex={actions ? undefined : 0} style={styles.content}>
+            <FieldScroll tabIndex={textOnly ? 0 : undefined} style={styles.content}>
               <Text role="heading" aria-level={2} variant="titleLarge">
                 {title}
               </Text>
@@ -68,7 +71,7 @@ export function Dialog({
   );
 }
 
-interface ConfirmDialogProps extends Omit<DialogProps, 'actions' | 'failure'> {
+interface ConfirmDialogProps extends Omit<DialogProps, 'actions' | 'failure' | 'textOnly'> {
   text: string;
   confirmLabel: string;
   cancelLabel?: string;
@@ -91,7 +94,13 @@ function OpenConfirmDialog(props: ConfirmDialogProps): ReactElement {
   });
   const actions = (
     <>
-      <Button kind="secondary" label={cancelLabel ?? t('common.cancel')} onPress={dialog.onClose} />
+      {/* A request that is under way cannot be called back. */}
+      <Button
+        kind="secondary"
+        label={cancelLabel ?? t('common.cancel')}
+        disabled={confirm.busy}
+        onPress={dialog.onClose}
+      />
       <Button
         kind={danger ? 'danger' : 'primary'}
         label={confirmLabel}
@@ -103,7 +112,7 @@ function OpenConfirmDialog(props: ConfirmDialogProps): ReactElement {
   );
   const failure = !!confirm.error && <Banner tone="error" text={errorText(confirm.error)} />;
   return (
-    <Dialog {...dialog} failure={failure} actions={actions}>
+    <Dialog {...dialog} failure={failure} actions={actions} textOnly={!children}>
       <Text tone="muted">{text}</Text>
       {children}
     </Dialog>

@@ -25,7 +25,7 @@ test('rules are added, ordered, switched off and deleted, and the preview is wha
   await app.field('Starts before').fill('0900');
   await expectAccessible(page);
   await app.button('Save').click();
-  await expect(app.text('Anywhere → Anywhere · Mon, Tue · 22:00–09:00')).toBeVisible();
+  await expect(app.text('Anywhere → Anywhere Mon, Tue · 22:00–09:00')).toBeVisible();
 
   await app.button('Move up: Night shift').click();
   await expect(app.button('Move up: Night shift')).toBeDisabled();

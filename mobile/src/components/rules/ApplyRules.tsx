@@ -21,6 +21,7 @@ export function ApplyRules(): ReactElement {
 
   return (
     <>
+      {!!preview.error && <Banner tone="error" text={errorText(preview.error)} />}
       <Button
         kind="secondary"
         icon="flash-outline"
@@ -28,7 +29,6 @@ export function ApplyRules(): ReactElement {
         busy={preview.busy}
         onPress={preview.run}
       />
-      {!!preview.error && <Banner tone="error" text={errorText(preview.error)} />}
       <ConfirmDialog
         visible={count > 0}
         title={t('rules.apply.preview', { count })}

@@ -13,11 +13,12 @@ export function rulePlaceName(end: RulePlace, places: readonly Place[]): string 
 
 export function ruleConditions(rule: Rule, places: readonly Place[], format: Format): string {
   const { fromPlace, toPlace, weekdays, timeFrom, timeTo } = rule;
-  return [
-    `${rulePlaceName(fromPlace, places)} → ${rulePlaceName(toPlace, places)}`,
+  const where = `${rulePlaceName(fromPlace, places)} → ${rulePlaceName(toPlace, places)}`;
+  const when = [
     weekdays.map(format.weekday).join(', '),
     timeFrom && timeTo && `${format.timeOfDay(timeFrom)}–${format.timeOfDay(timeTo)}`,
   ]
     .filter(Boolean)
     .join(' · ');
+  return when ? `${where}\n${when}` : where;
 }

@@ -16,7 +16,7 @@ export function CountryStep({ overview }: { overview: Overview }): ReactElement 
   const { errors, dirtyFields, isSubmitting } = form.formState;
   const footer = (
     <>
-      <FormError control={form.control} />
+      <FormError control={form.control} pointsToFields />
       <Button label={t('common.continue')} disabled={!locality} busy={isSubmitting} onPress={save} />
     </>
   );

@@ -21,7 +21,8 @@ export const odometer: Dictionary['odometer'] = {
   },
   firstReading: 'Første aflæsning, {{date}}',
   reconciles: 'Turene stemmer med kilometerstanden.',
-  mismatch: 'Turene stemmer ikke med kilometerstanden. Meld fejlen, før du indberetter.',
+  mismatch:
+    'Turene stemmer ikke med kilometerstanden. Meld fejlen til tjenestens udbyder, før du indberetter.',
   reset:
     'Den {{date}} blev bilens kilometertæller sat til {{shown}}. Kørebogen tæller videre fra {{odometer}}.',
   resetUndone: 'Siden {{date}} stemmer bilens kilometertæller igen med kørebogen.',

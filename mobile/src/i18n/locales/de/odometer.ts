@@ -22,7 +22,7 @@ export const odometer: Dictionary['odometer'] = {
   firstReading: 'Erster Stand, {{date}}',
   reconciles: 'Die Fahrten stimmen mit dem Kilometerstand überein.',
   mismatch:
-    'Die Fahrten stimmen nicht mit dem Kilometerstand überein. Melden Sie das vor Ihrer Steuererklärung.',
+    'Die Fahrten stimmen nicht mit dem Kilometerstand überein. Melden Sie das vor Ihrer Steuererklärung dem Betreiber dieses Dienstes.',
   reset:
     'Am {{date}} wurde der Kilometerzähler des Fahrzeugs auf {{shown}} gesetzt. Das Fahrtenbuch zählt ab {{odometer}} weiter.',
   resetUndone:

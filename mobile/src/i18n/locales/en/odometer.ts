@@ -19,7 +19,7 @@ export const odometer = {
   },
   firstReading: 'First reading, {{date}}',
   reconciles: 'The trips add up to the odometer.',
-  mismatch: 'The trips do not add up to the odometer. Report this before you file.',
+  mismatch: 'The trips do not add up to the odometer. Tell whoever runs this service before you file.',
   reset: 'On {{date}} the car’s odometer was reset to {{shown}}. The log counts on from {{odometer}}.',
   resetUndone: 'Since {{date}} the car’s odometer agrees with the log again.',
   gaps_one: '{{count}} gap',

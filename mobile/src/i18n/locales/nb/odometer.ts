@@ -21,7 +21,7 @@ export const odometer: Dictionary['odometer'] = {
   },
   firstReading: 'Første avlesning, {{date}}',
   reconciles: 'Turene stemmer med kilometerstanden.',
-  mismatch: 'Turene stemmer ikke med kilometerstanden. Meld fra om dette før du leverer.',
+  mismatch: 'Turene stemmer ikke med kilometerstanden. Meld fra til den som driver tjenesten før du leverer.',
   reset:
     'Den {{date}} ble bilens kilometerteller satt til {{shown}}. Kjøreboken teller videre fra {{odometer}}.',
   resetUndone: 'Siden {{date}} stemmer bilens kilometerteller med kjøreboken igjen.',

@@ -21,7 +21,8 @@ export const odometer: Dictionary['odometer'] = {
   },
   firstReading: 'Eerste stand, {{date}}',
   reconciles: 'De ritten sluiten aan op de kilometerstand.',
-  mismatch: 'De ritten sluiten niet aan op de kilometerstand. Meld dit voordat je aangifte doet.',
+  mismatch:
+    'De ritten sluiten niet aan op de kilometerstand. Meld dit aan de beheerder van deze dienst voordat je aangifte doet.',
   reset:
     'Op {{date}} is de kilometerteller van de auto op {{shown}} gezet. De registratie telt door vanaf {{odometer}}.',
   resetUndone: 'Sinds {{date}} komt de kilometerteller van de auto weer overeen met de registratie.',

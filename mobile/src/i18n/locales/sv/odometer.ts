@@ -21,7 +21,7 @@ export const odometer: Dictionary['odometer'] = {
   },
   firstReading: 'Första avläsning, {{date}}',
   reconciles: 'Resorna stämmer med mätarställningen.',
-  mismatch: 'Resorna stämmer inte med mätarställningen. Rapportera det innan du deklarerar.',
+  mismatch: 'Resorna stämmer inte med mätarställningen. Meddela den som driver tjänsten innan du deklarerar.',
   reset:
     '{{date}} ställdes bilens vägmätare om till {{shown}}. Körjournalen räknar vidare från {{odometer}}.',
   resetUndone: 'Sedan {{date}} stämmer bilens vägmätare med körjournalen igen.',

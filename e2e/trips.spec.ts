@@ -212,7 +212,11 @@ test('the list holds only the rows in view, in reading order, and comes back fro
   await trips.row('39.0 km').scrollIntoViewIfNeeded();
   const top = async () => Math.round((await trips.row('39.0 km').boundingBox())!.y);
   const before = await top();
-  const tops = await trips.rows.evaluateAll((rows) => rows.map((row) => row.getBoundingClientRect().top));
+  // Found and measured in one step, since rows may be recycled between two.
+  const tops = await page.evaluate(() =>
+    [...document.querySelectorAll('[data-testid=trip]')].map((row) => row.getBoundingClientRect().top),
+  );
+  expect(tops.length).toBeGreaterThan(5);
   expect(tops).toEqual(tops.toSorted((a, b) => a - b));
 
   await trips.open('39.0 km');

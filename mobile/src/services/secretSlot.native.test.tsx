@@ -21,3 +21,11 @@ it('stays signed in when the storage holds only what an earlier release cached',
 
   expect(await screen.findByRole('button', { name: 'Sign out' })).toBeVisible();
 });
+
+it('stays signed in when the storage cannot be listed', async () => {
+  jest.mocked(AsyncStorage.getAllKeys).mockRejectedValueOnce(new Error('disk I/O error'));
+
+  await openApp('/settings');
+
+  expect(await screen.findByRole('button', { name: 'Sign out' })).toBeVisible();
+});

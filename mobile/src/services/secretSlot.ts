@@ -10,21 +10,23 @@ export interface SecretSlot {
 // Keeps the secret out of backups and off the user's other devices.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
+const SECRET_KEYS = ['mileage.token', 'mileage.verifier'] as const;
 const INSTALLED_KEY = 'installed';
 
-/** iOS keeps the keychain of a deleted app, so a secret beside empty storage is an earlier install's. */
-export function secretSlot(key: string): SecretSlot {
-  const clear = (): Promise<void> => SecureStore.deleteItemAsync(key, OPTIONS);
+export function secretSlot(key: (typeof SECRET_KEYS)[number]): SecretSlot {
   return {
-    async read() {
-      if ((await AsyncStorage.getAllKeys()).length === 0) await clear();
-      return SecureStore.getItemAsync(key, OPTIONS);
-    },
+    read: () => SecureStore.getItemAsync(key, OPTIONS),
     async write(secret) {
-      // Storage that is too full for this is not empty.
+      // So that storage is never empty beside a secret. If it is too full for this, it is not empty either.
       await AsyncStorage.setItem(INSTALLED_KEY, 'yes').catch(() => undefined);
       await SecureStore.setItemAsync(key, secret, OPTIONS);
     },
-    clear,
+    clear: () => SecureStore.deleteItemAsync(key, OPTIONS),
   };
+}
+
+/** iOS keeps the keychain of a deleted app, so a secret beside empty storage is an earlier install's. */
+export async function dropLeftoverSecrets(): Promise<void> {
+  if ((await AsyncStorage.getAllKeys()).length > 0) return;
+  await Promise.all(SECRET_KEYS.map((key) => secretSlot(key).clear()));
 }

@@ -8,3 +8,6 @@ export function secretSlot(key: string): SecretSlot {
     clear: async () => localStorage.removeItem(key),
   };
 }
+
+/** A browser's secrets go with the rest of its storage. */
+export const dropLeftoverSecrets = (): Promise<void> => Promise.resolve();

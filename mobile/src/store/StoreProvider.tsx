@@ -7,6 +7,7 @@ import { Platform } from 'react-native';
 import { Provider } from 'react-redux';
 import { useAutoSync } from '../hooks/data/useAutoSync';
 import { createVisitorApi } from '../services/sampleApi';
+import { dropLeftoverSecrets } from '../services/secretSlot';
 import { clearSharedFiles } from '../services/share';
 import { clearToken, readToken, saveToken } from '../services/tokenStore';
 import { restoreSession } from './session';
@@ -32,7 +33,11 @@ function AutoSync(): null {
 
 export function StoreProvider({ children }: { children: ReactNode }): ReactElement {
   const [store] = useState(createDeviceStore);
-  useEffect(() => void store.dispatch(restoreSession()), [store]);
+  useEffect(() => {
+    void dropLeftoverSecrets()
+      .catch(() => undefined)
+      .then(() => store.dispatch(restoreSession()));
+  }, [store]);
   return (
     <Provider store={store}>
       <AutoSync />

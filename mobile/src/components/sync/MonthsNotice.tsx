@@ -4,11 +4,7 @@ import { type LoadedMonths, useSync } from '../../hooks/data';
 import { Banner, Loading } from '../ui';
 
 /** Says why a period's records are not all there. Renders nothing when they are. */
-export function MonthsNotice({
-  log,
-}: {
-  log: Pick<LoadedMonths, 'status' | 'damagedIds'>;
-}): ReactElement | null {
+export function MonthsNotice({ log }: { log: LoadedMonths }): ReactElement | null {
   const { t } = useTranslation();
   const { refresh } = useSync();
   const { status, damagedIds } = log;

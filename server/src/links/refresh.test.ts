@@ -107,14 +107,17 @@ describe('tokens', () => {
     for (let count = 0; count < 30; count++) await world.linkCar(user, { asleep: true });
     clock.advance(9 * HOUR);
     world.takeCalls();
-    await Promise.all([world.poller.pollDue(), world.newWorker().pollDue()]);
+    const other = world.newWorker();
+    await Promise.all([world.poller.pollDue(), other.pollDue()]);
     await world.runFor(5000);
 
     const times = refreshes().map(({ at }) => at);
     expect(times).toHaveLength(30);
     expect(times.slice(20).filter((at, index) => at - times[index]! < 1000)).toEqual([]);
     expect(world.takeCalls().filter((call) => call === 'state 200')).toHaveLength(30);
-    expect(await world.metric('mileage_refreshes_queued_total')).toBeGreaterThan(0);
+    // Either worker may have claimed every car.
+    const queued = 'mileage_refreshes_queued_total';
+    expect((await world.metric(queued)) + (await world.metric(queued, other))).toBeGreaterThan(0);
   });
 });
 

@@ -40,9 +40,9 @@ export async function worldPerFile({ env }: Pick<TestServerOptions, 'env'> = {})
       world.tesla.requests.splice(0).map(({ call, status }) => `${call} ${status ?? 'dropped'}`),
     /** Moves the clock to the next poll, and makes it. */
     pollNext: async () => world.runUntil(Math.max(await world.nextPollAt(), world.clock.now())),
-    /** The value of one line of the poller's metrics. */
-    async metric(series: string) {
-      const lines = (await world.poller.registry.metrics()).split('\n');
+    /** The value of one line of a worker's metrics. */
+    async metric(series: string, worker = world.poller) {
+      const lines = (await worker.registry.metrics()).split('\n');
       return Number(
         lines
           .find((line) => line.startsWith(`${series} `))
